@@ -1,0 +1,26 @@
+/** Milliseconds since the Unix epoch. */
+export type Instant = number;
+
+/** A reading of a wall clock, written `HH:MM`. */
+export type WallTime = string;
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+export const MINUTES_PER_DAY = 1440;
+
+export function minutesOf(time: WallTime): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+export function wallTimeOf(minutes: number): WallTime {
+  const withinDay = Math.floor(minutes) % MINUTES_PER_DAY;
+  return [Math.floor(withinDay / 60), withinDay % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+}
+
+export function isoOf(instant: Instant): string {
+  return new Date(instant).toISOString();
+}

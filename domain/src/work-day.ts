@@ -1,0 +1,81 @@
+import { addDays, type CalendarDate } from './calendar-date.ts';
+import { type DayPlan, dutyOn, type Leave, leaveOn, type Schedule } from './schedule.ts';
+import { type Shift, shiftToWork, spanOf } from './shift.ts';
+import { HOUR, type Instant, MINUTE, MINUTES_PER_DAY } from './time.ts';
+import { instantAt, localDateAt } from './zone.ts';
+
+/** A date as the person lives it: the plan with their leave applied. */
+export interface WorkDay {
+  date: CalendarDate;
+  plan: DayPlan;
+  leave: Leave | null;
+  /** Null when no post is expected, as is the deadline. */
+  shift: Shift | null;
+  deadline: Instant | null;
+  closesAt: Instant;
+}
+
+const OPEN_AFTER_NIGHT_SHIFT = 4 * HOUR;
+const OPEN_BEFORE_SHIFT = 2 * HOUR;
+
+function shiftStartOn(schedule: Schedule, date: CalendarDate): Instant {
+  const { shift } = dutyOn(schedule, date);
+  const zone = schedule.recorded[date]?.zone ?? schedule.zone;
+  return shift ? instantAt(zone, date, spanOf(shift).start) : Infinity;
+}
+
+function planFor(schedule: Schedule, date: CalendarDate, nextStart: Instant): DayPlan {
+  const { zone, cutoffMinutes } = schedule;
+  const { kind, holidayName, shift } = dutyOn(schedule, date);
+  const span = shift && spanOf(shift);
+  const deadlineFrom = (point: 'start' | 'middle') =>
+    span &&
+    Math.min(
+      instantAt(zone, date, span[point]) + cutoffMinutes * MINUTE,
+      instantAt(zone, date, span.end),
+      nextStart,
+    );
+  return {
+    date,
+    kind,
+    holidayName,
+    zone,
+    shift,
+    deadline: deadlineFrom('start'),
+    deadlineAfterMorningOff: deadlineFrom('middle'),
+    closedAt: null,
+  };
+}
+
+function closeOf(plan: DayPlan, deadline: Instant | null, nextStart: Instant): Instant {
+  const midnight = instantAt(plan.zone, plan.date, MINUTES_PER_DAY);
+  const shiftEnd = plan.shift ? instantAt(plan.zone, plan.date, spanOf(plan.shift).end) : -Infinity;
+  const natural = shiftEnd >= midnight ? shiftEnd + OPEN_AFTER_NIGHT_SHIFT : midnight;
+  return Math.max(Math.min(natural, nextStart - OPEN_BEFORE_SHIFT), deadline ?? -Infinity);
+}
+
+export function workDayOn(schedule: Schedule, date: CalendarDate): WorkDay {
+  const nextStart = shiftStartOn(schedule, addDays(date, 1));
+  const plan = schedule.recorded[date] ?? planFor(schedule, date, nextStart);
+  const leave = leaveOn(schedule, date);
+  const shift = shiftToWork(plan.shift, leave?.part);
+  const deadline = leave?.part === 'morning' ? plan.deadlineAfterMorningOff : plan.deadline;
+  return {
+    date,
+    plan,
+    leave,
+    shift,
+    deadline: shift && deadline,
+    closesAt: plan.closedAt ?? closeOf(plan, deadline, nextStart),
+  };
+}
+
+/** The work day that an instant belongs to: the earliest one whose close is still ahead. */
+export function workDayAt(schedule: Schedule, instant: Instant): WorkDay {
+  // A night shift keeps yesterday open, and a date recorded in another zone may lag a day more.
+  const yesterday = addDays(localDateAt(schedule.zone, instant), -1);
+  const before = schedule.recorded[addDays(yesterday, -1)];
+  let day = workDayOn(schedule, before && before.zone !== schedule.zone ? before.date : yesterday);
+  while (day.closesAt <= instant) day = workDayOn(schedule, addDays(day.date, 1));
+  return day;
+}
