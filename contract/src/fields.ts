@@ -1,0 +1,42 @@
+import { isCalendarDate } from '@standup/domain/calendar-date';
+import { lengthOf, LIMITS } from '@standup/domain/limits';
+import * as v from 'valibot';
+
+export const id = v.pipe(v.string(), v.uuid('Use a UUID'), v.toLowerCase());
+export const calendarDate = v.pipe(v.string(), v.check(isCalendarDate, 'Use a real date, written YYYY-MM-DD'));
+export const wallTime = v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time written HH:MM'));
+
+/** PostgreSQL stores neither NUL nor half of a surrogate pair. */
+const isStorable = (value: string) => !value.includes('\0') && !/\p{Surrogate}/u.test(value);
+
+/** Typed text: trimmed, then held to a limit in code points. */
+export function text(limit: number) {
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.check((value) => lengthOf(value) <= limit, `Use at most ${limit.toLocaleString('en')} characters`),
+    v.check(isStorable, 'Remove the characters that are not text'),
+  );
+}
+
+export function requiredText(limit: number, whenEmpty: string) {
+  return v.pipe(text(limit), v.nonEmpty(whenEmpty));
+}
+
+export const name = requiredText(LIMITS.name, 'Enter a name');
+
+export const byId = v.object({ id });
+export const noInput = v.optional(v.object({}));
+
+/** Accepted by every write that a device may queue. */
+export const queuedWrite = {
+  writeId: v.optional(id),
+  queuedMs: v.optional(
+    v.pipe(
+      v.number(),
+      v.maxValue(1e12),
+      v.transform((ms) => Math.max(0, Math.round(ms))),
+    ),
+    0,
+  ),
+};
