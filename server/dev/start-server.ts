@@ -1,0 +1,21 @@
+import { pino } from 'pino';
+import { createServer } from '../src/create-server.ts';
+import { addDevControls } from './controls.ts';
+import { openDevDatabase } from './dev-database.ts';
+import { exitOnSetupProblem, PORT } from './environment.ts';
+import { Inbox } from './inbox.ts';
+import { MovableClock } from './movable-clock.ts';
+import { devSettings } from './settings.ts';
+
+const logger = pino({ level: 'warn' });
+const database = await openDevDatabase(logger).catch(exitOnSetupProblem);
+const clock = new MovableClock();
+const inbox = new Inbox(({ channel, to, text }) => console.log(`\n[${channel} to ${to}]\n${text}\n`));
+const settings = devSettings(process.env.PUBLIC_URL ?? `http://localhost:${PORT}`);
+
+const server = createServer({ database, clock, codeSender: inbox, transcriber: null, logger, settings });
+addDevControls(server, clock, inbox);
+await server.start({ host: 'localhost', port: PORT });
+
+console.log(`\nTeam Standup Tracker is at ${settings.publicUrl}`);
+console.log(`E-mail and SMS appear here and on the /dev page.`);

@@ -1,0 +1,31 @@
+import { type Compilable, type CompiledQuery, type RawBuilder, sql } from 'kysely';
+import type { Db } from './database.ts';
+import { statementNames } from './statement-names.ts';
+
+/** Stands for each argument while a statement is built. */
+export type Params<Args> = { [Name in keyof Args]: RawBuilder<Args[Name]> };
+
+class Placeholder {
+  constructor(readonly name: PropertyKey) {}
+}
+
+const placeholders = new Proxy({}, { get: (_, name) => sql.val(new Placeholder(name)) });
+
+/**
+ * A statement for a busy path: compiled on first use, and planned once per connection.
+ * Elsewhere, plain Kysely queries read better and are fast enough.
+ */
+export function prepared<Args, Row>(build: (db: Db, params: Params<Args>) => Compilable<Row>) {
+  let compiled: CompiledQuery<Row> | undefined;
+
+  return async (db: Db, args: Args): Promise<Row[]> => {
+    if (!compiled) {
+      compiled = build(db, placeholders as Params<Args>).compile();
+      if (!statementNames.has(compiled.sql)) statementNames.set(compiled.sql, `s${statementNames.size}`);
+    }
+    const parameters = compiled.parameters.map((value) =>
+      value instanceof Placeholder ? args[value.name as keyof Args] : value,
+    );
+    return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
+  };
+}

@@ -1,0 +1,28 @@
+import type { Sweep } from '../../jobs/job.ts';
+import type { Scope } from '../../services.ts';
+import { findPeopleDue } from './ledger-store.ts';
+import { withPeopleLocked } from './service.ts';
+import { inBatches, loadLedgers, settleLedgers } from './settle.ts';
+
+async function closeDaysOf(scope: Scope, userIds: string[]): Promise<void> {
+  try {
+    await withPeopleLocked(scope, userIds, async (locked) => settleLedgers(locked, await loadLedgers(locked, userIds)));
+  } catch (error) {
+    if (userIds.length === 1) {
+      scope.logger.error({ userId: userIds[0], stack: (error as Error).stack }, "Could not close a person's days");
+      return;
+    }
+    // One person's failure must not hold up the rest of their batch.
+    for (const userId of userIds) await closeDaysOf(scope, [userId]);
+  }
+}
+
+const closeDays: Sweep = {
+  name: 'close-days',
+  every: 'minute',
+  async run(scope) {
+    for (const batch of inBatches(await findPeopleDue(scope.db, new Date(scope.now)))) await closeDaysOf(scope, batch);
+  },
+};
+
+export const attendanceJobs = [closeDays];

@@ -1,0 +1,75 @@
+import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
+import { sql } from 'kysely';
+import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
+import type { Db } from '../../db/database.ts';
+import { anyOf, epochMs } from '../../db/expressions.ts';
+import { type Params, prepared } from '../../db/prepared.ts';
+import { selectSchedules } from '../schedules/store.ts';
+
+/** Always in the same order, so that two transactions cannot each wait for the other. */
+export const lockStandings = prepared((db, p: Params<{ userIds: string[] }>) =>
+  db.selectFrom('standings').select('user_id').where('user_id', '=', anyOf(p.userIds)).orderBy('user_id').forUpdate(),
+);
+
+export const findLedgers = prepared((db, p: Params<DateRange & { userIds: string[] }>) => {
+  // Reaches back to wherever the sweep stopped, however long the outage.
+  const from = sql<CalendarDate>`least(${p.from}::date, standings.closed_through)`;
+  return selectSchedules(db, { from, to: sql`greatest(${p.to}::date, standings.closed_through + 2)` })
+    .innerJoin('standings', 'standings.user_id', 'users.id')
+    .select((eb) => [
+      'users.location_id as locationId',
+      'organisations.locked_through as lockedThrough',
+      'organisations.offline_allowance_minutes as allowanceMinutes',
+      'standings.closed_through as closedThrough',
+      jsonBuildObject({
+        current: eb.ref('standings.streak'),
+        best: eb.ref('standings.best_streak'),
+        lastDate: eb.ref('standings.streak_last_date'),
+      }).as('streak'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('submissions')
+          .select((row) => [
+            'work_date as date',
+            'credit',
+            'arrival',
+            epochMs(row.ref('posted_at')).as('postedAt'),
+            epochMs(row.ref('received_at')).as('receivedAt'),
+          ])
+          .whereRef('submissions.user_id', '=', 'users.id')
+          .where('work_date', '>=', from),
+      ).as('submissions'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('corrections')
+          .select(['date', 'status', 'hours'])
+          .whereRef('corrections.user_id', '=', 'users.id')
+          .where('date', '>=', from)
+          .orderBy('arrival', 'desc'),
+      ).as('corrections'),
+    ])
+    .where('users.id', '=', anyOf(p.userIds));
+});
+
+export async function findPeopleDue(db: Db, now: Date): Promise<string[]> {
+  const rows = await db.selectFrom('standings').select('user_id').where('next_close_at', '<=', now).execute();
+  return rows.map((row) => row.user_id);
+}
+
+export function findStreakDays(db: Db, userIds: string[]) {
+  return db
+    .selectFrom('users')
+    .select((eb) => [
+      'id as userId',
+      jsonArrayFrom(
+        eb
+          .selectFrom('day_records')
+          .select(['date', 'streak_effect as streakEffect'])
+          .whereRef('user_id', '=', 'users.id')
+          .where('streak_effect', '<>', 'skip')
+          .orderBy('date'),
+      ).as('days'),
+    ])
+    .where('id', '=', anyOf(userIds))
+    .execute();
+}

@@ -1,0 +1,111 @@
+import { addDays, type CalendarDate, type DateRange, datesIn } from '@standup/domain/calendar-date';
+import type { DayRecord } from '@standup/domain/day-record';
+import { type DayPlan, LOOKAHEAD_DAYS } from '@standup/domain/schedule';
+import { reachOfEdit } from '@standup/domain/schedule-edit';
+import type { DaysToSettle } from '@standup/domain/settlement';
+import type { Submission } from '@standup/domain/submission';
+import type { Instant } from '@standup/domain/time';
+import { XP } from '@standup/domain/vocabulary';
+import { transact } from '../../db/transaction.ts';
+import { reachable } from '../../refusal.ts';
+import type { Scope } from '../../services.ts';
+import { datesAround } from '../schedules/service.ts';
+import { lockStandings } from './ledger-store.ts';
+import { inBatches, loadLedgers, settleLedgers } from './settle.ts';
+import { insertGameXp, insertStandings, type PersonLedger } from './store.ts';
+
+export type { PersonLedger };
+
+/** Runs the work in a transaction during which nothing else can change these people's days. */
+export function withPeopleLocked<Outer extends Scope, Result>(
+  outer: Outer,
+  userIds: string[],
+  work: (scope: Outer) => Promise<Result>,
+): Promise<Result> {
+  return transact(outer, async (scope) => {
+    await lockStandings(scope.db, { userIds });
+    return work(scope);
+  });
+}
+
+async function settleEach(scope: Scope, userIds: string[], from?: CalendarDate, daysOf?: (ledger: PersonLedger) => DaysToSettle) {
+  for (const batch of inBatches(userIds)) {
+    await settleLedgers(scope, await loadLedgers(scope, batch, { from }), daysOf);
+  }
+}
+
+/** Starts keeping attendance for new people. */
+export async function enrol(scope: Scope, userIds: string[]): Promise<void> {
+  await insertStandings(scope.db, userIds, datesAround(scope.now).from);
+  await settleEach(scope, userIds);
+}
+
+/** Settles days after their leave, corrections or submissions changed. Call it with the people locked. */
+export function settleDays(scope: Scope, userIds: string[], range: DateRange): Promise<void> {
+  const dates = datesIn(range);
+  return settleEach(scope, userIds, range.from, () => ({ dates }));
+}
+
+/** Rewrites recorded absences as days on which no work was due. Call it with the people locked. */
+export function excuseAbsences(
+  scope: Scope,
+  userIds: string[],
+  range: DateRange,
+  reason: { kind: 'holiday'; holidayName: string } | { kind: 'outside_employment' },
+): Promise<void> {
+  const excused = (record: DayRecord | undefined): DayPlan[] =>
+    record?.status === 'absent' ? [{ ...record, ...reason, shift: null, deadline: null, deadlineAfterMorningOff: null }] : [];
+  const dates = datesIn(range);
+  return settleEach(scope, userIds, range.from, ({ recorded }) => ({ plans: dates.flatMap((date) => excused(recorded[date])) }));
+}
+
+/**
+ * Every edit to shifts, zones, cutoffs, holidays, Saturdays, teams or employment goes through here,
+ * so that it cannot reach history. `appliesFrom` is the first date on which it holds for everybody.
+ */
+export function changeSchedules<Outer extends Scope>(
+  outer: Outer,
+  userIds: string[],
+  edit: (scope: Outer) => Promise<unknown>,
+): Promise<{ appliesFrom: CalendarDate | null }> {
+  const nearFuture = { to: addDays(datesAround(outer.now).to, 4) };
+  return withPeopleLocked(outer, userIds, async (scope) => {
+    // Dates that the sweep has not reached yet must close as they were.
+    await settleEach(scope, userIds);
+    const before = new Map((await loadLedgers(scope, userIds, nearFuture)).map((ledger) => [ledger.userId, ledger]));
+    await edit(scope);
+
+    const firstDates = new Set<CalendarDate>();
+    for (const batch of inBatches(userIds)) {
+      await settleLedgers(scope, await loadLedgers(scope, batch, nearFuture), (after) => {
+        const { appliesFrom, plansToKeep } = reachOfEdit(reachable(before.get(after.userId)), after, scope.now);
+        firstDates.add(appliesFrom);
+        return { plans: plansToKeep };
+      });
+    }
+    return { appliesFrom: [...firstDates].sort().at(-1) ?? null };
+  });
+}
+
+/** A locked person's ledger, from an instant in the past to their next working day. */
+export async function ledgerSince(scope: Scope, userId: string, instant: Instant): Promise<PersonLedger> {
+  const { from, to } = datesAround(instant);
+  const [ledger] = await loadLedgers(scope, [userId], { from, to: addDays(to, LOOKAHEAD_DAYS) });
+  return reachable(ledger);
+}
+
+/** Settles the day of a submission that was stored after the ledger was loaded. A locked day has no new record. */
+export async function settleSubmission(
+  scope: Scope,
+  ledger: PersonLedger,
+  submission: Omit<Submission, 'arrival'> & { date: CalendarDate },
+): Promise<DayRecord | undefined> {
+  const submissions = [...ledger.submissions, { ...submission, arrival: Infinity }];
+  const [settled] = await settleLedgers(scope, [{ ...ledger, submissions }], () => ({ dates: [submission.date] }));
+  return settled?.records.find(({ date }) => date === submission.date);
+}
+
+/** The XP gained, which is nothing the second time on a work date. */
+export async function awardGameXp({ db }: Scope, userId: string, workDate: CalendarDate): Promise<number> {
+  return (await insertGameXp(db, userId, workDate, XP.game)) ? XP.game : 0;
+}

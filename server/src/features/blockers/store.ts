@@ -1,0 +1,60 @@
+import type { BlockerPlan } from '@standup/domain/blocker-plan';
+import type { InferResult } from 'kysely';
+import type { Db } from '../../db/database.ts';
+import { anyOf, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
+import { type Params, prepared } from '../../db/prepared.ts';
+
+const COLUMNS = ['id', 'user_id', 'update_id', 'text', 'raised_at'] as const;
+
+const writeBlockers = prepared((db, p: Params<{ save: string; withdraw: string[] }>) =>
+  db
+    .with('withdrawn', (query) => query.deleteFrom('blockers').where('id', '=', anyOf(p.withdraw)))
+    .insertInto('blockers')
+    .columns(COLUMNS)
+    .expression(db.selectFrom(unpackRows('blockers', p.save)).select(COLUMNS))
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(fromExcluded(['text']))),
+);
+
+export async function saveBlockers(db: Db, origin: { userId: string; updateId: string; raisedAt: Date }, plan: BlockerPlan): Promise<void> {
+  const rows = plan.save.map((line) => ({ ...line, user_id: origin.userId, update_id: origin.updateId, raised_at: origin.raisedAt }));
+  await writeBlockers(db, { save: packRows('blockers', rows), withdraw: plan.withdraw });
+}
+
+const selectOpen = (db: Db) =>
+  db
+    .selectFrom('blockers')
+    .innerJoin('users', 'users.id', 'blockers.user_id')
+    .innerJoin('updates', 'updates.id', 'blockers.update_id')
+    .select([
+      'blockers.id',
+      'blockers.text',
+      'blockers.raised_at as raisedAt',
+      'users.id as userId',
+      'users.name',
+      'updates.id as updateId',
+      'updates.team_id as teamId',
+      'updates.shared',
+    ])
+    .where('blockers.resolved_at', 'is', null)
+    .orderBy('blockers.raised_at')
+    .orderBy('blockers.arrival');
+export type OpenBlockerRow = InferResult<ReturnType<typeof selectOpen>>[number];
+
+export const findOpenOfPerson = prepared((db, p: Params<{ userId: string }>) => selectOpen(db).where('users.id', '=', p.userId));
+
+/** Open blockers follow the person, whichever team they were raised in. */
+export const findOpenOfTeam = prepared((db, p: Params<{ teamId: string }>) => selectOpen(db).where('users.team_id', '=', p.teamId));
+
+export function findHolder(db: Db, id: string) {
+  return db
+    .selectFrom('blockers')
+    .innerJoin('users', 'users.id', 'blockers.user_id')
+    .select(['users.id as userId', 'users.team_id as teamId'])
+    .where('blockers.id', '=', id)
+    .executeTakeFirst();
+}
+
+export async function saveResolution(db: Db, id: string, resolvedAt: Date | null): Promise<void> {
+  const status = resolvedAt ? 'resolved' : 'open';
+  await db.updateTable('blockers').set({ status, resolved_at: resolvedAt }).where('id', '=', id).where('status', '<>', status).execute();
+}

@@ -1,0 +1,41 @@
+import type { CalendarDate } from '@standup/domain/calendar-date';
+import type { FocusRecord } from '@standup/domain/focus-plan';
+import type { Db } from '../../db/database.ts';
+import { anyOf, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
+import { type Params, prepared } from '../../db/prepared.ts';
+
+const CHANGING = ['position', 'text', 'state', 'settled_on', 'carried_from_id', 'times_carried'] as const;
+const COLUMNS = ['id', 'user_id', 'update_id', 'for_date', ...CHANGING] as const;
+
+const writeItems = prepared((db, p: Params<{ save: string; remove: string[] }>) =>
+  db
+    .with('removed', (query) => query.deleteFrom('focus_items').where('id', '=', anyOf(p.remove)))
+    .insertInto('focus_items')
+    .columns(COLUMNS)
+    .expression(db.selectFrom(unpackRows('focus_items', p.save)).select(COLUMNS))
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(fromExcluded(CHANGING))),
+);
+
+export async function saveFocusItems(db: Db, userId: string, items: FocusRecord[], remove: string[]): Promise<void> {
+  const rows = items.map((item) => ({
+    id: item.id,
+    user_id: userId,
+    update_id: item.updateId,
+    for_date: item.forDate,
+    position: item.position,
+    text: item.text,
+    state: item.state,
+    settled_on: item.settledOn,
+    carried_from_id: item.carriedFromId,
+    times_carried: item.timesCarried,
+  }));
+  await writeItems(db, { save: packRows('focus_items', rows), remove });
+}
+
+export function findOwnItem(db: Db, userId: string, id: string) {
+  return db.selectFrom('focus_items').select('state').where('id', '=', id).where('user_id', '=', userId).executeTakeFirst();
+}
+
+export async function saveTick(db: Db, id: string, doneOn: CalendarDate | null): Promise<void> {
+  await db.updateTable('focus_items').set({ state: doneOn ? 'done' : 'open', settled_on: doneOn }).where('id', '=', id).execute();
+}

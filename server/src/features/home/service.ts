@@ -1,0 +1,57 @@
+import type { Home, ScheduledDay } from '@standup/contract/home';
+import { addDays, datesIn } from '@standup/domain/calendar-date';
+import { standingOf } from '@standup/domain/day-record';
+import { reminderAt } from '@standup/domain/reminder';
+import { isoOf, MINUTES_PER_DAY, type WallTime } from '@standup/domain/time';
+import { textOf } from '@standup/domain/update-text';
+import { type WorkDay, workDayAt, workDayOn } from '@standup/domain/work-day';
+import { instantAt } from '@standup/domain/zone';
+import type { ActorScope } from '../../http/context.ts';
+import { reachable } from '../../refusal.ts';
+import { presentDuty } from '../schedules/present.ts';
+import { datesAround, scheduleOf } from '../schedules/service.ts';
+import { presentPosting } from '../updates/present.ts';
+import { findHome } from './store.ts';
+
+const DAYS_BACK = 6;
+const DAYS_AHEAD = 27;
+
+function presentDay(day: WorkDay, reminderTime: WallTime | null): ScheduledDay {
+  const remindAt = reminderAt(day, reminderTime);
+  return {
+    date: day.date,
+    kind: day.plan.kind,
+    shift: day.shift,
+    ...presentDuty(day),
+    remindAt: remindAt === null ? null : isoOf(remindAt),
+    closesAt: isoOf(day.closesAt),
+    midnight: isoOf(instantAt(day.plan.zone, day.date, MINUTES_PER_DAY)),
+  };
+}
+
+export async function getHome({ db, actor, now }: ActorScope): Promise<Home> {
+  const { from, to } = datesAround(now);
+  const [row] = await findHome(db, { userId: actor.id, from: addDays(from, -DAYS_BACK), to: addDays(to, DAYS_AHEAD) });
+  const person = scheduleOf(reachable(row));
+  const today = workDayAt(person, now);
+  const daysFrom = (first: number, last: number) =>
+    datesIn({ from: addDays(today.date, first), to: addDays(today.date, last) }).map((date) => workDayOn(person, date));
+  const update = person.updates.find(({ workDate }) => workDate === today.date);
+
+  return {
+    workDate: today.date,
+    shift: today.shift,
+    focus: person.focus.flatMap(({ settledOn, ...item }) => (settledOn === null || settledOn === today.date ? [item] : [])),
+    openBlockers: person.openBlockers,
+    streak: person.streak,
+    bestStreak: person.bestStreak,
+    xp: person.xp,
+    unreadNotifications: person.unreadNotifications,
+    update: update ? { id: update.id, shared: update.shared, ...textOf(update), ...presentPosting(person.recorded[today.date], today) } : null,
+    recentDays: daysFrom(-DAYS_BACK, 0).map((day) => {
+      const { date, status, timing } = standingOf(person, day, now);
+      return { date, status, timing };
+    }),
+    schedule: daysFrom(0, DAYS_AHEAD).map((day) => presentDay(day, person.reminderTime)),
+  };
+}

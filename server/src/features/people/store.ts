@@ -1,0 +1,44 @@
+import type { CalendarDate } from '@standup/domain/calendar-date';
+import type { Role } from '@standup/domain/vocabulary';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Db } from '../../db/database.ts';
+import { packRows, unpackRows } from '../../db/expressions.ts';
+
+export interface NewPerson {
+  name: string;
+  email?: string | null;
+  /** E.164. */
+  phone?: string | null;
+  role: Role;
+  teamId?: string | null;
+  locationId?: string | null;
+  employeeId?: string | null;
+  startDate?: CalendarDate;
+}
+
+const COLUMNS = ['id', 'org_id', 'team_id', 'location_id', 'name', 'email', 'phone', 'employee_id', 'role', 'start_date', 'created_on'] as const;
+
+export function findZones(db: Db, orgId: string) {
+  return db
+    .selectFrom('organisations')
+    .select(['timezone', jsonArrayFrom(db.selectFrom('locations').select(['id', 'timezone']).where('org_id', '=', orgId)).as('locations')])
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+}
+
+export async function insertPeople(db: Db, orgId: string, people: (NewPerson & { id: string; createdOn: CalendarDate })[]): Promise<void> {
+  const rows = people.map((person) => ({
+    id: person.id,
+    org_id: orgId,
+    team_id: person.teamId,
+    location_id: person.locationId,
+    name: person.name,
+    email: person.email?.toLowerCase(),
+    phone: person.phone,
+    employee_id: person.employeeId,
+    role: person.role,
+    start_date: person.startDate ?? person.createdOn,
+    created_on: person.createdOn,
+  }));
+  await db.insertInto('users').columns(COLUMNS).expression(db.selectFrom(unpackRows('users', packRows('users', rows))).select(COLUMNS)).execute();
+}

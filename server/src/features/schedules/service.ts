@@ -1,0 +1,37 @@
+import { addDays, type DateRange, utcDateOf } from '@standup/domain/calendar-date';
+import type { History } from '@standup/domain/day-record';
+import { HOUR, type Instant } from '@standup/domain/time';
+import { type WorkDay, workDayAt } from '@standup/domain/work-day';
+import { isTimeZone } from '@standup/domain/zone';
+import { invalidField, reachable } from '../../refusal.ts';
+import type { Scope } from '../../services.ts';
+import { findPeopleInAttendance, findSchedules, type ScheduleRow } from './store.ts';
+
+/** The dates that can bear on which work date an instant has, in any zone from UTC-12 to UTC+14. */
+export function datesAround(instant: Instant): DateRange {
+  return { from: addDays(utcDateOf(instant - 12 * HOUR), -2), to: addDays(utcDateOf(instant + 14 * HOUR), 2) };
+}
+
+export function scheduleOf<Row extends ScheduleRow>(row: Row): Row & History {
+  return { ...row, recorded: Object.fromEntries(row.records.map((record) => [record.date, record])) };
+}
+
+/** Schedules and day records, good for any date of the range. */
+export async function loadSchedules({ db }: Scope, userIds: string[], { from, to }: DateRange) {
+  // A date's deadline and close depend on the date after it.
+  return (await findSchedules(db, { userIds, from, to: addDays(to, 1) })).map(scheduleOf);
+}
+
+export async function workDayOf(scope: Scope, userId: string, instant = scope.now): Promise<WorkDay> {
+  const [schedule] = await loadSchedules(scope, [userId], datesAround(instant));
+  return workDayAt(reachable(schedule), instant);
+}
+
+/** Those whom an edit to the organisation's calendar can reach. */
+export function everyoneIn({ db }: Scope, orgId: string): Promise<string[]> {
+  return findPeopleInAttendance(db, orgId);
+}
+
+export function requireTimeZone(name: string): void {
+  if (!isTimeZone(name)) throw invalidField('timezone', 'Choose a time zone such as Europe/London');
+}

@@ -1,0 +1,125 @@
+import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
+import type { Shift } from '@standup/domain/shift';
+import { type Expression, type InferResult, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Db } from '../../db/database.ts';
+import { anyOf, epochMs, subquery } from '../../db/expressions.ts';
+import { type Params, prepared } from '../../db/prepared.ts';
+
+type Range = Record<keyof DateRange, Expression<CalendarDate>>;
+
+const person = (column: 'id' | 'org_id' | 'team_id' | 'location_id') => sql.ref<string>(`users.${column}`);
+
+/** People without a location use the organisation's zone and calendar. */
+const local = <Value>(column: 'timezone' | 'holiday_country' | 'holiday_region') =>
+  sql<Value>`case when locations.id is null then organisations.${sql.ref(column)} else locations.${sql.ref(column)} end`;
+
+const shiftOf = (start: Expression<string | null>, end: Expression<string | null>) =>
+  sql<Shift | null>`case when ${start} is not null then json_build_object('start', ${start}, 'end', ${end}) end`;
+
+const weeklyShifts = subquery
+  .selectFrom('shifts')
+  .select(['weekday', 'start_time as start', 'end_time as end'])
+  .where('shifts.user_id', '=', person('id'));
+
+const holidaysIn = ({ from, to }: Range) =>
+  subquery
+    .selectFrom('holidays')
+    .select(['holidays.date', 'holidays.name'])
+    .where('holidays.org_id', '=', person('org_id'))
+    .where((eb) => eb.between('holidays.date', from, to))
+    .where('observed', 'is', true)
+    .where((eb) => eb('holidays.location_id', 'is', null).or('holidays.location_id', '=', person('location_id')))
+    .where((eb) =>
+      eb('country', 'is', null).or(
+        eb('country', '=', local<string>('holiday_country')).and('region', 'is not distinct from', local<string>('holiday_region')),
+      ),
+    );
+
+const workingSaturdaysIn = ({ from, to }: Range) =>
+  subquery
+    .selectFrom('working_saturdays as saturday')
+    .select((eb) => ['saturday.date', shiftOf(eb.ref('start_time'), eb.ref('end_time')).as('shift')])
+    .where('saturday.org_id', '=', person('org_id'))
+    .where((eb) => eb.between('saturday.date', from, to))
+    .where((eb) => eb('saturday.location_id', 'is', null).or('saturday.location_id', '=', person('location_id')))
+    .where((eb) => eb('saturday.team_id', 'is', null).or('saturday.team_id', '=', person('team_id')))
+    // Nulls sort last, so a team's record comes before a location's, and that before everybody's.
+    .orderBy('saturday.team_id')
+    .orderBy('saturday.location_id');
+
+const leaveIn = ({ from, to }: Range) =>
+  subquery
+    .selectFrom('leave')
+    .select((eb) => ['from_date as from', 'to_date as to', 'kind', 'part', 'arrival', epochMs(eb.ref('entered_at')).as('enteredAt')])
+    .where('leave.user_id', '=', person('id'))
+    .where('to_date', '>=', from)
+    .where('from_date', '<=', to)
+    .where('cancelled_at', 'is', null);
+
+const dayRecordsIn = ({ from, to }: Range) =>
+  subquery
+    .selectFrom('day_records as day')
+    .select((eb) => [
+      'day.date',
+      'day.team_id as teamId',
+      'kind',
+      'holiday_name as holidayName',
+      'zone',
+      shiftOf(eb.ref('shift_start'), eb.ref('shift_end')).as('shift'),
+      epochMs(eb.ref('deadline')).as('deadline'),
+      epochMs(eb.ref('deadline_after_morning_off')).as('deadlineAfterMorningOff'),
+      epochMs(eb.ref('closed_at')).as('closedAt'),
+      'status',
+      'hours',
+      'timing',
+      'day.xp',
+      'streak_effect as streakEffect',
+      epochMs(eb.ref('posted_at')).as('postedAt'),
+      epochMs(eb.ref('received_at')).as('receivedAt'),
+      'device_time_in_doubt as deviceTimeInDoubt',
+    ])
+    .where('day.user_id', '=', person('id'))
+    .where((eb) => eb.between('day.date', from, to));
+
+/**
+ * People with all that decides their days within a range. Other stores add their own columns and
+ * conditions, so that a screen takes one statement. `scheduleOf` turns a row into a schedule.
+ */
+export function selectSchedules(db: Db, range: Range) {
+  return db
+    .selectFrom('users')
+    .innerJoin('organisations', 'organisations.id', 'users.org_id')
+    .leftJoin('locations', 'locations.id', 'users.location_id')
+    .select([
+      'users.id as userId',
+      'users.team_id as teamId',
+      'users.name',
+      'users.start_date as startDate',
+      'users.last_day as lastDay',
+      'users.created_on as createdOn',
+      'organisations.cutoff_minutes as cutoffMinutes',
+      local<string>('timezone').as('zone'),
+      jsonArrayFrom(weeklyShifts).as('shifts'),
+      jsonArrayFrom(holidaysIn(range)).as('holidays'),
+      jsonArrayFrom(workingSaturdaysIn(range)).as('workingSaturdays'),
+      jsonArrayFrom(leaveIn(range)).as('leave'),
+      jsonArrayFrom(dayRecordsIn(range)).as('records'),
+    ]);
+}
+export type ScheduleRow = InferResult<ReturnType<typeof selectSchedules>>[number];
+
+export const findSchedules = prepared((db, p: Params<DateRange & { userIds: string[] }>) =>
+  selectSchedules(db, p).select('users.org_id as orgId').where('users.id', '=', anyOf(p.userIds)),
+);
+
+export async function findPeopleInAttendance(db: Db, orgId: string): Promise<string[]> {
+  const people = await db
+    .selectFrom('users')
+    .innerJoin('standings', 'standings.user_id', 'users.id')
+    .select('id')
+    .where('org_id', '=', orgId)
+    .where('next_close_at', 'is not', null)
+    .execute();
+  return people.map(({ id }) => id);
+}
