@@ -1,0 +1,26 @@
+import { defineStrings } from '../../ui/define-strings.ts';
+
+export const useStrings = defineStrings('board', {
+  title: 'Team',
+  switchTeam: 'Switch team',
+  choose: 'Choose someone to read their update',
+  onTime: 'On time',
+  late: 'Late',
+  notPosted: 'Not posted',
+  off: 'Off',
+  lead: 'Lead',
+  progress: '{{posted}} of {{expected}} posted',
+  nobodyDue: 'Nobody is due',
+  nobody: 'Nobody was in this team on this day',
+  blockers_zero: 'No blockers',
+  blockers_one: '1 blocker',
+  blockers_other: '{{count}} blockers',
+  due: 'Due by {{time}}',
+  pastDue: 'Was due by {{time}}',
+  dayOff: 'Day off',
+  markedPresent: 'Marked present',
+  unread: 'Unread',
+  read: 'Read',
+  edited_since_read: 'Edited since read',
+  synced: 'synced {{time}}',
+});

@@ -1,0 +1,24 @@
+import { lengthOf, LIMITS } from '@standup/domain/limits';
+import { blockerLinesOf, linesOf } from '@standup/domain/lines';
+import type { UpdateField } from '@standup/domain/update-text';
+import { type InputProps, TextField } from '../../ui/text-field.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useStrings } from './strings.ts';
+
+const COUNT_CHARACTERS_FROM = 1800;
+
+export function UpdateFieldInput({ name, ...input }: Omit<InputProps, 'label'> & { name: UpdateField; error?: string }) {
+  const t = useStrings();
+  const count = (name === 'blockers' ? blockerLinesOf : linesOf)(input.value).length;
+  const length = lengthOf(input.value);
+  const counts = [
+    count > 0 && t(`${name}Count`, { count }),
+    length >= COUNT_CHARACTERS_FROM && t('length', { length: length.toLocaleString('en'), limit: LIMITS.updateField.toLocaleString('en') }),
+  ];
+  const aside = (
+    <Text preset="caption" color={length > LIMITS.updateField ? 'danger' : 'textFaint'} tabular>
+      {counts.filter(Boolean).join(' · ')}
+    </Text>
+  );
+  return <TextField growing label={t(name)} placeholder={t(`${name}Hint`)} aside={aside} style={{ minHeight: 72 }} {...input} />;
+}

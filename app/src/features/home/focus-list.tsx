@@ -1,0 +1,79 @@
+import type { FocusItem } from '@standup/contract/focus';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Target from 'lucide-react-native/icons/target';
+import { useSession } from '../../data/session.ts';
+import { useAction } from '../../data/use-action.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { RowGroup, Section } from '../../ui/card.tsx';
+import { formatDate } from '../../ui/dates.ts';
+import { Icon } from '../../ui/icon.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Row } from '../../ui/stack.tsx';
+import { EmptyState } from '../../ui/states.tsx';
+import { Text } from '../../ui/text.tsx';
+import { CheckboxRow } from '../../ui/toggles.tsx';
+import { useStrings } from './strings.ts';
+import type { Today } from './today.ts';
+import { tickFocus } from './writes.ts';
+
+const OFTEN_CARRIED = 3;
+
+export function CarriedBadge({ times }: { times: number }) {
+  const t = useStrings();
+  if (times === 0) return null;
+  return <Badge icon={Redo2} tone={times >= OFTEN_CARRIED ? 'warning' : 'neutral'} label={times === 1 ? t('carriedOver') : t('carriedTimes', { count: times })} />;
+}
+
+function FocusRow({ item: { id, text, state, forDate, timesCarried }, dated }: { item: FocusItem; dated?: boolean }) {
+  const t = useStrings();
+  const { outbox } = useSession();
+  const tick = useAction((done: boolean) => outbox.add(tickFocus, { id, text, state: done ? 'done' : 'open' }));
+
+  if (state === 'carried') {
+    return <ListRow title={text} titleColor="textFaint" subtitle={t('movedOn')} leading={<Icon glyph={ArrowRight} size={22} color="outline" />} />;
+  }
+  return (
+    <CheckboxRow title={text} titleColor={state === 'done' ? 'textFaint' : 'text'} value={state === 'done'} onChange={tick.run}>
+      {(dated || timesCarried > 0) && (
+        <Row wrap>
+          {dated && (
+            <Text preset="secondary" color="textMuted">
+              {formatDate(forDate)}
+            </Text>
+          )}
+          <CarriedBadge times={timesCarried} />
+        </Row>
+      )}
+    </CheckboxRow>
+  );
+}
+
+export function FocusList({ today: { focus, workDate } }: { today: Today }) {
+  const t = useStrings();
+  const current = focus.filter(({ forDate }) => forDate <= workDate);
+  const later = focus.filter(({ forDate }) => forDate > workDate);
+  return (
+    <>
+      {(current.length > 0 || later.length === 0) && (
+        <Section title={t('focus')}>
+          <RowGroup>
+            {current.map((item) => (
+              <FocusRow key={item.id} item={item} />
+            ))}
+            {focus.length === 0 && <EmptyState icon={Target} message={t('noFocus')} />}
+          </RowGroup>
+        </Section>
+      )}
+      {later.length > 0 && (
+        <Section title={t('nextUp')}>
+          <RowGroup>
+            {later.map((item) => (
+              <FocusRow key={item.id} item={item} dated />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}

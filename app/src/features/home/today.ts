@@ -1,0 +1,47 @@
+import type { FocusMark } from '@standup/contract/focus';
+import type { Home, ScheduledDay } from '@standup/contract/home';
+import { addDays, type CalendarDate } from '@standup/domain/calendar-date';
+import { DAY, HOUR, type Instant } from '@standup/domain/time';
+import type { WaitingWrite } from '../../data/queued-write.ts';
+import { editUpdate, postUpdate, tickFocus, type UpdateWrite, withMarks } from './writes.ts';
+
+/** Home as it stands now: moved on to the current day, with unsent writes laid over it. */
+export interface Today extends Home {
+  /** Undefined once the device has been offline for longer than its schedule reaches. */
+  day: ScheduledDay | undefined;
+  /** The date and hour on the person's wall. On a night shift the date is ahead of the work date. */
+  localDate: CalendarDate;
+  localHour: number;
+  /** The latest unsent post or edit of today's update. */
+  unsent: WaitingWrite<UpdateWrite> | undefined;
+}
+
+const isUpdateWrite = (write: WaitingWrite): write is WaitingWrite<UpdateWrite> =>
+  write.kind === postUpdate.kind || write.kind === editUpdate.kind;
+
+function marksOf(write: WaitingWrite): FocusMark[] {
+  if (write.failure?.refused) return [];
+  if (isUpdateWrite(write)) return write.input.focus;
+  return write.kind === tickFocus.kind ? [write.input as FocusMark] : [];
+}
+
+/** Counts whole days from the nearest midnight that the server named, so it needs no zone table. */
+function wallClock({ schedule, workDate }: Home, now: Instant) {
+  const nearest = schedule.find(({ midnight }) => Date.parse(midnight) > now) ?? schedule.at(-1);
+  const sinceItBegan = now - (nearest ? Date.parse(nearest.midnight) - DAY : now);
+  // The first day's start is not known, but a later day's is: the day before it has ended.
+  const days = Math.max(Math.floor(sinceItBegan / DAY), nearest === schedule[0] ? -1 : 0);
+  return { localDate: addDays(nearest?.date ?? workDate, days), localHour: (sinceItBegan - days * DAY) / HOUR };
+}
+
+export function todayOf(cached: Home, waiting: WaitingWrite[], now: Instant): Today {
+  const clock = wallClock(cached, now);
+  const day = cached.schedule.find(({ closesAt }) => Date.parse(closesAt) > now);
+  const workDate = day?.date ?? clock.localDate;
+  const home =
+    workDate === cached.workDate
+      ? cached
+      : { ...cached, workDate, shift: day?.shift ?? null, update: null, focus: cached.focus.filter(({ state }) => state === 'open') };
+  const unsent = waiting.filter(isUpdateWrite).filter(({ input }) => input.workDate === workDate).at(-1);
+  return { ...withMarks(home, waiting.flatMap(marksOf)), ...clock, day, unsent };
+}

@@ -1,0 +1,14 @@
+import type { Feature } from '../../navigation/feature.ts';
+import { lazyScreen } from '../../navigation/lazy-screen.tsx';
+
+declare global {
+  interface ScreenParams {
+    Notifications: { update?: string } | undefined;
+  }
+}
+
+export const notifications: Feature = {
+  screens: [
+    { name: 'Notifications', path: 'notifications', place: 'more', component: lazyScreen(async () => (await import('./notifications-screen.tsx')).NotificationsScreen) },
+  ],
+};

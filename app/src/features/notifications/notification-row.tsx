@@ -1,0 +1,46 @@
+import type { Notification } from '@standup/contract/notifications';
+import Bell from 'lucide-react-native/icons/bell';
+import { useMe } from '../../data/use-me.ts';
+import { useNow } from '../../data/use-now.ts';
+import { Avatar } from '../../ui/avatar.tsx';
+import { UnreadDot } from '../../ui/badge.tsx';
+import { formatDate, useDateWords } from '../../ui/dates.ts';
+import { IconTile } from '../../ui/icon.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useStrings } from './strings.ts';
+
+function wordingOf({ kind, actor, subject }: Notification, myId: string) {
+  if (kind !== 'comment' || subject?.id === myId) return kind;
+  return subject?.id === actor?.id ? 'commentByAuthor' : 'commentElsewhere';
+}
+
+export function NotificationRow({ notification, selected, onPress }: { notification: Notification; selected: boolean; onPress: () => void }) {
+  const t = useStrings();
+  const words = useDateWords();
+  const me = useMe();
+  const now = useNow();
+  const { actor, subject, date, excerpt, read, createdAt } = notification;
+  const title = t(wordingOf(notification, me.id), { actor: actor?.name ?? t('server'), subject: subject?.name, date: date && formatDate(date) });
+
+  return (
+    <ListRow
+      title={title}
+      titleColor={read ? 'textMuted' : 'text'}
+      leading={actor ? <Avatar name={actor.name} /> : <IconTile glyph={Bell} />}
+      trailing={!read && <UnreadDot label={t('unread')} />}
+      selected={selected}
+      onPress={onPress}
+      style={{ alignItems: 'flex-start' }}
+    >
+      {excerpt !== null && (
+        <Text preset="secondary" color="textMuted" numberOfLines={2}>
+          {excerpt}
+        </Text>
+      )}
+      <Text preset="caption" color="textFaint" style={{ paddingTop: 4 }}>
+        {words.ago(createdAt, now)}
+      </Text>
+    </ListRow>
+  );
+}

@@ -1,0 +1,68 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { Notification } from '@standup/contract/notifications';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import Bell from 'lucide-react-native/icons/bell';
+import { Loaded } from '../../data/loaded.tsx';
+import { useOnline } from '../../data/reachability.ts';
+import { useSession } from '../../data/session.ts';
+import { useAction } from '../../data/use-action.ts';
+import { POLLED } from '../../data/use-screen-query.ts';
+import { useNavigator, useSelection } from '../../navigation/hooks.ts';
+import { Button } from '../../ui/button.tsx';
+import { RowGroup, Section } from '../../ui/card.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { EmptyState } from '../../ui/states.tsx';
+import { UpdatePanes } from '../updates/update-panes.tsx';
+import { NotificationRow } from './notification-row.tsx';
+import { useStrings } from './strings.ts';
+
+export function NotificationsScreen() {
+  const t = useStrings();
+  const { api, queries } = useSession();
+  const online = useOnline();
+  const navigation = useNavigator();
+  const selection = useSelection('Notifications', 'update');
+  const query = useInfiniteQuery(
+    queries.notifications.list.infiniteOptions({
+      input: (before: string | undefined) => ({ before }),
+      initialPageParam: undefined,
+      getNextPageParam: ({ items, more }) => (more ? items.at(-1)?.id : undefined),
+      enabled: useIsFocused(),
+      ...POLLED,
+    }),
+  );
+  const markRead = useAction((id: string | undefined) => api.notifications.markRead({ id }), { refreshes: [queries.notifications.key(), queries.home.key()] });
+
+  function open({ id, kind, read, updateId }: Notification) {
+    if (!read && online) markRead.run(id);
+    if (updateId) selection.select(updateId);
+    else if (kind === 'reminder' || kind === 'nudge') navigation.navigate('Compose');
+  }
+
+  return (
+    <UpdatePanes selection={selection} prompt={t('choose')}>
+      <Screen title={t('title')} onRefresh={query.refetch}>
+        <Loaded query={query}>
+          {({ pages }) => {
+            const items = pages.flatMap((page) => page.items);
+            const count = pages[0]?.unread ?? 0;
+            if (items.length === 0) return <EmptyState icon={Bell} message={t('none')} />;
+            return (
+              <Section
+                title={t('unreadCount', { count })}
+                action={<Button small kind="quiet" label={t('markAllRead')} disabled={count === 0 || !online} onPress={() => markRead.run(undefined)} />}
+              >
+                <RowGroup>
+                  {items.map((item) => (
+                    <NotificationRow key={item.id} notification={item} selected={item.updateId === selection.selected} onPress={() => open(item)} />
+                  ))}
+                </RowGroup>
+                {query.hasNextPage && <Button label={t('older')} busy={query.isFetchingNextPage} onPress={() => void query.fetchNextPage()} />}
+              </Section>
+            );
+          }}
+        </Loaded>
+      </Screen>
+    </UpdatePanes>
+  );
+}

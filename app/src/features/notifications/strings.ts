@@ -1,0 +1,26 @@
+import { defineStrings } from '../../ui/define-strings.ts';
+
+export const useStrings = defineStrings('notifications', {
+  title: 'Notifications',
+  none: 'Reminders and comments will appear here',
+  choose: 'Choose a notification to see its update',
+  markAllRead: 'Mark all read',
+  older: 'Show older',
+  unread: 'Unread',
+  unreadCount_zero: 'All read',
+  unreadCount_one: '1 unread',
+  unreadCount_other: '{{count}} unread',
+  comment: '{{actor}} commented on your update',
+  commentElsewhere: "{{actor}} commented on {{subject}}'s update",
+  commentByAuthor: '{{actor}} replied',
+  reminder: 'Time to post your update for {{date}}',
+  nudge: '{{actor}} is waiting for your update for {{date}}',
+  device_time_in_doubt: "{{actor}}'s update for {{date}} arrived long after it was written",
+  leave_entered: '{{actor}} entered leave from {{date}}',
+  leave_cancelled: '{{actor}} cancelled leave from {{date}}',
+  day_corrected: '{{actor}} corrected your attendance on {{date}}',
+  address_changed: '{{actor}} changed the address that you sign in with',
+  setup_link_issued: '{{actor}} issued a setup link for your account',
+  digest_failed: 'The digest for {{date}} could not be delivered',
+  server: 'The server operator',
+});

@@ -1,0 +1,87 @@
+import { type Comment, commentForm } from '@standup/contract/comments';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useEffect, useRef } from 'react';
+import { useOnline } from '../../data/reachability.ts';
+import { useSession } from '../../data/session.ts';
+import { useForm } from '../../data/use-form.ts';
+import { useNow } from '../../data/use-now.ts';
+import { useDevice } from '../../device/device.ts';
+import { Avatar } from '../../ui/avatar.tsx';
+import { IconButton } from '../../ui/button.tsx';
+import { Section } from '../../ui/card.tsx';
+import { useDateWords } from '../../ui/dates.ts';
+import { Column, Row } from '../../ui/stack.tsx';
+import { Notice } from '../../ui/states.tsx';
+import { Input } from '../../ui/text-field.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useShortcuts } from '../../ui/use-shortcuts';
+import { useStrings } from './strings.ts';
+
+export function Comments({ comments }: { comments: Comment[] }) {
+  const t = useStrings();
+  const words = useDateWords();
+  const now = useNow();
+  return (
+    <Section title={t('comments')} count={comments.length || undefined}>
+      <Column gap={16} padding={4}>
+        {comments.map(({ id, author, body, createdAt }) => (
+          <Row key={id} gap={12} align="flex-start">
+            <Avatar name={author.name} size={32} />
+            <Column grow>
+              <Row wrap align="baseline" style={{ rowGap: 0 }}>
+                <Text preset="label">{author.name}</Text>
+                <Text preset="caption" color="textFaint">
+                  {words.ago(createdAt, now)}
+                </Text>
+              </Row>
+              <Text selectable>{body}</Text>
+            </Column>
+          </Row>
+        ))}
+        {comments.length === 0 && <Text preset="secondary" color="textFaint">{t('noComments')}</Text>}
+      </Column>
+    </Section>
+  );
+}
+
+export function CommentField({ updateId }: { updateId: string }) {
+  const t = useStrings();
+  const { api, cache, queries } = useSession();
+  const { newId } = useDevice();
+  const online = useOnline();
+  // Sending the same words again keeps their id, in case only the reply was lost.
+  const lastTry = useRef<{ id: string; body: string }>(null);
+
+  const form = useForm({
+    schema: commentForm,
+    initial: { body: cache.getQueryData<string>(['unsent-comment', updateId]) ?? '' },
+    async onSubmit({ body }) {
+      if (lastTry.current?.body !== body) lastTry.current = { id: newId(), body };
+      await api.comments.add({ ...lastTry.current, updateId });
+      lastTry.current = null;
+      form.set((current) => (current.body.trim() === body ? { body: '' } : {}));
+      await cache.invalidateQueries({ queryKey: queries.updates.key() });
+    },
+  });
+  useShortcuts({ 'Mod+Enter': form.submit });
+  const { error, ...input } = form.textField('body');
+  const problem = error ?? form.failure;
+
+  // A glance at another update must not cost a half-written comment.
+  useEffect(() => {
+    cache.setQueryDefaults(['unsent-comment'], { gcTime: Infinity });
+    cache.setQueryData(['unsent-comment', updateId], input.value);
+  }, [cache, updateId, input.value]);
+
+  return (
+    <>
+      {problem !== undefined && <Notice tone="danger" message={problem} />}
+      <Row align="flex-end">
+        <Column grow>
+          <Input growing label={t('addComment')} placeholder={t(online ? 'addComment' : 'commentsNeedConnection')} style={{ maxHeight: 160 }} {...input} />
+        </Column>
+        <IconButton label={t('send')} icon={ArrowUp} color="accent" ground="accentSoft" disabled={!online || form.busy} onPress={form.submit} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { Me } from '@standup/contract/me';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useMe } from '../data/use-me.ts';
+import type { ScreenDefinition, ScreenName } from '../navigation/feature.ts';
+import { useColors, useTheme } from '../ui/theme.ts';
+import { useLayout } from '../ui/use-layout.ts';
+import { CrashBoundary } from './crash-boundary.tsx';
+import { tabsFor } from './destinations.ts';
+import { linkingFor } from './linking.ts';
+import { NavigationBar } from './navigation-bar.tsx';
+import { screensFor } from './screens.ts';
+import { useStrings } from './strings.ts';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const STACK = {
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }: { children: ReactElement }) => <CrashBoundary>{children}</CrashBoundary>,
+};
+const DIALOG = { presentation: 'containedTransparentModal', animation: 'fade', contentStyle: { backgroundColor: 'transparent' } } as const;
+
+const stackScreens = (screens: ScreenDefinition[]) => screens.map(({ name, component }) => <Stack.Screen key={name} name={name} component={component} />);
+
+/** Every tab's stack knows every screen, so opening one never leaves the tab. */
+function TabStack({ first }: { first: ScreenName }) {
+  return (
+    <Stack.Navigator {...STACK} initialRouteName={first}>
+      {stackScreens(screensFor(useMe()).filter(({ place }) => place !== 'dialog'))}
+    </Stack.Navigator>
+  );
+}
+
+function Tabs() {
+  const tabBarPosition = useLayout().navigation === 'tabs' ? 'bottom' : 'left';
+  return (
+    <Tab.Navigator backBehavior="fullHistory" tabBar={(props) => <NavigationBar {...props} />} screenOptions={{ headerShown: false, tabBarPosition }}>
+      {tabsFor(useMe()).map(({ tab, screen }) => (
+        <Tab.Screen key={tab} name={tab} navigationKey={screen}>
+          {() => <TabStack first={screen} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function SignedInScreens() {
+  return (
+    <Stack.Navigator {...STACK}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Group screenOptions={DIALOG}>{stackScreens(screensFor(useMe()).filter(({ place }) => place === 'dialog'))}</Stack.Group>
+    </Stack.Navigator>
+  );
+}
+
+export function SignedOutScreens() {
+  return <Stack.Navigator {...STACK}>{stackScreens(screensFor(null))}</Stack.Navigator>;
+}
+
+export function Navigation({ me, children }: { me: Me | null; children: ReactNode }) {
+  const t = useStrings();
+  const { canvas } = useColors();
+  const base = useTheme().scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = useMemo(() => ({ ...base, colors: { ...base.colors, background: canvas } }), [base, canvas]);
+  const linking = useMemo(() => linkingFor(me), [me]);
+  const formatter = (options?: { title?: string }) => (options?.title ? t('pageTitle', { title: options.title }) : t('appName'));
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter }}>
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,28 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from './theme.ts';
+import { type ColorName, radius, type Tone, tones } from './tokens.ts';
+
+export type Glyph = LucideIcon;
+
+export function Icon({ glyph: Drawing, size = 20, color = 'textMuted' }: { glyph: Glyph; size?: number; color?: ColorName }) {
+  return (
+    <View aria-hidden>
+      <Drawing size={size} color={useColors()[color]} />
+    </View>
+  );
+}
+
+/** An icon on its tone's tint, to lead a row or an empty state. */
+export function IconTile({ glyph, tone = 'neutral', size = 36 }: { glyph: Glyph; tone?: Tone; size?: number }) {
+  const { ink, tint } = tones[tone];
+  return (
+    <View style={[styles.tile, { width: size, height: size, backgroundColor: useColors()[tint] }]}>
+      <Icon glyph={glyph} size={size / 2} color={ink} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: radius.control, alignItems: 'center', justifyContent: 'center' },
+});

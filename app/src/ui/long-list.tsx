@@ -1,0 +1,42 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRefreshControl } from './screen.tsx';
+import { themedStyles } from './theme.ts';
+import { radius } from './tokens.ts';
+
+interface Props<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem' | 'onRefresh'> {
+  items: readonly Item[];
+  keyExtractor: (item: Item) => string;
+  renderRow: (item: Item, index: number) => ReactElement;
+  /** `grouped` draws the rows as one card with hairlines. `plain` leaves their look to them. */
+  look?: 'grouped' | 'plain';
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** Draws only the rows in view. Put it in a `Screen` with `scroll={false}`. Rows are recycled, so they keep no state. */
+export function LongList<Item>({ items, renderRow, look = 'grouped', onRefresh, ...props }: Props<Item>) {
+  const styles = useStyles();
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={useRefreshControl(onRefresh)}
+      contentContainerStyle={styles.content}
+      {...props}
+      data={items}
+      renderItem={({ item, index }) => (
+        <View style={look === 'grouped' && [styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
+          {renderRow(item, index)}
+        </View>
+      )}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  content: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 32 },
+  row: { backgroundColor: colors.surface, borderColor: colors.hairline, borderWidth: StyleSheet.hairlineWidth, borderTopWidth: 0, overflow: 'hidden' },
+  first: { borderTopWidth: StyleSheet.hairlineWidth, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+}));
