@@ -2,7 +2,10 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <meta name="theme-color" content="#F6F6F9" />
     <title>Standup</title>
     <link rel="preload" href="/fonts/inter-latin.woff2" as="font" type="font/woff2" crossorigin />
@@ -21,14 +24,34 @@
         src: url(/fonts/inter-latin.woff2) format('woff2');
         unicode-range: U+0-FF, U+131, U+152-153, U+300-30A, U+2000-206F, U+20AC, U+2122, U+2212;
       }
-      html { background: #f6f6f9; -webkit-font-smoothing: antialiased; }
-      @media (prefers-color-scheme: dark) { html { background: #0e0f14; } }
-      html, body, #root { height: 100%; }
-      body { overflow: hidden; }
-      #root { display: flex; }
-      :focus-visible { outline: 2px solid var(--focus); outline-offset: -2px; }
+      html {
+        background: #f6f6f9;
+        -webkit-font-smoothing: antialiased;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          background: #0e0f14;
+        }
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid var(--focus);
+        outline-offset: -2px;
+      }
       /* A second ring keeps the focus visible on a button of the same colour. */
-      button:focus-visible { box-shadow: inset 0 0 0 4px Canvas; }
+      button:focus-visible {
+        box-shadow: inset 0 0 0 4px Canvas;
+      }
     </style>
   </head>
   <body>

@@ -6,11 +6,16 @@ const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 for (const platform of process.argv.slice(2)) {
   // Hermes ships no compiler for Linux on Arm.
-  const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  execFileSync(process.execPath, [expo, 'export', '--platform', platform, '--output-dir', `dist/${platform}`, ...bytecode], {
-    cwd: new URL('..', import.meta.url),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  const bytecode =
+    process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  execFileSync(
+    process.execPath,
+    [expo, 'export', '--platform', platform, '--output-dir', `dist/${platform}`, ...bytecode],
+    {
+      cwd: new URL('..', import.meta.url),
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
   console.log(`Exported the app for ${platform}`);
 }

@@ -22,8 +22,14 @@ const openBlocker = v.object({
 export type OpenBlocker = v.InferOutput<typeof openBlocker>;
 
 export const blockers = {
-  mine: route('GET', '/api/blockers', "One's own open blockers, oldest first").input(noInput).output(listOf(openBlocker)),
-  ofTeam: route('GET', '/api/teams/{id}/blockers', "A team's open blockers, oldest first").input(byId).output(listOf(openBlocker)),
-  resolve: route('POST', '/api/blockers/{id}/resolve', 'Resolve a blocker').input(byId).output(done),
+  mine: route('GET', '/api/blockers', "One's own open blockers, oldest first")
+    .input(noInput)
+    .output(listOf(openBlocker)),
+  ofTeam: route('GET', '/api/teams/{id}/blockers', "A team's open blockers, oldest first")
+    .input(byId)
+    .output(listOf(openBlocker)),
+  resolve: route('POST', '/api/blockers/{id}/resolve', 'Resolve a blocker')
+    .input(byId)
+    .output(done),
   reopen: route('POST', '/api/blockers/{id}/reopen', 'Reopen a blocker').input(byId).output(done),
 };

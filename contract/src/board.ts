@@ -16,7 +16,9 @@ const row = v.object({
   deadlineTime: v.nullable(localTime),
   ...posting.entries,
   /** Null before the post, and for an admin who does not lead the team. */
-  update: v.nullable(v.object({ id: uuid, firstLine: v.string(), openBlockers: v.number(), readState })),
+  update: v.nullable(
+    v.object({ id: uuid, firstLine: v.string(), openBlockers: v.number(), readState }),
+  ),
 });
 export type BoardRow = v.InferOutput<typeof row>;
 

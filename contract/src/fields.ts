@@ -3,8 +3,14 @@ import { lengthOf, LIMITS } from '@standup/domain/limits';
 import * as v from 'valibot';
 
 export const id = v.pipe(v.string(), v.uuid('Use a UUID'), v.toLowerCase());
-export const calendarDate = v.pipe(v.string(), v.check(isCalendarDate, 'Use a real date, written YYYY-MM-DD'));
-export const wallTime = v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time written HH:MM'));
+export const calendarDate = v.pipe(
+  v.string(),
+  v.check(isCalendarDate, 'Use a real date, written YYYY-MM-DD'),
+);
+export const wallTime = v.pipe(
+  v.string(),
+  v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time written HH:MM'),
+);
 
 /** PostgreSQL stores neither NUL nor half of a surrogate pair. */
 const isStorable = (value: string) => !value.includes('\0') && !/\p{Surrogate}/u.test(value);
@@ -14,7 +20,10 @@ export function text(limit: number) {
   return v.pipe(
     v.string(),
     v.trim(),
-    v.check((value) => lengthOf(value) <= limit, `Use at most ${limit.toLocaleString('en')} characters`),
+    v.check(
+      (value) => lengthOf(value) <= limit,
+      `Use at most ${limit.toLocaleString('en')} characters`,
+    ),
     v.check(isStorable, 'Remove the characters that are not text'),
   );
 }

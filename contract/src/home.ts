@@ -1,4 +1,10 @@
-import { DAY_KINDS, DAY_STATUSES, LEAVE_KINDS, LEAVE_PARTS, TIMINGS } from '@standup/domain/vocabulary';
+import {
+  DAY_KINDS,
+  DAY_STATUSES,
+  LEAVE_KINDS,
+  LEAVE_PARTS,
+  TIMINGS,
+} from '@standup/domain/vocabulary';
 import * as v from 'valibot';
 import { noInput } from './fields.ts';
 import { focusItem } from './focus.ts';
@@ -31,14 +37,20 @@ const overview = v.object({
   bestStreak: v.number(),
   xp: v.number(),
   unreadNotifications: v.number(),
-  update: v.nullable(v.object({ id: uuid, shared: v.boolean(), ...updateText.entries, ...posting.entries })),
+  update: v.nullable(
+    v.object({ id: uuid, shared: v.boolean(), ...updateText.entries, ...posting.entries }),
+  ),
   /** The seven days that end with the work date. */
-  recentDays: v.array(v.object({ date, status: v.picklist(DAY_STATUSES), timing: v.nullable(v.picklist(TIMINGS)) })),
+  recentDays: v.array(
+    v.object({ date, status: v.picklist(DAY_STATUSES), timing: v.nullable(v.picklist(TIMINGS)) }),
+  ),
   /** From the work date on, so that a device needs neither a connection nor a zone table. */
   schedule: v.array(scheduledDay),
 });
 export type Home = v.InferOutput<typeof overview>;
 
 export const home = {
-  get: route('GET', '/api/home', 'Today, the streak, focus items and the coming weeks').input(noInput).output(overview),
+  get: route('GET', '/api/home', 'Today, the streak, focus items and the coming weeks')
+    .input(noInput)
+    .output(overview),
 };

@@ -17,5 +17,7 @@ const profile = v.object({
 export type Me = v.InferOutput<typeof profile>;
 
 export const me = {
-  get: route('GET', '/api/me', 'The signed-in person, their teams and their plan').input(noInput).output(profile),
+  get: route('GET', '/api/me', 'The signed-in person, their teams and their plan')
+    .input(noInput)
+    .output(profile),
 };

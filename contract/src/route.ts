@@ -11,6 +11,11 @@ export interface RouteMeta {
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
-export function route(method: Method, path: `/${string}`, summary: string, meta?: Partial<RouteMeta>) {
+export function route(
+  method: Method,
+  path: `/${string}`,
+  summary: string,
+  meta?: Partial<RouteMeta>,
+) {
   return oc.$meta<RouteMeta>({ access: 'signed-in', ...meta }).route({ method, path, summary });
 }

@@ -9,7 +9,11 @@ const delivery = { cookie: v.optional(v.boolean(), false) };
 
 export const passwordForm = v.object({
   identifier,
-  password: v.pipe(v.string(), v.nonEmpty('Enter your password'), v.maxLength(1024, 'That password is too long')),
+  password: v.pipe(
+    v.string(),
+    v.nonEmpty('Enter your password'),
+    v.maxLength(1024, 'That password is too long'),
+  ),
 });
 
 const signedIn = v.object({ token: v.optional(v.string()) });

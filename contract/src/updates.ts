@@ -8,7 +8,11 @@ import { focusMark } from './focus.ts';
 import { date, instant, localTime, named, uuid } from './replies.ts';
 import { route } from './route.ts';
 
-export const updateText = v.object({ finished: v.string(), next: v.string(), blockers: v.string() });
+export const updateText = v.object({
+  finished: v.string(),
+  next: v.string(),
+  blockers: v.string(),
+});
 
 const field = v.optional(text(LIMITS.updateField), '');
 
@@ -66,14 +70,27 @@ export const update = v.object({
 });
 export type Update = v.InferOutput<typeof update>;
 
-const posted = v.object({ id: uuid, workDate: date, shared: v.boolean(), ...posting.entries, xpGained: v.number() });
+const posted = v.object({
+  id: uuid,
+  workDate: date,
+  shared: v.boolean(),
+  ...posting.entries,
+  xpGained: v.number(),
+});
 export type Posted = v.InferOutput<typeof posted>;
 
 export const updates = {
   post: route('POST', '/api/updates', "Post the day's update").input(writing).output(posted),
   get: route('GET', '/api/updates/{id}', 'An update with its comments').input(byId).output(update),
-  edit: route('PUT', '/api/updates/{id}', 'Edit an update before its date closes').input(writing).output(update),
+  edit: route('PUT', '/api/updates/{id}', 'Edit an update before its date closes')
+    .input(writing)
+    .output(update),
   markRead: route('POST', '/api/updates/{id}/read', 'Mark an update read, at the revision seen')
-    .input(v.object({ id, revision: v.optional(v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(1e9))) }))
+    .input(
+      v.object({
+        id,
+        revision: v.optional(v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(1e9))),
+      }),
+    )
     .output(update),
 };

@@ -26,7 +26,9 @@ export function planBlockers(
   const texts = blockerLinesOf(update.blockers);
   const listed = new Set(update.listedIds);
   const stillOpen = new Map(
-    records.filter(({ id, open }) => open && !listed.has(id)).map((record) => [lineKey(record.text), record]),
+    records
+      .filter(({ id, open }) => open && !listed.has(id))
+      .map((record) => [lineKey(record.text), record]),
   );
   const { lines, removed } = reconcileLines(
     records.filter(({ id }) => listed.has(id)),
@@ -37,7 +39,9 @@ export function planBlockers(
   const plan: BlockerPlan = {
     ids: [],
     save: [],
-    withdraw: removed.filter(({ open, updateId }) => open && updateId === update.id).map(({ id }) => id),
+    withdraw: removed
+      .filter(({ open, updateId }) => open && updateId === update.id)
+      .map(({ id }) => id),
   };
   for (const text of texts) {
     const repeated = stillOpen.get(lineKey(text));

@@ -44,7 +44,8 @@ const NOTHING: Omit<DayOutcome, 'status'> = {
 };
 
 function withoutPost({ day, closed, excused }: DayFacts): DayOutcome {
-  if (!day.plan.shift) return { ...NOTHING, status: day.plan.kind === 'holiday' ? 'holiday' : 'off' };
+  if (!day.plan.shift)
+    return { ...NOTHING, status: day.plan.kind === 'holiday' ? 'holiday' : 'off' };
   if (!day.shift) return { ...NOTHING, status: 'leave' };
   if (!closed) return { ...NOTHING, status: 'pending' };
   if (excused) return { ...NOTHING, status: 'off' };

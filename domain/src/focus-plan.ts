@@ -62,14 +62,25 @@ export function planFocus(
   for (const item of earlier.filter(({ state }) => state === 'carried')) {
     const key = lineKey(item.text);
     const copy = copies.get(key) ?? ownByKey.get(key) ?? create(item.text);
-    copies.set(key, { ...copy, carriedFromId: item.id, timesCarried: Math.max(copy.timesCarried, item.timesCarried + 1) });
+    copies.set(key, {
+      ...copy,
+      carriedFromId: item.id,
+      timesCarried: Math.max(copy.timesCarried, item.timesCarried + 1),
+    });
   }
 
   const { lines, removed } = reconcileLines(
-    own.filter((item) => !copies.has(lineKey(item.text))).map((item) => ({ item, text: item.text, open: item.state === 'open' })),
+    own
+      .filter((item) => !copies.has(lineKey(item.text)))
+      .map((item) => ({ item, text: item.text, open: item.state === 'open' })),
     linesOf(next).filter((line) => !copies.has(lineKey(line))),
   );
-  const typed = lines.map(({ text, record }) => ({ ...(record?.item ?? create(text)), text, carriedFromId: null, timesCarried: 0 }));
+  const typed = lines.map(({ text, record }) => ({
+    ...(record?.item ?? create(text)),
+    text,
+    carriedFromId: null,
+    timesCarried: 0,
+  }));
 
   return {
     save: [

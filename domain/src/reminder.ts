@@ -4,7 +4,10 @@ import type { WorkDay } from './work-day.ts';
 import { instantAt } from './zone.ts';
 
 /** When to remind someone on a day: at their chosen time, or else as their work starts. Null on a free day. */
-export function reminderAt({ plan, shift, leave }: WorkDay, chosen: WallTime | null): Instant | null {
+export function reminderAt(
+  { plan, shift, leave }: WorkDay,
+  chosen: WallTime | null,
+): Instant | null {
   if (!shift || !plan.shift) return null;
   const { start, middle, end } = spanOf(plan.shift);
   let minutes = chosen ? minutesOf(chosen) : start;

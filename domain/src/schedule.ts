@@ -1,4 +1,11 @@
-import { addDays, type CalendarDate, type DateRange, isWithin, SATURDAY, weekdayOf } from './calendar-date.ts';
+import {
+  addDays,
+  type CalendarDate,
+  type DateRange,
+  isWithin,
+  SATURDAY,
+  weekdayOf,
+} from './calendar-date.ts';
 import type { Shift, WeeklyShift } from './shift.ts';
 import type { Instant } from './time.ts';
 import type { DayKind, LeaveKind, LeavePart } from './vocabulary.ts';

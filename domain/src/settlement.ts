@@ -32,18 +32,29 @@ export interface Settlement {
   nextCloseAt: Instant | null;
 }
 
-export function isLocked({ lockedThrough }: Pick<Ledger, 'lockedThrough'>, date: CalendarDate): boolean {
+export function isLocked(
+  { lockedThrough }: Pick<Ledger, 'lockedThrough'>,
+  date: CalendarDate,
+): boolean {
   return lockedThrough !== null && date <= lockedThrough;
 }
 
 function streakAfter({ streak, recorded }: Ledger, records: DayRecord[]): Streak | null {
-  const changed = records.filter((record) => record.streakEffect !== (recorded[record.date]?.streakEffect ?? 'skip'));
-  const reachesBack = changed.some((record) => streak.lastDate !== null && record.date <= streak.lastDate);
+  const changed = records.filter(
+    (record) => record.streakEffect !== (recorded[record.date]?.streakEffect ?? 'skip'),
+  );
+  const reachesBack = changed.some(
+    (record) => streak.lastDate !== null && record.date <= streak.lastDate,
+  );
   return reachesBack ? null : continueStreak(streak, changed);
 }
 
 /** Works out the records of the given days, and of every day that has closed since the last time. */
-export function settle(ledger: Ledger, { dates = [], plans = [] }: DaysToSettle, now: Instant): Settlement {
+export function settle(
+  ledger: Ledger,
+  { dates = [], plans = [] }: DaysToSettle,
+  now: Instant,
+): Settlement {
   const imposed = Object.fromEntries(plans.map((plan) => [plan.date, plan]));
   const schedule = { ...ledger, recorded: { ...ledger.recorded, ...imposed } };
   const today = workDayAt(schedule, now);
@@ -58,10 +69,13 @@ export function settle(ledger: Ledger, { dates = [], plans = [] }: DaysToSettle,
     // An open day with nothing on it gets no record, so that schedule edits still reach it.
     if (!closed && !schedule.recorded[date] && submissions.length === 0 && !correction) continue;
     if (isLocked(ledger, date) && !due.includes(date)) continue;
-    records.push(recordOf(ledger, { day: workDayOn(schedule, date), submissions, correction, closed }));
+    records.push(
+      recordOf(ledger, { day: workDayOn(schedule, date), submissions, correction, closed }),
+    );
   }
 
-  const hasLeft = ledger.lastDay !== null && closedThrough >= ledger.lastDay && !schedule.recorded[today.date];
+  const hasLeft =
+    ledger.lastDay !== null && closedThrough >= ledger.lastDay && !schedule.recorded[today.date];
   return {
     records,
     xpGained: records.reduce((sum, { date, xp }) => sum + xp - (ledger.recorded[date]?.xp ?? 0), 0),

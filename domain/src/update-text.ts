@@ -15,7 +15,11 @@ interface Revised extends Written {
   otherTexts: UpdateText[];
 }
 
-export const textOf = ({ finished, next, blockers }: UpdateText): UpdateText => ({ finished, next, blockers });
+export const textOf = ({ finished, next, blockers }: UpdateText): UpdateText => ({
+  finished,
+  next,
+  blockers,
+});
 
 export const isSameText = (first: UpdateText, second: UpdateText) =>
   UPDATE_FIELDS.every((field) => first[field] === second[field]);
@@ -33,6 +37,10 @@ export function afterEdit<Update extends Revised>(update: Update, edit: Written)
 }
 
 /** A second device never saw the first one's text, so the text that loses is kept. */
-export function afterSecondPost<Update extends Revised>(update: Update, post: Written, { editable }: { editable: boolean }): Update {
+export function afterSecondPost<Update extends Revised>(
+  update: Update,
+  post: Written,
+  { editable }: { editable: boolean },
+): Update {
   return editable ? keeping(afterEdit(update, post), update) : keeping(update, post);
 }

@@ -4,7 +4,13 @@ export type Role = (typeof ROLES)[number];
 export const PLANS = ['basic', 'pro'] as const;
 export type Plan = (typeof PLANS)[number];
 
-export const DAY_KINDS = ['outside_employment', 'working_saturday', 'holiday', 'shift', 'off'] as const;
+export const DAY_KINDS = [
+  'outside_employment',
+  'working_saturday',
+  'holiday',
+  'shift',
+  'off',
+] as const;
 export type DayKind = (typeof DAY_KINDS)[number];
 
 export const DAY_STATUSES = ['present', 'absent', 'off', 'holiday', 'leave', 'pending'] as const;

@@ -13,7 +13,8 @@ import { setPassword } from '../src/features/sign-in/passwords.ts';
 import { appointLead, createTeam } from '../src/features/teams/service.ts';
 import type { Scope } from '../src/services.ts';
 
-const between = (least: number, most: number) => v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
+const between = (least: number, most: number) =>
+  v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
 const calendar = { holidayCountry: v.nullish(v.string()), holidayRegion: v.nullish(v.string()) };
 
 export const organisationPlan = v.object({
@@ -23,7 +24,15 @@ export const organisationPlan = v.object({
   cutoffMinutes: v.optional(between(0, LIMITS.cutoffMinutes)),
   ...calendar,
   holidays: v.optional(v.array(calendarDate), []),
-  workingSaturdays: v.optional(v.array(v.pipe(calendarDate, v.check((date) => weekdayOf(date) === SATURDAY, 'Use a Saturday'))), []),
+  workingSaturdays: v.optional(
+    v.array(
+      v.pipe(
+        calendarDate,
+        v.check((date) => weekdayOf(date) === SATURDAY, 'Use a Saturday'),
+      ),
+    ),
+    [],
+  ),
   locations: v.optional(v.array(v.object({ name, timezone: v.string(), ...calendar })), []),
   people: v.array(
     v.object({
@@ -50,9 +59,12 @@ export function buildOrganisation(outer: Scope, input: v.InferInput<typeof organ
     const id = await createOrganisation(scope, plan);
     const teams = new Map<string, string>();
     const locations = new Map<string, string>();
-    for (const location of plan.locations) locations.set(location.name, await createLocation(scope, id, location));
-    for (const { team } of plan.people) if (team && !teams.has(team)) teams.set(team, await createTeam(scope, id, team));
-    for (const date of plan.holidays) await addHoliday(scope, id, { date, name: 'Company holiday' });
+    for (const location of plan.locations)
+      locations.set(location.name, await createLocation(scope, id, location));
+    for (const { team } of plan.people)
+      if (team && !teams.has(team)) teams.set(team, await createTeam(scope, id, team));
+    for (const date of plan.holidays)
+      await addHoliday(scope, id, { date, name: 'Company holiday' });
     for (const date of plan.workingSaturdays) await addWorkingSaturday(scope, id, date);
 
     const people = await addPeople(
@@ -67,7 +79,8 @@ export function buildOrganisation(outer: Scope, input: v.InferInput<typeof organ
     );
     for (const person of people) {
       if (person.password) await setPassword(scope, person.id, person.password);
-      if (person.role === 'lead' && person.teamId) await appointLead(scope, person.teamId, person.id);
+      if (person.role === 'lead' && person.teamId)
+        await appointLead(scope, person.teamId, person.id);
     }
     return {
       id,

@@ -13,7 +13,10 @@ const clockSetting = v.object({
   now: v.nullable(v.pipe(v.string(), v.transform(Date.parse), v.number('Use an ISO 8601 instant'))),
 });
 
-function parsed<Schema extends v.GenericSchema>(schema: Schema, body: unknown): v.InferOutput<Schema> {
+function parsed<Schema extends v.GenericSchema>(
+  schema: Schema,
+  body: unknown,
+): v.InferOutput<Schema> {
   const result = v.safeParse(schema, body);
   if (result.success) return result.output;
   throw invalidField(v.getDotPath(result.issues[0]) ?? '', result.issues[0].message);
@@ -28,9 +31,13 @@ export function addDevControls(server: Server, clock: MovableClock, inbox: Inbox
       await server.runSweeps();
       return { now: isoOf(clock.now()) };
     });
-    http.post('/dev/organisations', ({ body }) => buildOrganisation(beginScope(server.services), parsed(organisationPlan, body)));
+    http.post('/dev/organisations', ({ body }) =>
+      buildOrganisation(beginScope(server.services), parsed(organisationPlan, body)),
+    );
     http.get('/dev/messages', () => ({ items: inbox.messages }));
-    http.get('/dev', (_request, reply) => reply.type('text/html; charset=utf-8').send(inboxPage(inbox.messages)));
+    http.get('/dev', (_request, reply) =>
+      reply.type('text/html; charset=utf-8').send(inboxPage(inbox.messages)),
+    );
     registered();
   });
 }

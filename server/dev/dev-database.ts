@@ -14,13 +14,17 @@ async function holdsAnOrganisation(db: Db): Promise<boolean> {
 /** Creates, marks and migrates the dev database, and refuses one that looks like production's. */
 export async function openDevDatabase(logger: FastifyBaseLogger): Promise<Database> {
   const name = decodeURIComponent(new URL(DATABASE_URL).pathname.slice(1));
-  await onPostgres(async (client) => (await databaseExists(client, name)) || createDatabase(client, name));
+  await onPostgres(
+    async (client) => (await databaseExists(client, name)) || createDatabase(client, name),
+  );
 
   const database = openDatabase(DATABASE_URL, logger);
   if (!(await hasDevelopmentMark(database.db))) {
     if (await holdsAnOrganisation(database.db)) {
       await database.close();
-      throw new SetupProblem(`The database "${name}" holds a real organisation: set DATABASE_URL to another one for development.`);
+      throw new SetupProblem(
+        `The database "${name}" holds a real organisation: set DATABASE_URL to another one for development.`,
+      );
     }
     await database.db.schema.createSchema(DEVELOPMENT_MARK).ifNotExists().execute();
   }

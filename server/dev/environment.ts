@@ -3,7 +3,8 @@ import { existsSync } from 'node:fs';
 const envFile = new URL('../../.env', import.meta.url);
 if (existsSync(envFile)) process.loadEnvFile(envFile);
 
-export const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/standup_dev';
+export const DATABASE_URL =
+  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/standup_dev';
 export const PORT = Number(process.env.PORT ?? 3000);
 export const MIGRATIONS = new URL('../migrations/', import.meta.url);
 

@@ -1,6 +1,7 @@
 import type { SentMessage } from './inbox.ts';
 
-const escaped = (text: string) => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+const escaped = (text: string) =>
+  text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
 const article = ({ channel, to, text, subject }: SentMessage) => `
   <article>

@@ -13,7 +13,8 @@ export class Inbox implements CodeSender {
 
   constructor(private readonly onMessage?: (message: SentMessage) => void) {}
 
-  sendEmail = (to: string, text: string, subject: string) => this.keep({ channel: 'email', to, text, subject });
+  sendEmail = (to: string, text: string, subject: string) =>
+    this.keep({ channel: 'email', to, text, subject });
   sendSms = (to: string, text: string) => this.keep({ channel: 'sms', to, text });
 
   private keep(message: SentMessage): Promise<void> {

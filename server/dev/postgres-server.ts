@@ -8,7 +8,9 @@ export function urlOfDatabase(name: string): string {
 }
 
 /** Connects to the PostgreSQL server itself, to create or drop databases on it. */
-export async function onPostgres<Result>(work: (client: pg.Client) => Promise<Result>): Promise<Result> {
+export async function onPostgres<Result>(
+  work: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
   const client = new pg.Client(urlOfDatabase('postgres'));
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new SetupProblem(
@@ -26,8 +28,14 @@ export async function databaseExists(client: pg.Client, name: string): Promise<b
   return (await client.query('select from pg_database where datname = $1', [name])).rowCount === 1;
 }
 
-export async function createDatabase(client: pg.Client, name: string, template = 'template0'): Promise<void> {
-  await client.query(`create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`);
+export async function createDatabase(
+  client: pg.Client,
+  name: string,
+  template = 'template0',
+): Promise<void> {
+  await client.query(
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
+  );
 }
 
 export async function dropDatabase(client: pg.Client, name: string): Promise<void> {

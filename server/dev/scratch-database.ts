@@ -5,11 +5,19 @@ import { pino } from 'pino';
 import { openDatabase } from '../src/db/database.ts';
 import { migrate } from '../src/db/migrate.ts';
 import { MIGRATIONS } from './environment.ts';
-import { createDatabase, databaseExists, dropDatabase, onPostgres, urlOfDatabase } from './postgres-server.ts';
+import {
+  createDatabase,
+  databaseExists,
+  dropDatabase,
+  onPostgres,
+  urlOfDatabase,
+} from './postgres-server.ts';
 
 /** A migrated database to copy from, named after its migrations so that it is never stale. */
 async function ensureTemplate(client: pg.Client): Promise<string> {
-  const migrations = readdirSync(MIGRATIONS).map((file) => readFileSync(new URL(file, MIGRATIONS), 'utf8'));
+  const migrations = readdirSync(MIGRATIONS).map((file) =>
+    readFileSync(new URL(file, MIGRATIONS), 'utf8'),
+  );
   const name = `standup_template_${hash('sha1', migrations.join()).slice(0, 12)}`;
 
   await client.query('select pg_advisory_lock(hashtext($1))', [name]);
@@ -29,5 +37,8 @@ async function ensureTemplate(client: pg.Client): Promise<string> {
 export async function createScratchDatabase() {
   const name = `standup_scratch_${randomUUID().replaceAll('-', '')}`;
   await onPostgres(async (client) => createDatabase(client, name, await ensureTemplate(client)));
-  return { url: urlOfDatabase(name), drop: () => onPostgres((client) => dropDatabase(client, name)) };
+  return {
+    url: urlOfDatabase(name),
+    drop: () => onPostgres((client) => dropDatabase(client, name)),
+  };
 }

@@ -47,22 +47,38 @@ const replyOptions: FastifyHttpProxyOptions['replyOptions'] = {
   rewriteRequestHeaders: (request, headers) => ({ ...headers, host: request.host }),
 };
 const front = Fastify();
-for (const prefix of SERVER_PREFIXES) await front.register(proxy, { upstream: api, prefix, rewritePrefix: prefix, replyOptions });
-await front.register(proxy, { upstream: api, prefix: '/dev', rewritePrefix: '/dev', preHandler: onlyFromLoopback });
+for (const prefix of SERVER_PREFIXES)
+  await front.register(proxy, { upstream: api, prefix, rewritePrefix: prefix, replyOptions });
+await front.register(proxy, {
+  upstream: api,
+  prefix: '/dev',
+  rewritePrefix: '/dev',
+  preHandler: onlyFromLoopback,
+});
 await front.register(proxy, { upstream: metro, websocket: true, replyOptions });
 await front.listen({ host: forPhone ? '0.0.0.0' : 'localhost', port: PORT });
 
-run('expo/bin/cli', ['start', '--port', String(metroPort), forPhone ? '--lan' : '--localhost'], '../../app/', {
-  CI: undefined,
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
-});
+run(
+  'expo/bin/cli',
+  ['start', '--port', String(metroPort), forPhone ? '--lan' : '--localhost'],
+  '../../app/',
+  {
+    CI: undefined,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_UNSTABLE_HEADLESS: '1',
+  },
+);
 await untilAnswering(`${metro}/status`);
-run('tsx/cli', ['watch', '--clear-screen=false', 'server/dev/start-server.ts'], '../../', { PORT: String(apiPort), PUBLIC_URL: publicUrl });
+run('tsx/cli', ['watch', '--clear-screen=false', 'server/dev/start-server.ts'], '../../', {
+  PORT: String(apiPort),
+  PUBLIC_URL: publicUrl,
+});
 
 if (forPhone) {
   await untilAnswering(`${api}/health`);
   const link = `exp://${host}:${metroPort}/--/connect?server=${encodeURIComponent(publicUrl)}`;
-  console.log(`\nScan this with Expo Go, on the same network:\n\n${renderUnicodeCompact(link)}\n${link}`);
+  console.log(
+    `\nScan this with Expo Go, on the same network:\n\n${renderUnicodeCompact(link)}\n${link}`,
+  );
 }

@@ -10,10 +10,19 @@ import { devSettings } from './settings.ts';
 const logger = pino({ level: 'warn' });
 const database = await openDevDatabase(logger).catch(exitOnSetupProblem);
 const clock = new MovableClock();
-const inbox = new Inbox(({ channel, to, text }) => console.log(`\n[${channel} to ${to}]\n${text}\n`));
+const inbox = new Inbox(({ channel, to, text }) =>
+  console.log(`\n[${channel} to ${to}]\n${text}\n`),
+);
 const settings = devSettings(process.env.PUBLIC_URL ?? `http://localhost:${PORT}`);
 
-const server = createServer({ database, clock, codeSender: inbox, transcriber: null, logger, settings });
+const server = createServer({
+  database,
+  clock,
+  codeSender: inbox,
+  transcriber: null,
+  logger,
+  settings,
+});
 addDevControls(server, clock, inbox);
 await server.start({ host: 'localhost', port: PORT });
 

@@ -10,7 +10,9 @@ const env = readSettings();
 const logger = pino();
 const database = openDatabase(env.DATABASE_URL, logger);
 if (await hasDevelopmentMark(database.db)) {
-  console.error('This is a development database, whose demo passwords are public. Set DATABASE_URL to another one.');
+  console.error(
+    'This is a development database, whose demo passwords are public. Set DATABASE_URL to another one.',
+  );
   process.exit(1);
 }
 await migrate(database, new URL('../migrations/', import.meta.url));

@@ -3,7 +3,12 @@ import * as v from 'valibot';
 const list = (fallback: string) =>
   v.pipe(
     v.optional(v.string(), fallback),
-    v.transform((text) => text.split(',').map((item) => item.trim()).filter(Boolean)),
+    v.transform((text) =>
+      text
+        .split(',')
+        .map((item) => item.trim())
+        .filter(Boolean),
+    ),
   );
 
 const environment = v.object(

@@ -7,7 +7,9 @@ export function serveWebApp(http: FastifyInstance, folder: URL): void {
   void http.register(async (web) => {
     await web.register(serveStatic, { root: folder, wildcard: false });
     web.get('/*', (request, reply) => {
-      const isPage = request.headers.accept?.includes('text/html') && !SERVER_PREFIXES.some((prefix) => request.url.startsWith(`${prefix}/`));
+      const isPage =
+        request.headers.accept?.includes('text/html') &&
+        !SERVER_PREFIXES.some((prefix) => request.url.startsWith(`${prefix}/`));
       return isPage ? reply.sendFile('index.html') : reply.callNotFound();
     });
   });

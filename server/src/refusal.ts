@@ -10,14 +10,18 @@ export class Refusal extends Error {
   }
 }
 
-export const notFound = () => new Refusal(404, 'NOT_FOUND', 'This does not exist, or you cannot see it');
+export const notFound = () =>
+  new Refusal(404, 'NOT_FOUND', 'This does not exist, or you cannot see it');
 
 /** The app shows the message beside the field. */
 export const invalidField = (field: string, message: string) =>
   new Refusal(400, 'INVALID_INPUT', message, { fields: { [field]: message } });
 
 /** A record out of reach answers as a missing one does. */
-export function reachable<Item>(record: Item | null | undefined, allowed: (record: Item) => boolean = () => true): Item {
+export function reachable<Item>(
+  record: Item | null | undefined,
+  allowed: (record: Item) => boolean = () => true,
+): Item {
   if (record == null || !allowed(record)) throw notFound();
   return record;
 }

@@ -38,7 +38,15 @@ export async function startTestServer({
   clock.stoppedAt = Date.parse(SET_UP_AT);
   const inbox = new Inbox();
   const settings = devSettings('');
-  const server = createServer({ database, clock, codeSender: inbox, transcriber: null, logger, settings, ...parts });
+  const server = createServer({
+    database,
+    clock,
+    codeSender: inbox,
+    transcriber: null,
+    logger,
+    settings,
+    ...parts,
+  });
   addDevControls(server, clock, inbox);
   prepare?.(server);
   const url = await server.http.listen({ host: '127.0.0.1', port: 0 });
@@ -65,9 +73,13 @@ export async function startTestServer({
       id,
       token,
       api,
-      post: (fields = {}) => api.updates.post({ id: randomUUID(), finished: 'Did the work', ...fields }),
+      post: (fields = {}) =>
+        api.updates.post({ id: randomUUID(), finished: 'Did the work', ...fields }),
       fetch: async (path: string, init: RequestInit = {}) =>
-        fetch(url + path, { ...init, headers: { authorization: `Bearer ${await token()}`, ...init.headers } }),
+        fetch(url + path, {
+          ...init,
+          headers: { authorization: `Bearer ${await token()}`, ...init.headers },
+        }),
     };
   }
 
@@ -75,7 +87,10 @@ export async function startTestServer({
    * Builds an organisation from `{ key: person }` and returns each person under their key. Everyone
    * is in the team Core and works Monday to Friday, 09:00-17:00, unless they say otherwise.
    */
-  async function organisation<Key extends string>(people: Record<Key, object>, { createdAt = SET_UP_AT, ...options } = {}) {
+  async function organisation<Key extends string>(
+    people: Record<Key, object>,
+    { createdAt = SET_UP_AT, ...options } = {},
+  ) {
     clock.stoppedAt = Date.parse(createdAt);
     const domain = `${randomUUID().slice(0, 8)}.example.com`;
     const cast = Object.entries<object>(people).map(([key, person]) => ({
@@ -86,8 +101,15 @@ export async function startTestServer({
       ...person,
     }));
     const built = await buildOrganisation(scope(), { ...options, people: cast });
-    const actors = Object.fromEntries(cast.map(({ key, name, email }) => [key, { name, email, ...actAs(built.people[email]) }]));
-    return { ...(actors as Record<Key, (typeof actors)[string]>), orgId: built.id, teams: built.teams, locations: built.locations };
+    const actors = Object.fromEntries(
+      cast.map(({ key, name, email }) => [key, { name, email, ...actAs(built.people[email]) }]),
+    );
+    return {
+      ...(actors as Record<Key, (typeof actors)[string]>),
+      orgId: built.id,
+      teams: built.teams,
+      locations: built.locations,
+    };
   }
 
   return {

@@ -68,7 +68,10 @@ export class Accounts {
   /** Finishes any way of signing in, given the reply that ended it. */
   async signIn({ token }: { token?: string }): Promise<void> {
     const serverUrl = this.state.serverUrl ?? '';
-    const me = await connect({ serverUrl, headers: token ? { authorization: `Bearer ${token}` } : {} }).api.me.get();
+    const me = await connect({
+      serverUrl,
+      headers: token ? { authorization: `Bearer ${token}` } : {},
+    }).api.me.get();
     if (token) await this.device.secureStore?.set(TOKEN, token);
     await this.current.set('account', { serverUrl, me });
     this.device.tabs.tellOthers(ACCOUNT_CHANGED);
@@ -99,12 +102,18 @@ export class Accounts {
   private async restore(): Promise<void> {
     const { device, writes } = this;
     await this.state.session?.close();
-    const [account, chosenServer, token = null] = await Promise.all([this.current.get('account'), this.server.get('url'), device.secureStore?.get(TOKEN)]);
+    const [account, chosenServer, token = null] = await Promise.all([
+      this.current.get('account'),
+      this.server.get('url'),
+      device.secureStore?.get(TOKEN),
+    ]);
 
     const onEnded = (code: string) => {
-      if (session) void this.end(session, code === 'ACCOUNT_DEACTIVATED' ? 'deactivated' : 'expired');
+      if (session)
+        void this.end(session, code === 'ACCOUNT_DEACTIVATED' ? 'deactivated' : 'expired');
     };
-    const session: Session | null = account && (await openSession(account, { device, token, writes, onEnded }));
+    const session: Session | null =
+      account && (await openSession(account, { device, token, writes, onEnded }));
     this.show({ ready: true, serverUrl: device.ownServer ?? chosenServer, session, ended: null });
   }
 

@@ -21,7 +21,10 @@ export const KEPT = { meta: { kept: true }, gcTime: Infinity };
 export function createCache(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { retry: (failures, error) => !isRefusal(error) && failures < 2, retryDelay: (failures) => backoffMs(failures) },
+      queries: {
+        retry: (failures, error) => !isRefusal(error) && failures < 2,
+        retryDelay: (failures) => backoffMs(failures),
+      },
       // What may wait goes through the outbox. Anything else should fail at once.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
@@ -29,7 +32,10 @@ export function createCache(): QueryClient {
 }
 
 /** Restores kept queries, then stores each by itself when it changes. Returns how to stop. */
-export async function keepOnDevice(cache: QueryClient, shelf: Shelf<KeptQuery>): Promise<() => void> {
+export async function keepOnDevice(
+  cache: QueryClient,
+  shelf: Shelf<KeptQuery>,
+): Promise<() => void> {
   const stored = new Map<string, Pick<KeptQuery, 'data' | 'updatedAt'>>();
   for (const { format, hash, key, data, updatedAt } of await shelf.all()) {
     if (format !== FORMAT || Date.now() - updatedAt > KEPT_FOR) {
@@ -51,6 +57,8 @@ export async function keepOnDevice(cache: QueryClient, shelf: Shelf<KeptQuery>):
     if (before && before.data === latest.data && latest.updatedAt - before.updatedAt < DAY) return;
     stored.set(hash, latest);
     // A copy that does not fit is no loss. The next change tries again.
-    shelf.set(hash, { format: FORMAT, hash, key: key as QueryKey, ...latest }).catch(() => stored.delete(hash));
+    shelf
+      .set(hash, { format: FORMAT, hash, key: key as QueryKey, ...latest })
+      .catch(() => stored.delete(hash));
   });
 }

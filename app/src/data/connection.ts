@@ -21,12 +21,21 @@ const FILE_TIMEOUT_MS = 10 * 60_000;
 
 export function connect({ serverUrl, headers = {}, ...on }: Options) {
   /** Resolves only with a whole, successful reply from our own server. */
-  async function exchange<Body>(url: string, init: RequestInit, read: (response: Response) => Promise<Body>, timeoutMs: number): Promise<Body> {
+  async function exchange<Body>(
+    url: string,
+    init: RequestInit,
+    read: (response: Response) => Promise<Body>,
+    timeoutMs: number,
+  ): Promise<Body> {
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), timeoutMs);
     let refusal: unknown;
     try {
-      const response = await fetch(url, { ...init, headers: { ...headers, ...init.headers }, signal: timeout.signal });
+      const response = await fetch(url, {
+        ...init,
+        headers: { ...headers, ...init.headers },
+        signal: timeout.signal,
+      });
       const serverTime = response.headers.get('x-server-time');
       if (serverTime === null) throw new Error('A proxy or a Wi-Fi portal answered');
       on.onAnswer?.(Number(serverTime));
@@ -39,7 +48,8 @@ export function connect({ serverUrl, headers = {}, ...on }: Options) {
     } finally {
       clearTimeout(timer);
     }
-    if (refusal.code === 'SIGN_IN_REQUIRED' || refusal.code === 'ACCOUNT_DEACTIVATED') on.onSessionEnded?.(refusal.code);
+    if (refusal.code === 'SIGN_IN_REQUIRED' || refusal.code === 'ACCOUNT_DEACTIVATED')
+      on.onSessionEnded?.(refusal.code);
     throw createORPCErrorFromJson(refusal);
   }
 
@@ -47,16 +57,31 @@ export function connect({ serverUrl, headers = {}, ...on }: Options) {
     url: serverUrl,
     async fetch(request) {
       const body = await request.text();
-      const init = { method: request.method, ...(body && { body, headers: { 'content-type': 'application/json' } }) };
-      const reply = await exchange(request.url, init, (response) => response.text(), JSON_TIMEOUT_MS);
+      const init = {
+        method: request.method,
+        ...(body && { body, headers: { 'content-type': 'application/json' } }),
+      };
+      const reply = await exchange(
+        request.url,
+        init,
+        (response) => response.text(),
+        JSON_TIMEOUT_MS,
+      );
       return new Response(reply, { headers: { 'content-type': 'application/json' } });
     },
   });
 
   return {
     api: createORPCClient<Api>(link),
-    checkHealth: () => exchange(`${serverUrl}/health`, {}, (response) => response.json(), JSON_TIMEOUT_MS / 3),
-    download: (path: string) => exchange(serverUrl + path, {}, async (response) => new Uint8Array(await response.arrayBuffer()), FILE_TIMEOUT_MS),
+    checkHealth: () =>
+      exchange(`${serverUrl}/health`, {}, (response) => response.json(), JSON_TIMEOUT_MS / 3),
+    download: (path: string) =>
+      exchange(
+        serverUrl + path,
+        {},
+        async (response) => new Uint8Array(await response.arrayBuffer()),
+        FILE_TIMEOUT_MS,
+      ),
     upload: <Reply>(path: string, bytes: Uint8Array<ArrayBuffer>) =>
       exchange(
         serverUrl + path,

@@ -24,12 +24,19 @@ export function Loaded<Data>({ query: { data, error, refetch }, skeleton, childr
   if (data !== undefined) {
     return (
       <>
-        {error && online && <Notice tone="danger" message={t('notRefreshed')}>{retry}</Notice>}
+        {error && online && (
+          <Notice tone="danger" message={t('notRefreshed')}>
+            {retry}
+          </Notice>
+        )}
         {children(data)}
       </>
     );
   }
   if (!online) return <EmptyState icon={CloudOff} message={t('needsConnection')} />;
-  if (error) return <EmptyState icon={CircleAlert} tone="danger" message={messageFor(error)} action={retry} />;
+  if (error)
+    return (
+      <EmptyState icon={CircleAlert} tone="danger" message={messageFor(error)} action={retry} />
+    );
   return <Skeleton>{skeleton}</Skeleton>;
 }

@@ -54,8 +54,16 @@ export class Outbox {
 
   /** Resolves once the write is safe on the device, and rejects if the device has no room. */
   async add<Input>(kind: QueuedWrite<Input>, input: Input): Promise<void> {
-    const write = { writeId: this.parts.newId(), kind: kind.kind, record: kind.recordOf(input), input, queuedAt: this.parts.deviceNow() };
-    await this.inTurn(() => this.store({ ...write, position: (this.waiting.at(-1)?.position ?? 0) + 1 }));
+    const write = {
+      writeId: this.parts.newId(),
+      kind: kind.kind,
+      record: kind.recordOf(input),
+      input,
+      queuedAt: this.parts.deviceNow(),
+    };
+    await this.inTurn(() =>
+      this.store({ ...write, position: (this.waiting.at(-1)?.position ?? 0) + 1 }),
+    );
     void this.send();
   }
 
@@ -88,7 +96,8 @@ export class Outbox {
     const held = new Set<string>();
     for (const write of this.waiting) {
       if (!this.isOpen) return;
-      const sent = !held.has(write.record) && !write.failure?.refused && (await this.sendOne(write));
+      const sent =
+        !held.has(write.record) && !write.failure?.refused && (await this.sendOne(write));
       if (!sent) held.add(write.record);
     }
   }
@@ -99,7 +108,10 @@ export class Outbox {
     // A tab that runs a newer release queued it, and will send it.
     if (!kind) return false;
 
-    const stamp = { writeId: write.writeId, queuedMs: Math.max(0, this.parts.deviceNow() - write.queuedAt) };
+    const stamp = {
+      writeId: write.writeId,
+      queuedMs: Math.max(0, this.parts.deviceNow() - write.queuedAt),
+    };
     let reply: unknown;
     try {
       reply = await kind.send(this.parts.context.api, { ...(write.input as object), ...stamp });
@@ -115,9 +127,12 @@ export class Outbox {
 
   private planRetry(): void {
     clearTimeout(this.retryTimer);
-    const refused = new Set(this.waiting.filter(({ failure }) => failure?.refused).map(({ record }) => record));
+    const refused = new Set(
+      this.waiting.filter(({ failure }) => failure?.refused).map(({ record }) => record),
+    );
     if (this.waiting.every(({ record }) => refused.has(record))) this.failedRounds = 0;
-    else if (this.isOpen) this.retryTimer = setTimeout(() => void this.send(), backoffMs(this.failedRounds++));
+    else if (this.isOpen)
+      this.retryTimer = setTimeout(() => void this.send(), backoffMs(this.failedRounds++));
   }
 
   private async hearOtherTab(acknowledged: Acknowledgement | undefined): Promise<void> {
@@ -167,7 +182,9 @@ export class Outbox {
   }
 
   private show(writes: WaitingWrite[]): void {
-    this.waiting = writes.sort((first, second) => first.position - second.position || first.queuedAt - second.queuedAt);
+    this.waiting = writes.sort(
+      (first, second) => first.position - second.position || first.queuedAt - second.queuedAt,
+    );
     this.listeners.forEach((listener) => listener());
   }
 

@@ -15,7 +15,10 @@ export const useOnline = () =>
   );
 
 /** Every call reports whether the server answered. This adds calls for as long as it does not. */
-export function watchReachability(device: Pick<Device, 'onNetworkChange'>, checkHealth: () => Promise<unknown>): () => void {
+export function watchReachability(
+  device: Pick<Device, 'onNetworkChange'>,
+  checkHealth: () => Promise<unknown>,
+): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let misses = 0;
   let watching = true;

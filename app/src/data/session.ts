@@ -40,7 +40,8 @@ export async function openSession(account: Account, { device, token, writes, onE
     onAnswer(serverTime) {
       if (!open) return;
       const latest = serverTime - Date.now();
-      if (Math.abs(latest - offset) > 2 * SECOND) clock.set('offset', latest).catch(() => undefined);
+      if (Math.abs(latest - offset) > 2 * SECOND)
+        clock.set('offset', latest).catch(() => undefined);
       offset = latest;
       onlineManager.setOnline(true);
     },
@@ -48,11 +49,30 @@ export async function openSession(account: Account, { device, token, writes, onE
     onSessionEnded: (code) => open && onEnded(code),
   });
 
-  const context = { api: connection.api, queries: createTanstackQueryUtils(connection.api), cache: createCache() };
-  const outbox = new Outbox({ shelf: shelf.within('outbox'), tabs: device.tabs, kinds: writes, context, newId: device.newId, deviceNow: Date.now });
-  const [stopKeeping] = await Promise.all([keepOnDevice(context.cache, shelf.within('cache')), outbox.open()]);
+  const context = {
+    api: connection.api,
+    queries: createTanstackQueryUtils(connection.api),
+    cache: createCache(),
+  };
+  const outbox = new Outbox({
+    shelf: shelf.within('outbox'),
+    tabs: device.tabs,
+    kinds: writes,
+    context,
+    newId: device.newId,
+    deviceNow: Date.now,
+  });
+  const [stopKeeping] = await Promise.all([
+    keepOnDevice(context.cache, shelf.within('cache')),
+    outbox.open(),
+  ]);
   const sendIf = (ready: boolean) => ready && void outbox.send();
-  const stops = [stopKeeping, watchReachability(device, connection.checkHealth), onlineManager.subscribe(sendIf), focusManager.subscribe(sendIf)];
+  const stops = [
+    stopKeeping,
+    watchReachability(device, connection.checkHealth),
+    onlineManager.subscribe(sendIf),
+    focusManager.subscribe(sendIf),
+  ];
   void outbox.send();
 
   return {

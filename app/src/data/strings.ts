@@ -7,7 +7,8 @@ export const useDataStrings = defineStrings('data', {
   unreachable: "Can't reach the server. Check your connection and try again.",
   needsConnection: 'This needs a connection. It will load when you are back online.',
   serverError: 'Something went wrong on the server.',
-  storageFull: "This device's storage is full, so this could not be saved. Free some space and try again.",
+  storageFull:
+    "This device's storage is full, so this could not be saved. Free some space and try again.",
   notRefreshed: 'This could not be refreshed, so it may be out of date.',
   retry: 'Retry',
 });

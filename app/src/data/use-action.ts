@@ -11,7 +11,10 @@ interface Options<Input, Reply> {
 }
 
 /** Something done with one press. A failure shows as a toast, with Retry where that could help. */
-export function useAction<Reply, Input = void>(act: (input: Input) => Promise<Reply>, { refreshes = [], onDone }: Options<Input, Reply> = {}) {
+export function useAction<Reply, Input = void>(
+  act: (input: Input) => Promise<Reply>,
+  { refreshes = [], onDone }: Options<Input, Reply> = {},
+) {
   const t = useDataStrings();
   const { cache } = useSession();
   const toast = useToast();
@@ -24,7 +27,9 @@ export function useAction<Reply, Input = void>(act: (input: Input) => Promise<Re
       onDone?.(reply, input);
     },
     onError(error, input) {
-      const action = isRefusal(error) ? undefined : { label: t('retry'), onPress: () => mutate(input) };
+      const action = isRefusal(error)
+        ? undefined
+        : { label: t('retry'), onPress: () => mutate(input) };
       toast({ message: messageFor(error), failed: true, action });
     },
   });

@@ -13,7 +13,12 @@ interface Options<Values, Output> {
   explain?(error: unknown): string | undefined;
 }
 
-export function useForm<Values extends object, Output>({ schema, initial, onSubmit, explain }: Options<Values, Output>) {
+export function useForm<Values extends object, Output>({
+  schema,
+  initial,
+  onSubmit,
+  explain,
+}: Options<Values, Output>) {
   const messageFor = useFailureMessage();
   const [values, setValues] = useState(initial);
   const [errors, setErrors] = useState<Partial<Record<string, string>>>({});
@@ -24,7 +29,9 @@ export function useForm<Values extends object, Output>({ schema, initial, onSubm
 
   /** Leads to the first field with a problem. One that belongs to no field is shown as the failure. */
   function showProblems(problems: [path: string, message: string][]) {
-    const byField = Object.fromEntries(problems.map(([path, message]) => [path.split('.')[0], message]).reverse()) as typeof errors;
+    const byField = Object.fromEntries(
+      problems.map(([path, message]) => [path.split('.')[0], message]).reverse(),
+    ) as typeof errors;
     const first = [...fields.keys()].find((name) => byField[name]);
     setErrors(byField);
     if (first) fields.get(first)?.focus();
@@ -35,7 +42,8 @@ export function useForm<Values extends object, Output>({ schema, initial, onSubm
     if (submitting.current) return;
     setFailure(undefined);
     const result = v.safeParse(schema, values);
-    if (!result.success) return showProblems(result.issues.map((issue) => [v.getDotPath(issue) ?? '', issue.message]));
+    if (!result.success)
+      return showProblems(result.issues.map((issue) => [v.getDotPath(issue) ?? '', issue.message]));
 
     setErrors({});
     setBusy((submitting.current = true));
@@ -50,7 +58,10 @@ export function useForm<Values extends object, Output>({ schema, initial, onSubm
   }
 
   function set(change: Partial<Values> | ((current: Values) => Partial<Values>)) {
-    setValues((current) => ({ ...current, ...(typeof change === 'function' ? change(current) : change) }));
+    setValues((current) => ({
+      ...current,
+      ...(typeof change === 'function' ? change(current) : change),
+    }));
     setErrors({});
   }
 

@@ -10,7 +10,10 @@ export const MeContext = createContext<Me | null>(null);
 /** The shell watches this once, so that a new role or plan reaches every screen. */
 export function useWatchedMe(): Me {
   const { queries, account } = useSession();
-  return useQuery({ ...queries.me.get.queryOptions(), ...KEPT, refetchInterval: MINUTE }).data ?? account.me;
+  return (
+    useQuery({ ...queries.me.get.queryOptions(), ...KEPT, refetchInterval: MINUTE }).data ??
+    account.me
+  );
 }
 
 export function useMe(): Me {

@@ -5,6 +5,8 @@ import { type QueryKey, useQuery, type UseQueryOptions } from '@tanstack/react-q
 export const POLLED = { refetchInterval: 15_000 };
 
 /** A query that rests while its screen is out of sight, and is fetched again when it comes back. */
-export function useScreenQuery<Data, Key extends QueryKey>(options: UseQueryOptions<Data, Error, Data, Key>) {
+export function useScreenQuery<Data, Key extends QueryKey>(
+  options: UseQueryOptions<Data, Error, Data, Key>,
+) {
   return useQuery({ ...options, enabled: useIsFocused() && options.enabled });
 }

@@ -10,5 +10,8 @@ export function useOutbox(): WaitingWrite[] {
 /** The unsent writes of one kind, oldest first, to lay over cached data. */
 export function useWaitingWrites<Input>({ kind }: QueuedWrite<Input>): WaitingWrite<Input>[] {
   const all = useOutbox();
-  return useMemo(() => all.filter((write) => write.kind === kind) as WaitingWrite<Input>[], [all, kind]);
+  return useMemo(
+    () => all.filter((write) => write.kind === kind) as WaitingWrite<Input>[],
+    [all, kind],
+  );
 }

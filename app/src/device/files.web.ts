@@ -12,7 +12,15 @@ export const files: Files = {
       const input = Object.assign(document.createElement('input'), { type: 'file' });
       input.oncancel = input.onchange = () => {
         const file = input.files?.[0];
-        resolve(file ? { name: file.name, size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) } : null);
+        resolve(
+          file
+            ? {
+                name: file.name,
+                size: file.size,
+                read: async () => new Uint8Array(await file.arrayBuffer()),
+              }
+            : null,
+        );
       };
       input.click();
     }),

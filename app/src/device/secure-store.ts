@@ -7,4 +7,8 @@ export interface SecureStore {
   remove(key: string): Promise<void>;
 }
 
-export const secureStore: SecureStore | null = { get: getItemAsync, set: setItemAsync, remove: deleteItemAsync };
+export const secureStore: SecureStore | null = {
+  get: getItemAsync,
+  set: setItemAsync,
+  remove: deleteItemAsync,
+};

@@ -9,12 +9,14 @@ export interface Storage {
   removeUnder(prefix: string): Promise<void>;
 }
 
-const keysUnder = async (prefix: string) => (await sqlite.getAllKeys()).filter((key) => key.startsWith(prefix));
+const keysUnder = async (prefix: string) =>
+  (await sqlite.getAllKeys()).filter((key) => key.startsWith(prefix));
 
 export const storage: Storage = {
   get: (key) => sqlite.getItem(key),
   set: (key, value) => sqlite.setItem(key, value),
   remove: (key) => sqlite.removeItem(key),
-  valuesUnder: async (prefix) => (await sqlite.multiGet(await keysUnder(prefix))).flatMap(([, value]) => value ?? []),
+  valuesUnder: async (prefix) =>
+    (await sqlite.multiGet(await keysUnder(prefix))).flatMap(([, value]) => value ?? []),
   removeUnder: async (prefix) => sqlite.multiRemove(await keysUnder(prefix)),
 };

@@ -8,7 +8,8 @@ export const storage: Storage = {
   get: async (key) => (await get<string>(key, store)) ?? null,
   set: (key, value) => set(key, value, store),
   remove: (key) => del(key, store),
-  valuesUnder: (prefix) => store('readonly', (entries) => promisifyRequest<string[]>(entries.getAll(under(prefix)))),
+  valuesUnder: (prefix) =>
+    store('readonly', (entries) => promisifyRequest<string[]>(entries.getAll(under(prefix)))),
   removeUnder: (prefix) =>
     store('readwrite', (entries) => {
       entries.delete(under(prefix));

@@ -4,7 +4,10 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { addNetworkStateListener } from 'expo-network';
 import type { Device } from './device.ts';
 
-export type System = Pick<Device, 'ownServer' | 'newId' | 'onNetworkChange' | 'copyText' | 'tapLightly'>;
+export type System = Pick<
+  Device,
+  'ownServer' | 'newId' | 'onNetworkChange' | 'copyText' | 'tapLightly'
+>;
 
 export const system: System = {
   ownServer: null,

@@ -13,14 +13,20 @@ export const useNavigator = () => useNavigation<NativeStackNavigationProp<ParamL
 /** The screen's parameters, and a way to change them and the address without leaving it. */
 export function useParams<Name extends ScreenName>(_screen: Name) {
   const { setParams } = useNavigator();
-  return [(useRoute().params ?? {}) as ParamsOf<Name>, setParams as (change: Partial<ParamsOf<Name>>) => void] as const;
+  return [
+    (useRoute().params ?? {}) as ParamsOf<Name>,
+    setParams as (change: Partial<ParamsOf<Name>>) => void,
+  ] as const;
 }
 
 /**
  * What `Panes` shows as its detail, kept in a parameter. Beside the list it changes in place.
  * Where it covers the list it is pushed, so that Back and the swipe return there.
  */
-export function useSelection<Name extends ScreenName>(_screen: Name, param: keyof ParamsOf<Name> & string) {
+export function useSelection<Name extends ScreenName>(
+  _screen: Name,
+  param: keyof ParamsOf<Name> & string,
+) {
   const navigation = useNavigation<NativeStackNavigationProp<Record<string, object>>>();
   const route = useRoute();
   const { twoPanes } = useLayout();

@@ -25,7 +25,11 @@ export function lazyScreen(load: () => Promise<ComponentType>) {
     }, [missing, online]);
 
     if (Component) return <Component />;
-    return <Loaded query={{ data: undefined, error, refetch }} skeleton={null}>{() => null}</Loaded>;
+    return (
+      <Loaded query={{ data: undefined, error, refetch }} skeleton={null}>
+        {() => null}
+      </Loaded>
+    );
   }
 
   return Object.assign(LazyScreen, { preload });

@@ -1,7 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  SafeAreaView,
+} from 'react-native-safe-area-context';
 import { Accounts, AccountsContext, useAccounts } from '../data/accounts.ts';
 import { type Device, DeviceContext } from '../device/device.ts';
 import { KeyboardProvider } from '../ui/keyboard';
@@ -12,14 +16,19 @@ import { SignedInApp } from './signed-in-app.tsx';
 import { ThemeProvider } from './theme-provider.tsx';
 
 focusManager.setEventListener((setFocused) => {
-  const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+  const subscription = AppState.addEventListener('change', (state) =>
+    setFocused(state === 'active'),
+  );
   return () => subscription.remove();
 });
 
 function Window() {
   const { ready, session } = useAccounts();
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1, backgroundColor: useColors().canvas }}>
+    <SafeAreaView
+      edges={['top', 'left', 'right']}
+      style={{ flex: 1, backgroundColor: useColors().canvas }}
+    >
       {session && <SignedInApp key={session.key} session={session} />}
       {ready && !session && (
         <Navigation me={null}>
@@ -31,7 +40,13 @@ function Window() {
 }
 
 export function App({ device }: { device: Device }) {
-  const [accounts] = useState(() => new Accounts(device, features.flatMap(({ writes = [] }) => writes)));
+  const [accounts] = useState(
+    () =>
+      new Accounts(
+        device,
+        features.flatMap(({ writes = [] }) => writes),
+      ),
+  );
   useEffect(() => accounts.start(), [accounts]);
 
   return (

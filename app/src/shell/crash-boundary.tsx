@@ -6,7 +6,14 @@ import { useStrings } from './strings.ts';
 
 function Crashed({ onRetry }: { onRetry: () => void }) {
   const t = useStrings();
-  return <EmptyState icon={CircleAlert} tone="danger" message={t('crashed')} action={<Button label={t('retry')} onPress={onRetry} />} />;
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      tone="danger"
+      message={t('crashed')}
+      action={<Button label={t('retry')} onPress={onRetry} />}
+    />
+  );
 }
 
 /** Keeps one screen's failure from blanking the whole app. */
@@ -18,6 +25,10 @@ export class CrashBoundary extends Component<{ children: ReactNode }> {
   }
 
   override render() {
-    return this.state.crashed ? <Crashed onRetry={() => this.setState({ crashed: false })} /> : this.props.children;
+    return this.state.crashed ? (
+      <Crashed onRetry={() => this.setState({ crashed: false })} />
+    ) : (
+      this.props.children
+    );
   }
 }

@@ -32,17 +32,20 @@ const UNDER_MORE: Destination[][] = [
 ];
 
 const definitions = features.flatMap(({ screens = [] }) => screens);
-const isFor = (me: Me, { screen }: Destination) => definitions.find(({ name }) => name === screen)?.isFor?.(me) ?? true;
+const isFor = (me: Me, { screen }: Destination) =>
+  definitions.find(({ name }) => name === screen)?.isFor?.(me) ?? true;
 
 export function tabsFor(me: Me) {
   const open = TABS.filter((destination) => isFor(me, destination));
-  return open.filter((destination) => open.find(({ tab }) => tab === destination.tab) === destination);
+  return open.filter(
+    (destination) => open.find(({ tab }) => tab === destination.tab) === destination,
+  );
 }
 
 /** In groups, and without whatever already has a tab. */
 export function moreFor(me: Me): Destination[][] {
   const inTabs = tabsFor(me).map(({ screen }) => screen);
-  return UNDER_MORE.map((group) => group.filter((destination) => isFor(me, destination) && !inTabs.includes(destination.screen))).filter(
-    (group) => group.length > 0,
-  );
+  return UNDER_MORE.map((group) =>
+    group.filter((destination) => isFor(me, destination) && !inTabs.includes(destination.screen)),
+  ).filter((group) => group.length > 0);
 }

@@ -1,4 +1,10 @@
-import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
 import type { Me } from '@standup/contract/me';
 import { createURL } from 'expo-linking';
 import { tabsFor } from './destinations.ts';
@@ -16,14 +22,17 @@ function stateShowing(me: Me, leaf: Leaf) {
 
   const tabs = tabsFor(me);
   const own = tabs.find(({ screen }) => screen === leaf.name);
-  const { tab, screen } = own ?? tabs.find((candidate) => candidate.tab === place) ?? { tab: 'more', screen: 'More' };
+  const { tab, screen } = own ??
+    tabs.find((candidate) => candidate.tab === place) ?? { tab: 'more', screen: 'More' };
   const stack = { routes: own ? [leaf] : [{ name: screen }, leaf] };
   return { routes: [{ name: 'Tabs', state: { routes: [{ name: tab, state: stack }] } }] };
 }
 
 /** A screen has one address, whichever tab it is open in. */
 export function linkingFor(me: Me | null): LinkingOptions<ParamListBase> {
-  const flat = { screens: Object.fromEntries(screensFor(me).map(({ name, path }) => [name, path])) };
+  const flat = {
+    screens: Object.fromEntries(screensFor(me).map(({ name, path }) => [name, path])),
+  };
   return {
     prefixes: [createURL('/')],
     getStateFromPath(path) {
@@ -36,7 +45,9 @@ export function linkingFor(me: Me | null): LinkingOptions<ParamListBase> {
       // A tab that has not drawn yet has no stack, and stands for its first screen.
       const screen = (me && tabsFor(me).find(({ tab }) => tab === name)?.screen) ?? name;
       if (!(screen in flat.screens)) return '/';
-      const given = Object.fromEntries(Object.entries(params).filter(([, value]) => value !== undefined));
+      const given = Object.fromEntries(
+        Object.entries(params).filter(([, value]) => value !== undefined),
+      );
       return getPathFromState({ routes: [{ name: screen, params: given }] }, flat);
     },
   };

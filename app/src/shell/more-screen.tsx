@@ -18,7 +18,13 @@ export function MoreScreen() {
       {moreFor(useMe()).map((group) => (
         <RowGroup key={group[0]?.screen}>
           {group.map(({ screen, label, icon }) => (
-            <ListRow key={screen} title={t(label)} leading={<Icon glyph={icon} />} chevron onPress={() => navigation.dispatch(StackActions.push(screen))} />
+            <ListRow
+              key={screen}
+              title={t(label)}
+              leading={<Icon glyph={icon} />}
+              chevron
+              onPress={() => navigation.dispatch(StackActions.push(screen))}
+            />
           ))}
         </RowGroup>
       ))}

@@ -1,4 +1,7 @@
-import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import { CommonActions } from '@react-navigation/native';
 import { use } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -21,17 +24,24 @@ export function NavigationBar({ state, navigation, insets }: BottomTabBarProps) 
   const shape = useLayout().navigation;
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const current = state.routes[state.index];
-  const openUnderMore = current?.name === 'more' && current.state?.routes.find(({ name }) => name !== 'More')?.name;
+  const openUnderMore =
+    current?.name === 'more' && current.state?.routes.find(({ name }) => name !== 'More')?.name;
 
   function openTab(tab: string) {
     // On the tab that is already open, this takes its stack back to the first screen.
-    navigation.emit({ type: 'tabPress', target: state.routes.find(({ name }) => name === tab)?.key, canPreventDefault: true });
+    navigation.emit({
+      type: 'tabPress',
+      target: state.routes.find(({ name }) => name === tab)?.key,
+      canPreventDefault: true,
+    });
     if (current?.name !== tab) navigation.navigate(tab);
   }
 
   function openUnfolded(screen: string) {
     const stack = { routes: [{ name: 'More' }, { name: screen }] };
-    const routes = state.routes.map((route) => (route.name === 'more' ? { ...route, state: stack } : route));
+    const routes = state.routes.map((route) =>
+      route.name === 'more' ? { ...route, state: stack } : route,
+    );
     navigation.dispatch(CommonActions.reset({ ...state, routes }));
     navigation.navigate('more');
   }
@@ -39,7 +49,14 @@ export function NavigationBar({ state, navigation, insets }: BottomTabBarProps) 
   const tabs = tabsFor(me)
     .filter(({ tab }) => shape !== 'sidebar' || tab !== 'more')
     .map(({ tab, label, icon }) => (
-      <NavigationItem key={tab} shape={shape} label={t(label)} icon={icon} current={current?.name === tab} onPress={() => openTab(tab)} />
+      <NavigationItem
+        key={tab}
+        shape={shape}
+        label={t(label)}
+        icon={icon}
+        current={current?.name === tab}
+        onPress={() => openTab(tab)}
+      />
     ));
 
   return (
@@ -63,7 +80,14 @@ export function NavigationBar({ state, navigation, insets }: BottomTabBarProps) 
               {moreFor(me).map((group) => (
                 <Column key={group[0]?.screen}>
                   {group.map(({ screen, label, icon }) => (
-                    <NavigationItem key={screen} shape={shape} label={t(label)} icon={icon} current={openUnderMore === screen} onPress={() => openUnfolded(screen)} />
+                    <NavigationItem
+                      key={screen}
+                      shape={shape}
+                      label={t(label)}
+                      icon={icon}
+                      current={openUnderMore === screen}
+                      onPress={() => openUnfolded(screen)}
+                    />
                   ))}
                 </Column>
               ))}

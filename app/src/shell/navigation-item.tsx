@@ -16,11 +16,17 @@ interface Props {
 export function NavigationItem({ shape, label, icon, current, onPress }: Props) {
   const colors = useColors();
   const ink = current ? 'accent' : 'textMuted';
-  const meaning = Platform.OS === 'web' ? { 'aria-current': current && 'page' } : { 'aria-selected': current };
+  const meaning =
+    Platform.OS === 'web' ? { 'aria-current': current && 'page' } : { 'aria-selected': current };
 
   if (shape === 'sidebar') {
     return (
-      <Tappable {...meaning} {...(current && { ground: 'accentSoft', pressedGround: 'accentSoft' })} onPress={onPress} style={styles.line}>
+      <Tappable
+        {...meaning}
+        {...(current && { ground: 'accentSoft', pressedGround: 'accentSoft' })}
+        onPress={onPress}
+        style={styles.line}
+      >
         <Icon glyph={icon} size={18} color={ink} />
         <Text preset="secondary" weight={current ? 'strong' : 'medium'} color={ink}>
           {label}
@@ -29,10 +35,20 @@ export function NavigationItem({ shape, label, icon, current, onPress }: Props) 
     );
   }
   return (
-    <Tappable {...meaning} pressedGround="clear" onPress={onPress} style={[styles.stacked, shape === 'rail' && styles.inRail]}>
+    <Tappable
+      {...meaning}
+      pressedGround="clear"
+      onPress={onPress}
+      style={[styles.stacked, shape === 'rail' && styles.inRail]}
+    >
       {({ pressed }) => (
         <>
-          <View style={[styles.pill, (current || pressed) && { backgroundColor: colors[current ? 'accentSoft' : 'fill'] }]}>
+          <View
+            style={[
+              styles.pill,
+              (current || pressed) && { backgroundColor: colors[current ? 'accentSoft' : 'fill'] },
+            ]}
+          >
             <Icon glyph={icon} color={ink} />
           </View>
           <Text preset="caption" color={ink} allowFontScaling={false} style={styles.fixedSize}>
@@ -45,11 +61,31 @@ export function NavigationItem({ shape, label, icon, current, onPress }: Props) 
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: TOUCH_TARGET, paddingHorizontal: 12, borderRadius: radius.control },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 12,
+    borderRadius: radius.control,
+  },
   // Tabs share the width by their content, so that six labels fit a small phone uncut.
-  stacked: { flexGrow: 1, minWidth: TOUCH_TARGET, alignItems: 'center', gap: 2, paddingVertical: 8, borderRadius: radius.control },
+  stacked: {
+    flexGrow: 1,
+    minWidth: TOUCH_TARGET,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 8,
+    borderRadius: radius.control,
+  },
   inRail: { flexGrow: 0 },
-  pill: { width: TOUCH_TARGET, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: 14 },
+  pill: {
+    width: TOUCH_TARGET,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 14,
+  },
   // As in the systems' own tab bars, which have no room for large text.
   fixedSize: { fontSize: typeScale.caption.size, lineHeight: typeScale.caption.line },
 });

@@ -19,11 +19,20 @@ const Tab = createBottomTabNavigator();
 
 const STACK = {
   screenOptions: { headerShown: false },
-  screenLayout: ({ children }: { children: ReactElement }) => <CrashBoundary>{children}</CrashBoundary>,
+  screenLayout: ({ children }: { children: ReactElement }) => (
+    <CrashBoundary>{children}</CrashBoundary>
+  ),
 };
-const DIALOG = { presentation: 'containedTransparentModal', animation: 'fade', contentStyle: { backgroundColor: 'transparent' } } as const;
+const DIALOG = {
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
 
-const stackScreens = (screens: ScreenDefinition[]) => screens.map(({ name, component }) => <Stack.Screen key={name} name={name} component={component} />);
+const stackScreens = (screens: ScreenDefinition[]) =>
+  screens.map(({ name, component }) => (
+    <Stack.Screen key={name} name={name} component={component} />
+  ));
 
 /** Every tab's stack knows every screen, so opening one never leaves the tab. */
 function TabStack({ first }: { first: ScreenName }) {
@@ -37,7 +46,11 @@ function TabStack({ first }: { first: ScreenName }) {
 function Tabs() {
   const tabBarPosition = useLayout().navigation === 'tabs' ? 'bottom' : 'left';
   return (
-    <Tab.Navigator backBehavior="fullHistory" tabBar={(props) => <NavigationBar {...props} />} screenOptions={{ headerShown: false, tabBarPosition }}>
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      tabBar={(props) => <NavigationBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition }}
+    >
       {tabsFor(useMe()).map(({ tab, screen }) => (
         <Tab.Screen key={tab} name={tab} navigationKey={screen}>
           {() => <TabStack first={screen} />}
@@ -51,7 +64,9 @@ export function SignedInScreens() {
   return (
     <Stack.Navigator {...STACK}>
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Group screenOptions={DIALOG}>{stackScreens(screensFor(useMe()).filter(({ place }) => place === 'dialog'))}</Stack.Group>
+      <Stack.Group screenOptions={DIALOG}>
+        {stackScreens(screensFor(useMe()).filter(({ place }) => place === 'dialog'))}
+      </Stack.Group>
     </Stack.Navigator>
   );
 }
@@ -64,9 +79,13 @@ export function Navigation({ me, children }: { me: Me | null; children: ReactNod
   const t = useStrings();
   const { canvas } = useColors();
   const base = useTheme().scheme === 'dark' ? DarkTheme : DefaultTheme;
-  const theme = useMemo(() => ({ ...base, colors: { ...base.colors, background: canvas } }), [base, canvas]);
+  const theme = useMemo(
+    () => ({ ...base, colors: { ...base.colors, background: canvas } }),
+    [base, canvas],
+  );
   const linking = useMemo(() => linkingFor(me), [me]);
-  const formatter = (options?: { title?: string }) => (options?.title ? t('pageTitle', { title: options.title }) : t('appName'));
+  const formatter = (options?: { title?: string }) =>
+    options?.title ? t('pageTitle', { title: options.title }) : t('appName');
 
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter }}>

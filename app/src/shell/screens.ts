@@ -10,5 +10,7 @@ const all: ScreenDefinition[] = [
 
 /** With nobody signed in, the screens that come before sign-in. */
 export function screensFor(me: Me | null): ScreenDefinition[] {
-  return all.filter(({ place, isFor }) => (me ? place !== 'signed-out' && (isFor?.(me) ?? true) : place === 'signed-out'));
+  return all.filter(({ place, isFor }) =>
+    me ? place !== 'signed-out' && (isFor?.(me) ?? true) : place === 'signed-out',
+  );
 }

@@ -16,7 +16,8 @@ function Workspace() {
   // Once the first screen has drawn, so that the others open at once and survive a tunnel.
   useEffect(() => {
     const timer = setTimeout(async () => {
-      for (const { component } of screensFor(me)) await component.preload?.().catch(() => undefined);
+      for (const { component } of screensFor(me))
+        await component.preload?.().catch(() => undefined);
     }, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, [me]);

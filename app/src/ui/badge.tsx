@@ -5,7 +5,15 @@ import { Text } from './text.tsx';
 import { useColors } from './theme.ts';
 import { radius, type Tone, tones } from './tokens.ts';
 
-export function Badge({ label, icon, tone = 'neutral' }: { label: string; icon?: Glyph; tone?: Tone }) {
+export function Badge({
+  label,
+  icon,
+  tone = 'neutral',
+}: {
+  label: string;
+  icon?: Glyph;
+  tone?: Tone;
+}) {
   const { ink, tint } = tones[tone];
   return (
     <Row gap={4} style={[styles.badge, { backgroundColor: useColors()[tint] }]}>
@@ -18,10 +26,23 @@ export function Badge({ label, icon, tone = 'neutral' }: { label: string; icon?:
 }
 
 export function UnreadDot({ label }: { label: string }) {
-  return <View accessible role="img" aria-label={label} style={[styles.dot, { backgroundColor: useColors().accentSolid }]} />;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.dot, { backgroundColor: useColors().accentSolid }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 8, paddingVertical: 2, minHeight: 22, maxWidth: '100%', borderRadius: radius.badge },
+  badge: {
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    minHeight: 22,
+    maxWidth: '100%',
+    borderRadius: radius.badge,
+  },
   dot: { width: 8, height: 8, margin: 4, borderRadius: radius.round },
 });

@@ -21,12 +21,31 @@ interface ButtonProps extends Omit<TappableProps, 'children'> {
   small?: boolean;
 }
 
-export function Button({ label, kind = 'secondary', icon, busy, small, onPress, style, ...props }: ButtonProps) {
+export function Button({
+  label,
+  kind = 'secondary',
+  icon,
+  busy,
+  small,
+  onPress,
+  style,
+  ...props
+}: ButtonProps) {
   const { ink, ...grounds } = KINDS[kind];
   const colors = useColors();
   return (
-    <Tappable {...grounds} {...props} aria-busy={busy} onPress={busy ? undefined : onPress} style={[styles.button, small && styles.small, style]}>
-      {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon glyph={icon} size={small ? 16 : 18} color={ink} />}
+    <Tappable
+      {...grounds}
+      {...props}
+      aria-busy={busy}
+      onPress={busy ? undefined : onPress}
+      style={[styles.button, small && styles.small, style]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon glyph={icon} size={small ? 16 : 18} color={ink} />
+      )}
       <Text preset={small ? 'secondary' : 'body'} weight="strong" color={ink} center>
         {label}
       </Text>
@@ -46,7 +65,11 @@ export function IconButton({ label, icon, color, dot, style, ...props }: IconBut
   return (
     <Tappable {...props} aria-label={label} style={[styles.iconButton, style]}>
       <Icon glyph={icon} size={22} color={color} />
-      {dot && <View style={[styles.dot, { backgroundColor: colors.accentSolid, borderColor: colors.canvas }]} />}
+      {dot && (
+        <View
+          style={[styles.dot, { backgroundColor: colors.accentSolid, borderColor: colors.canvas }]}
+        />
+      )}
     </Tappable>
   );
 }
@@ -64,6 +87,20 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   small: { paddingHorizontal: 12 },
-  iconButton: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: radius.control, alignItems: 'center', justifyContent: 'center' },
-  dot: { position: 'absolute', top: 10, right: 11, width: 12, height: 12, borderRadius: 6, borderWidth: 2 },
+  iconButton: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: radius.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dot: {
+    position: 'absolute',
+    top: 10,
+    right: 11,
+    width: 12,
+    height: 12,
+    borderRadius: 6,
+    borderWidth: 2,
+  },
 });

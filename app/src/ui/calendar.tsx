@@ -1,4 +1,10 @@
-import { type CalendarDate, datesIn, mondayOf, monthOf, weekOf } from '@standup/domain/calendar-date';
+import {
+  type CalendarDate,
+  datesIn,
+  mondayOf,
+  monthOf,
+  weekOf,
+} from '@standup/domain/calendar-date';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
@@ -31,7 +37,15 @@ function Day({ date, value, today, allows, onChange }: CalendarProps & { date: C
   const unchosen = date === today ? DAY_LOOKS.today : DAY_LOOKS.plain;
   const { ink, ...grounds } = date === value ? DAY_LOOKS.chosen : unchosen;
   return (
-    <Tappable {...grounds} role="radio" aria-checked={date === value} aria-label={formatDate(date, 'full')} disabled={allows && !allows(date)} onPress={() => onChange(date)} style={[styles.cell, styles.day]}>
+    <Tappable
+      {...grounds}
+      role="radio"
+      aria-checked={date === value}
+      aria-label={formatDate(date, 'full')}
+      disabled={allows && !allows(date)}
+      onPress={() => onChange(date)}
+      style={[styles.cell, styles.day]}
+    >
       <Text preset="secondary" weight="medium" color={ink} tabular>
         {Number(date.slice(8))}
       </Text>
@@ -64,7 +78,11 @@ export function Calendar(props: CalendarProps) {
       </Row>
       <View role="radiogroup" aria-label={formatDate(month.from, 'month')} style={styles.days}>
         {datesIn({ from: mondayOf(month.from), to: month.to }).map((date) =>
-          date < month.from ? <View key={date} style={styles.cell} /> : <Day key={date} {...props} date={date} />,
+          date < month.from ? (
+            <View key={date} style={styles.cell} />
+          ) : (
+            <Day key={date} {...props} date={date} />
+          ),
         )}
       </View>
     </Column>
@@ -73,7 +91,17 @@ export function Calendar(props: CalendarProps) {
 
 const styles = StyleSheet.create({
   // Room for six weeks, so that the arrows stay put from month to month.
-  days: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start', minHeight: 6 * TOUCH_TARGET },
+  days: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    minHeight: 6 * TOUCH_TARGET,
+  },
   cell: { width: '14.28%' },
-  day: { height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  day: {
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
 });

@@ -5,10 +5,27 @@ import { Text } from './text.tsx';
 import { themedStyles, useColors } from './theme.ts';
 import { radius, type Space, type Tone, tones } from './tokens.ts';
 
-export function Card({ tone, gap = 12, padding = 16, style, ...props }: ViewProps & { tone?: Tone; gap?: Space; padding?: Space }) {
+export function Card({
+  tone,
+  gap = 12,
+  padding = 16,
+  style,
+  ...props
+}: ViewProps & { tone?: Tone; gap?: Space; padding?: Space }) {
   const colors = useColors();
   const tint = tone && colors[tones[tone].tint];
-  return <Column {...props} gap={gap} padding={padding} style={[useStyles().card, tint !== undefined && { backgroundColor: tint, borderColor: tint }, style]} />;
+  return (
+    <Column
+      {...props}
+      gap={gap}
+      padding={padding}
+      style={[
+        useStyles().card,
+        tint !== undefined && { backgroundColor: tint, borderColor: tint },
+        style,
+      ]}
+    />
+  );
 }
 
 export function Divider() {

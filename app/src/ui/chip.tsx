@@ -18,11 +18,28 @@ interface Props extends Omit<TappableProps, 'children'> {
 export function Chip({ label, icon, tone, checked, ...props }: Props) {
   const colors = useColors();
   const lit = checked ?? tone !== undefined;
-  const { ink, tint } = lit ? tones[tone ?? 'accent'] : ({ ink: 'textMuted', tint: 'surface' } as const);
+  const { ink, tint } = lit
+    ? tones[tone ?? 'accent']
+    : ({ ink: 'textMuted', tint: 'surface' } as const);
   return (
-    <Tappable {...(checked !== undefined && { role: 'checkbox', 'aria-checked': checked })} {...props} pressedGround="clear" style={styles.target}>
+    <Tappable
+      {...(checked !== undefined && { role: 'checkbox', 'aria-checked': checked })}
+      {...props}
+      pressedGround="clear"
+      style={styles.target}
+    >
       {({ pressed }) => (
-        <Row gap={4} style={[styles.chip, { backgroundColor: colors[pressed ? 'fill' : tint], borderColor: colors[lit ? tint : 'hairline'] }, checked && { borderColor: colors[ink] }]}>
+        <Row
+          gap={4}
+          style={[
+            styles.chip,
+            {
+              backgroundColor: colors[pressed ? 'fill' : tint],
+              borderColor: colors[lit ? tint : 'hairline'],
+            },
+            checked && { borderColor: colors[ink] },
+          ]}
+        >
           {icon && <Icon glyph={icon} size={15} color={ink} />}
           <Text preset="secondary" weight="medium" color={ink}>
             {label}
@@ -34,6 +51,17 @@ export function Chip({ label, icon, tone, checked, ...props }: Props) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center', borderRadius: radius.control },
-  chip: { minHeight: 36, paddingHorizontal: 12, paddingVertical: 4, borderRadius: radius.control, borderWidth: 1 },
+  target: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
+  chip: {
+    minHeight: 36,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
 });

@@ -25,8 +25,12 @@ export function DateSheet({ title, onClose, onClear, onChange, ...calendar }: Da
   };
   const footer = (
     <>
-      {calendar.allows?.(calendar.today) !== false && <Button label={t('today')} onPress={() => choose(calendar.today)} />}
-      {onClear && calendar.value !== null && <Button kind="quiet" label={t('clear')} onPress={() => choose(null)} />}
+      {calendar.allows?.(calendar.today) !== false && (
+        <Button label={t('today')} onPress={() => choose(calendar.today)} />
+      )}
+      {onClear && calendar.value !== null && (
+        <Button kind="quiet" label={t('clear')} onPress={() => choose(null)} />
+      )}
     </>
   );
   return (
@@ -36,13 +40,28 @@ export function DateSheet({ title, onClose, onClear, onChange, ...calendar }: Da
   );
 }
 
-export function DateField({ value, today, allows, onChange, onClear, ...field }: CalendarProps & FieldProps & { placeholder?: string; onClear?: () => void }) {
+export function DateField({
+  value,
+  today,
+  allows,
+  onChange,
+  onClear,
+  ...field
+}: CalendarProps & FieldProps & { placeholder?: string; onClear?: () => void }) {
   const [open, setOpen] = useState(false);
-  const text = value ? `${formatDate(value, 'weekdayShort')} ${formatDate(value, 'withYear')}` : undefined;
+  const text = value
+    ? `${formatDate(value, 'weekdayShort')} ${formatDate(value, 'withYear')}`
+    : undefined;
   return (
     <>
       <OpenerField {...field} icon={CalendarDays} text={text} onPress={() => setOpen(true)} />
-      {open && <DateSheet title={field.label} {...{ value, today, allows, onChange, onClear }} onClose={() => setOpen(false)} />}
+      {open && (
+        <DateSheet
+          title={field.label}
+          {...{ value, today, allows, onChange, onClear }}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }
@@ -84,7 +103,14 @@ export function WeekStepper({ value, today, onChange }: Omit<SteppedDate, 'allow
         opens={{ label: t('chooseDate'), icon: CalendarDays, onPress: () => setOpen(true) }}
       />
       {open && (
-        <DateSheet title={t('chooseDate')} value={value} today={today} allows={(date) => date <= thisWeek.to} onChange={(date) => onChange(mondayOf(date))} onClose={() => setOpen(false)} />
+        <DateSheet
+          title={t('chooseDate')}
+          value={value}
+          today={today}
+          allows={(date) => date <= thisWeek.to}
+          onChange={(date) => onChange(mondayOf(date))}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

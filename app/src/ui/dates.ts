@@ -24,7 +24,9 @@ export function formatDate(date: CalendarDate, style: DateStyle = 'short'): stri
 }
 
 export const formatRange = ({ from, to }: DateRange) =>
-  from === to ? formatDate(from) : `${formatDate(from, 'dayMonth')} – ${formatDate(to, 'withYear')}`;
+  from === to
+    ? formatDate(from)
+    : `${formatDate(from, 'dayMonth')} – ${formatDate(to, 'withYear')}`;
 
 export const formatShift = ({ start, end }: { start: string; end: string }) => `${start} – ${end}`;
 

@@ -3,18 +3,33 @@ import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 
 // React never treats a string as markup, so escaping would only show as entities.
-const i18n = createInstance({ lng: 'en', resources: {}, initAsync: false, interpolation: { escapeValue: false } });
+const i18n = createInstance({
+  lng: 'en',
+  resources: {},
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
 void i18n.use(initReactI18next).init();
 
-type KeyOf<Strings> = keyof Strings extends infer Key ? (Key extends `${infer Stem}_${'zero' | 'one' | 'other'}` ? Stem : Key) : never;
+type KeyOf<Strings> = keyof Strings extends infer Key
+  ? Key extends `${infer Stem}_${'zero' | 'one' | 'other'}`
+    ? Stem
+    : Key
+  : never;
 
-export type Translate<Strings> = (key: KeyOf<Strings>, values?: Record<string, string | number | null | undefined>) => string;
+export type Translate<Strings> = (
+  key: KeyOf<Strings>,
+  values?: Record<string, string | number | null | undefined>,
+) => string;
 
 /**
  * Registers a feature's English strings and returns its typed `t` hook. They load with the feature's
  * code, so the first screen does not carry the words of all the others.
  */
-export function defineStrings<Strings extends Record<string, string>>(namespace: string, english: Strings) {
+export function defineStrings<Strings extends Record<string, string>>(
+  namespace: string,
+  english: Strings,
+) {
   i18n.addResourceBundle('en', namespace, english);
   return function useStrings() {
     return useTranslation(namespace).t as unknown as Translate<Strings>;

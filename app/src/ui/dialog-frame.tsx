@@ -6,14 +6,31 @@ import { useLayout } from './use-layout.ts';
 import { useShortcuts } from './use-shortcuts';
 
 /** Holds a screen whose place is `dialog`: all of a phone's window, and a 640-wide dialog elsewhere. */
-export function DialogFrame({ label, onClose, children }: { label: string; onClose: () => void; children: ReactNode }) {
+export function DialogFrame({
+  label,
+  onClose,
+  children,
+}: {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}) {
   const styles = useStyles();
   const floating = useLayout().twoPanes;
   useShortcuts({ Escape: onClose });
   return (
     <View style={styles.stage}>
-      <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
-      <View role="dialog" aria-label={label} accessibilityViewIsModal style={[styles.frame, floating && styles.floating]}>
+      <View
+        style={styles.scrim}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <View
+        role="dialog"
+        aria-label={label}
+        accessibilityViewIsModal
+        style={[styles.frame, floating && styles.floating]}
+      >
         {children}
       </View>
     </View>

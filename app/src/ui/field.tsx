@@ -16,7 +16,13 @@ export interface FieldProps {
 }
 
 /** A lasting label above a control, and its hint or error below. */
-export function Field({ label, hint, error, aside, children }: FieldProps & { children: ReactNode }) {
+export function Field({
+  label,
+  hint,
+  error,
+  aside,
+  children,
+}: FieldProps & { children: ReactNode }) {
   return (
     <Column gap={4}>
       <Row justify="space-between" wrap>
@@ -25,7 +31,12 @@ export function Field({ label, hint, error, aside, children }: FieldProps & { ch
       </Row>
       {children}
       {!!(error ?? hint) && (
-        <Text key={error} preset="secondary" color={error ? 'danger' : 'textFaint'} role={error ? 'alert' : undefined}>
+        <Text
+          key={error}
+          preset="secondary"
+          color={error ? 'danger' : 'textFaint'}
+          role={error ? 'alert' : undefined}
+        >
           {error ?? hint}
         </Text>
       )}
@@ -48,7 +59,12 @@ export function OpenerField({ text, placeholder, icon, disabled, onPress, ...fie
   const shown = text ?? placeholder ?? t('choose');
   return (
     <Field {...field}>
-      <Tappable aria-label={`${field.label}: ${shown}`} disabled={disabled} onPress={onPress} style={[styles.box, styles.opener, !!field.error && styles.invalid]}>
+      <Tappable
+        aria-label={`${field.label}: ${shown}`}
+        disabled={disabled}
+        onPress={onPress}
+        style={[styles.box, styles.opener, !!field.error && styles.invalid]}
+      >
         <Text grow color={text ? 'text' : 'textFaint'}>
           {shown}
         </Text>

@@ -5,7 +5,15 @@ import { type ColorName, radius, type Tone, tones } from './tokens.ts';
 
 export type Glyph = LucideIcon;
 
-export function Icon({ glyph: Drawing, size = 20, color = 'textMuted' }: { glyph: Glyph; size?: number; color?: ColorName }) {
+export function Icon({
+  glyph: Drawing,
+  size = 20,
+  color = 'textMuted',
+}: {
+  glyph: Glyph;
+  size?: number;
+  color?: ColorName;
+}) {
   return (
     <View aria-hidden>
       <Drawing size={size} color={useColors()[color]} />
@@ -14,7 +22,15 @@ export function Icon({ glyph: Drawing, size = 20, color = 'textMuted' }: { glyph
 }
 
 /** An icon on its tone's tint, to lead a row or an empty state. */
-export function IconTile({ glyph, tone = 'neutral', size = 36 }: { glyph: Glyph; tone?: Tone; size?: number }) {
+export function IconTile({
+  glyph,
+  tone = 'neutral',
+  size = 36,
+}: {
+  glyph: Glyph;
+  tone?: Tone;
+  size?: number;
+}) {
   const { ink, tint } = tones[tone];
   return (
     <View style={[styles.tile, { width: size, height: size, backgroundColor: useColors()[tint] }]}>

@@ -21,7 +21,19 @@ export interface ListRowProps extends Omit<TappableProps, 'children'> {
   children?: ReactNode;
 }
 
-export function ListRow({ title, titleColor, subtitle, oneLine, leading, trailing, chevron, selected, children, style, ...press }: ListRowProps) {
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  oneLine,
+  leading,
+  trailing,
+  chevron,
+  selected,
+  children,
+  style,
+  ...press
+}: ListRowProps) {
   const numberOfLines = oneLine ? 1 : undefined;
   const content = (
     <>
@@ -44,12 +56,23 @@ export function ListRow({ title, titleColor, subtitle, oneLine, leading, trailin
 
   if (!press.onPress) return <View style={[styles.row, style]}>{content}</View>;
   return (
-    <Tappable {...(selected && { ground: 'accentSoft', pressedGround: 'accentSoft', 'aria-current': true })} {...press} style={[styles.row, style]}>
+    <Tappable
+      {...(selected && { ground: 'accentSoft', pressedGround: 'accentSoft', 'aria-current': true })}
+      {...press}
+      style={[styles.row, style]}
+    >
       {content}
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56, paddingHorizontal: 16, paddingVertical: 12 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 56,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+  },
 });

@@ -15,7 +15,13 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem' |
 }
 
 /** Draws only the rows in view. Put it in a `Screen` with `scroll={false}`. Rows are recycled, so they keep no state. */
-export function LongList<Item>({ items, renderRow, look = 'grouped', onRefresh, ...props }: Props<Item>) {
+export function LongList<Item>({
+  items,
+  renderRow,
+  look = 'grouped',
+  onRefresh,
+  ...props
+}: Props<Item>) {
   const styles = useStyles();
   return (
     <FlashList
@@ -26,7 +32,15 @@ export function LongList<Item>({ items, renderRow, look = 'grouped', onRefresh, 
       {...props}
       data={items}
       renderItem={({ item, index }) => (
-        <View style={look === 'grouped' && [styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
+        <View
+          style={
+            look === 'grouped' && [
+              styles.row,
+              index === 0 && styles.first,
+              index === items.length - 1 && styles.last,
+            ]
+          }
+        >
           {renderRow(item, index)}
         </View>
       )}
@@ -36,7 +50,17 @@ export function LongList<Item>({ items, renderRow, look = 'grouped', onRefresh, 
 
 const useStyles = themedStyles((colors) => ({
   content: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 32 },
-  row: { backgroundColor: colors.surface, borderColor: colors.hairline, borderWidth: StyleSheet.hairlineWidth, borderTopWidth: 0, overflow: 'hidden' },
-  first: { borderTopWidth: StyleSheet.hairlineWidth, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  row: {
+    backgroundColor: colors.surface,
+    borderColor: colors.hairline,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderTopWidth: 0,
+    overflow: 'hidden',
+  },
+  first: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 }));

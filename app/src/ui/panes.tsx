@@ -18,10 +18,14 @@ export function Panes({ list, detail, placeholder, onCloseDetail }: Props) {
   const { twoPanes, listWidth } = useLayout();
   return (
     <View style={styles.panes}>
-      {(twoPanes || !detail) && <View style={twoPanes ? [styles.list, { width: listWidth }] : styles.fill}>{list}</View>}
+      {(twoPanes || !detail) && (
+        <View style={twoPanes ? [styles.list, { width: listWidth }] : styles.fill}>{list}</View>
+      )}
       {(twoPanes || !!detail) && (
         <View style={styles.fill}>
-          <DetailContext value={{ back: twoPanes ? null : onCloseDetail }}>{detail || placeholder}</DetailContext>
+          <DetailContext value={{ back: twoPanes ? null : onCloseDetail }}>
+            {detail || placeholder}
+          </DetailContext>
         </View>
       )}
     </View>

@@ -25,12 +25,22 @@ interface PickerProps<Value> {
 
 const SEARCHABLE_FROM = 9;
 
-export function PickerSheet<Value>({ title, options, value, onChange, onClose }: PickerProps<Value> & { title: string; onClose: () => void }) {
+export function PickerSheet<Value>({
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+}: PickerProps<Value> & { title: string; onClose: () => void }) {
   const t = useUiStrings();
   const [search, setSearch] = useState('');
   const wanted = searchKey(search.trim());
-  const matches = options.filter(({ label, detail = '' }) => searchKey(`${label} ${detail}`).includes(wanted));
-  const header = options.length >= SEARCHABLE_FROM && <SearchField label={t('search')} value={search} onChange={setSearch} autoFocus />;
+  const matches = options.filter(({ label, detail = '' }) =>
+    searchKey(`${label} ${detail}`).includes(wanted),
+  );
+  const header = options.length >= SEARCHABLE_FROM && (
+    <SearchField label={t('search')} value={search} onChange={setSearch} autoFocus />
+  );
 
   return (
     <Sheet title={title} onClose={onClose} header={header} flush>
@@ -61,12 +71,30 @@ export function PickerSheet<Value>({ title, options, value, onChange, onClose }:
   );
 }
 
-export function PickerField<Value>({ options, value, onChange, ...field }: PickerProps<Value> & FieldProps & { placeholder?: string; disabled?: boolean }) {
+export function PickerField<Value>({
+  options,
+  value,
+  onChange,
+  ...field
+}: PickerProps<Value> & FieldProps & { placeholder?: string; disabled?: boolean }) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <OpenerField {...field} icon={ChevronDown} text={options.find((option) => option.value === value)?.label} onPress={() => setOpen(true)} />
-      {open && <PickerSheet title={field.label} options={options} value={value} onChange={onChange} onClose={() => setOpen(false)} />}
+      <OpenerField
+        {...field}
+        icon={ChevronDown}
+        text={options.find((option) => option.value === value)?.label}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <PickerSheet
+          title={field.label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

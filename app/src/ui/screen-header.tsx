@@ -1,4 +1,9 @@
-import { StackActions, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactNode, use, useEffect } from 'react';
@@ -39,7 +44,14 @@ function useBack(): (() => void) | null {
   return depth > 0 ? () => navigation.dispatch(StackActions.pop(depth)) : null;
 }
 
-export function ScreenHeader({ title, documentTitle = title, overline, subtitle, actions, onClose }: HeaderProps) {
+export function ScreenHeader({
+  title,
+  documentTitle = title,
+  overline,
+  subtitle,
+  actions,
+  onClose,
+}: HeaderProps) {
   const t = useUiStrings();
   const navigation = useNavigation();
   const detail = use(DetailContext);
@@ -53,14 +65,25 @@ export function ScreenHeader({ title, documentTitle = title, overline, subtitle,
 
   return (
     <Row gap={4} style={[styles.header, back && styles.withBack]}>
-      {back && <IconButton label={t(onClose ? 'close' : 'back')} icon={onClose ? X : ArrowLeft} color="text" onPress={back} />}
+      {back && (
+        <IconButton
+          label={t(onClose ? 'close' : 'back')}
+          icon={onClose ? X : ArrowLeft}
+          color="text"
+          onPress={back}
+        />
+      )}
       <Column grow>
         {!!overline && (
           <Text preset="secondary" weight="medium" color="textMuted">
             {overline}
           </Text>
         )}
-        <Text preset={back || detail ? 'heading' : 'title'} headingLevel={besideList ? 2 : 1} numberOfLines={2}>
+        <Text
+          preset={back || detail ? 'heading' : 'title'}
+          headingLevel={besideList ? 2 : 1}
+          numberOfLines={2}
+        >
           {title}
         </Text>
         {!!subtitle && (

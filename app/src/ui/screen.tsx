@@ -31,7 +31,15 @@ export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefine
 }
 
 /** Every screen and pane: it owns the header, the title, the insets, scrolling and the keyboard. */
-export function Screen({ toolbar, footer, scroll = true, maxWidth = READING_WIDTH, onRefresh, children, ...header }: Props) {
+export function Screen({
+  toolbar,
+  footer,
+  scroll = true,
+  maxWidth = READING_WIDTH,
+  onRefresh,
+  children,
+  ...header
+}: Props) {
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
   const tabsBelow = use(BottomTabBarHeightContext) ?? 0;
@@ -40,7 +48,10 @@ export function Screen({ toolbar, footer, scroll = true, maxWidth = READING_WIDT
   const column = [styles.column, { maxWidth: maxWidth + 32 }];
 
   const foot = footer && (
-    <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+    <View
+      style={styles.footer}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
       <View style={[column, styles.footerContent]}>{footer}</View>
     </View>
   );
@@ -80,6 +91,10 @@ const useStyles = themedStyles((colors) => ({
   column: { width: '100%', alignSelf: 'center' },
   toolbar: { paddingHorizontal: 16, paddingBottom: 12, gap: 8 },
   content: { flexGrow: 1, padding: 16, paddingTop: 4, paddingBottom: 32, gap: 24 },
-  footer: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline, backgroundColor: colors.canvas },
+  footer: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+    backgroundColor: colors.canvas,
+  },
   footerContent: { paddingHorizontal: 16, paddingVertical: 8, gap: 8 },
 }));

@@ -19,7 +19,14 @@ export function Segmented<Value extends string>({ label, options, value, onChang
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Tappable key={option.value} role="radio" aria-checked={chosen} pressedGround="hairline" onPress={() => onChange(option.value)} style={styles.segment}>
+          <Tappable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            pressedGround="hairline"
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
             <Row gap={4} justify="center" style={[styles.face, chosen && styles.chosen]}>
               <Text preset="label" color={chosen ? 'text' : 'textMuted'} center>
                 {option.label}
@@ -38,8 +45,19 @@ export function Segmented<Value extends string>({ label, options, value, onChang
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control, backgroundColor: colors.fill },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control,
+    backgroundColor: colors.fill,
+  },
   segment: { flexGrow: 1, minHeight: TOUCH_TARGET, padding: 3, borderRadius: radius.control },
-  face: { flexGrow: 1, paddingHorizontal: 4, borderRadius: radius.control - 2, borderWidth: 1, borderColor: 'transparent' },
+  face: {
+    flexGrow: 1,
+    paddingHorizontal: 4,
+    borderRadius: radius.control - 2,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
   chosen: { backgroundColor: colors.surface, borderColor: colors.hairline },
 }));

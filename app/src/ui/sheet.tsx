@@ -30,11 +30,29 @@ export function Sheet({ title, onClose, header, footer, flush, children }: Sheet
   const styles = useStyles();
   const { twoPanes: centred } = useLayout();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose} supportedOrientations={['portrait', 'landscape']}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
       <SafeAreaProvider>
-        <KeyboardAvoidingView behavior="padding" style={[styles.stage, centred && styles.centredStage]}>
-          <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
-          <SafeAreaView edges={centred ? [] : ['bottom']} style={[styles.sheet, centred && styles.dialog]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.stage, centred && styles.centredStage]}
+        >
+          <View
+            style={styles.scrim}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <SafeAreaView
+            edges={centred ? [] : ['bottom']}
+            style={[styles.sheet, centred && styles.dialog]}
+          >
             <Row style={styles.titleRow}>
               <Text preset="heading" headingLevel={2} grow numberOfLines={3}>
                 {title}
@@ -42,10 +60,17 @@ export function Sheet({ title, onClose, header, footer, flush, children }: Sheet
               <IconButton label={t('close')} icon={X} onPress={onClose} />
             </Row>
             {header && <View style={styles.inset}>{header}</View>}
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={flush ? styles.flush : styles.inset}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={flush ? styles.flush : styles.inset}
+            >
               {children}
             </ScrollView>
-            {footer && <Column gap={8} style={styles.footer}>{footer}</Column>}
+            {footer && (
+              <Column gap={8} style={styles.footer}>
+                {footer}
+              </Column>
+            )}
           </SafeAreaView>
         </KeyboardAvoidingView>
       </SafeAreaProvider>
@@ -61,11 +86,24 @@ interface ConfirmProps extends Pick<SheetProps, 'title' | 'onClose' | 'children'
   onConfirm: () => void;
 }
 
-export function ConfirmSheet({ message, confirmLabel, destructive, busy, onConfirm, children, ...sheet }: ConfirmProps) {
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  destructive,
+  busy,
+  onConfirm,
+  children,
+  ...sheet
+}: ConfirmProps) {
   const t = useUiStrings();
   const footer = (
     <>
-      <Button kind={destructive ? 'danger' : 'primary'} label={confirmLabel} busy={busy} onPress={onConfirm} />
+      <Button
+        kind={destructive ? 'danger' : 'primary'}
+        label={confirmLabel}
+        busy={busy}
+        onPress={onConfirm}
+      />
       <Button label={t('cancel')} onPress={sheet.onClose} />
     </>
   );
@@ -84,7 +122,10 @@ export interface MenuAction {
   onPress: () => void;
 }
 
-export function MenuSheet({ actions, ...sheet }: Pick<SheetProps, 'title' | 'onClose' | 'header'> & { actions: MenuAction[] }) {
+export function MenuSheet({
+  actions,
+  ...sheet
+}: Pick<SheetProps, 'title' | 'onClose' | 'header'> & { actions: MenuAction[] }) {
   return (
     <Sheet {...sheet} flush>
       {actions.map(({ label, icon, destructive, onPress }) => {
@@ -93,7 +134,15 @@ export function MenuSheet({ actions, ...sheet }: Pick<SheetProps, 'title' | 'onC
           sheet.onClose();
           onPress();
         };
-        return <ListRow key={label} title={label} titleColor={color} leading={<Icon glyph={icon} color={color} />} onPress={choose} />;
+        return (
+          <ListRow
+            key={label}
+            title={label}
+            titleColor={color}
+            leading={<Icon glyph={icon} color={color} />}
+            onPress={choose}
+          />
+        );
       })}
     </Sheet>
   );

@@ -10,11 +10,28 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap, padding, align, justify, grow, style, ...props }: Props) {
-  return <View {...props} style={[{ gap, padding, alignItems: align, justifyContent: justify }, grow && styles.grow, style]} />;
+  return (
+    <View
+      {...props}
+      style={[
+        { gap, padding, alignItems: align, justifyContent: justify },
+        grow && styles.grow,
+        style,
+      ]}
+    />
+  );
 }
 
-export function Row({ align = 'center', gap = 8, wrap, style, ...props }: Props & { wrap?: boolean }) {
-  return <Column {...props} align={align} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />;
+export function Row({
+  align = 'center',
+  gap = 8,
+  wrap,
+  style,
+  ...props
+}: Props & { wrap?: boolean }) {
+  return (
+    <Column {...props} align={align} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />
+  );
 }
 
 const styles = StyleSheet.create({

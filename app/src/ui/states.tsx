@@ -10,7 +10,17 @@ import { Text } from './text.tsx';
 import { useColors } from './theme.ts';
 import { radius, type Tone, tones } from './tokens.ts';
 
-export function EmptyState({ icon, message, tone, action }: { icon: Glyph; message: string; tone?: Tone; action?: ReactNode }) {
+export function EmptyState({
+  icon,
+  message,
+  tone,
+  action,
+}: {
+  icon: Glyph;
+  message: string;
+  tone?: Tone;
+  action?: ReactNode;
+}) {
   return (
     <Column gap={12} padding={24} align="center" justify="center" style={styles.empty}>
       <IconTile glyph={icon} tone={tone} size={48} />
@@ -23,11 +33,25 @@ export function EmptyState({ icon, message, tone, action }: { icon: Glyph; messa
 }
 
 /** A tinted line of advice or a failure. Children, such as buttons, go under the message. */
-export function Notice({ message, tone = 'neutral', icon, children }: { message: string; tone?: Tone; icon?: Glyph; children?: ReactNode }) {
+export function Notice({
+  message,
+  tone = 'neutral',
+  icon,
+  children,
+}: {
+  message: string;
+  tone?: Tone;
+  icon?: Glyph;
+  children?: ReactNode;
+}) {
   const { ink, tint } = tones[tone];
   const failed = tone === 'danger';
   return (
-    <Column gap={8} padding={12} style={{ backgroundColor: useColors()[tint], borderRadius: radius.control }}>
+    <Column
+      gap={8}
+      padding={12}
+      style={{ backgroundColor: useColors()[tint], borderRadius: radius.control }}
+    >
       <Row align="flex-start" role={failed ? 'alert' : undefined}>
         <Icon glyph={icon ?? (failed ? CircleAlert : Info)} color={ink} />
         <Text preset="secondary" weight="medium" color={ink} grow>
@@ -41,7 +65,16 @@ export function Notice({ message, tone = 'neutral', icon, children }: { message:
 
 /** One grey shape of a skeleton. */
 export function Bone({ height, width = '100%' }: { height: number; width?: DimensionValue }) {
-  return <View style={{ height, width, borderRadius: width === height ? radius.round : radius.card, backgroundColor: useColors().fill }} />;
+  return (
+    <View
+      style={{
+        height,
+        width,
+        borderRadius: width === height ? radius.round : radius.card,
+        backgroundColor: useColors().fill,
+      }}
+    />
+  );
 }
 
 export function RowBones({ count = 5 }: { count?: number }) {

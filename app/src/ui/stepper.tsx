@@ -24,18 +24,37 @@ export function Stepper({ text, previousLabel, nextLabel, onStep, atEnd, opens }
     <Row gap={0} style={styles.stepper}>
       <IconButton label={previousLabel} icon={ChevronLeft} onPress={() => onStep(-1)} />
       {opens ? (
-        <Button small ground="clear" pressedGround="fill" label={text} aria-label={`${opens.label}: ${text}`} icon={opens.icon} onPress={opens.onPress} style={styles.middle} />
+        <Button
+          small
+          ground="clear"
+          pressedGround="fill"
+          label={text}
+          aria-label={`${opens.label}: ${text}`}
+          icon={opens.icon}
+          onPress={opens.onPress}
+          style={styles.middle}
+        />
       ) : (
         <Text preset="secondary" weight="strong" tabular center grow aria-live="polite">
           {text}
         </Text>
       )}
-      <IconButton label={nextLabel} icon={ChevronRight} disabled={atEnd} onPress={() => onStep(1)} />
+      <IconButton
+        label={nextLabel}
+        icon={ChevronRight}
+        disabled={atEnd}
+        onPress={() => onStep(1)}
+      />
     </Row>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  stepper: { borderRadius: radius.control, borderWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline, backgroundColor: colors.surface },
+  stepper: {
+    borderRadius: radius.control,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
   middle: { flex: 1, paddingHorizontal: 0 },
 }));

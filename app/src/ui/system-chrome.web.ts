@@ -6,5 +6,7 @@ export function themeSystemChrome(_choice: ThemeChoice, scheme: Scheme): void {
   style.colorScheme = scheme;
   style.backgroundColor = palettes[scheme].canvas;
   style.setProperty('--focus', palettes[scheme].accent);
-  document.querySelector('meta[name="theme-color"]')?.setAttribute('content', palettes[scheme].canvas);
+  document
+    .querySelector('meta[name="theme-color"]')
+    ?.setAttribute('content', palettes[scheme].canvas);
 }

@@ -12,13 +12,26 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
 }
 
 /** The base of everything that can be pressed. */
-export function Tappable({ style, ground, pressedGround = 'fill', role = 'button', onPress, ...props }: TappableProps) {
+export function Tappable({
+  style,
+  ground,
+  pressedGround = 'fill',
+  role = 'button',
+  onPress,
+  ...props
+}: TappableProps) {
   const colors = useColors();
   const [hovered, setHovered] = useState(false);
 
   // React Native for web gives the space bar to buttons only, not to checkboxes, radios or switches.
   const onKeyDown = (event: KeyboardEvent) => {
-    if (event.key !== ' ' || role === 'button' || event.target !== event.currentTarget || props.disabled) return;
+    if (
+      event.key !== ' ' ||
+      role === 'button' ||
+      event.target !== event.currentTarget ||
+      props.disabled
+    )
+      return;
     event.preventDefault();
     onPress?.();
   };
@@ -33,7 +46,11 @@ export function Tappable({ style, ground, pressedGround = 'fill', role = 'button
       {...props}
       style={({ pressed }) => {
         const shown = (pressed || hovered) && !props.disabled ? pressedGround : ground;
-        return [style, shown && { backgroundColor: colors[shown] }, props.disabled && { opacity: 0.5 }];
+        return [
+          style,
+          shown && { backgroundColor: colors[shown] },
+          props.disabled && { opacity: 0.5 },
+        ];
       }}
     />
   );

@@ -26,7 +26,17 @@ export interface InputProps extends Omit<TextInputProps, 'onChange'> {
 }
 
 /** A text box whose label is for screen readers only. Most forms want `TextField`. */
-export function Input({ label, onChange, growing, invalid, style, ref, onFocus, onBlur, ...props }: InputProps) {
+export function Input({
+  label,
+  onChange,
+  growing,
+  invalid,
+  style,
+  ref,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps) {
   const colors = useColors();
   const control = useControlStyles();
   const input = useRef<TextInput>(null);
@@ -53,7 +63,14 @@ export function Input({ label, onChange, growing, invalid, style, ref, onFocus, 
         onBlur?.(event);
       }}
       {...props}
-      style={[textStyles.body, { color: colors.text }, control.box, focused && control.focused, invalid && control.invalid, style]}
+      style={[
+        textStyles.body,
+        { color: colors.text },
+        control.box,
+        focused && control.focused,
+        invalid && control.invalid,
+        style,
+      ]}
     />
   );
 }
@@ -71,18 +88,39 @@ export function SearchField(props: InputProps) {
   const styles = useStyles();
   return (
     <View style={styles.search}>
-      <Input role="searchbox" placeholder={props.label} enterKeyHint="search" autoCapitalize="none" autoCorrect={false} {...props} style={styles.input} />
+      <Input
+        role="searchbox"
+        placeholder={props.label}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...props}
+        style={styles.input}
+      />
       <View style={styles.icon}>
         <Icon glyph={Search} size={18} />
       </View>
-      {props.value !== '' && <IconButton label={t('clear')} icon={X} pressedGround="hairline" onPress={() => props.onChange('')} style={styles.clear} />}
+      {props.value !== '' && (
+        <IconButton
+          label={t('clear')}
+          icon={X}
+          pressedGround="hairline"
+          onPress={() => props.onChange('')}
+          style={styles.clear}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   search: { justifyContent: 'center' },
-  input: { paddingLeft: 40, paddingRight: TOUCH_TARGET, backgroundColor: colors.fill, borderColor: colors.fill },
+  input: {
+    paddingLeft: 40,
+    paddingRight: TOUCH_TARGET,
+    backgroundColor: colors.fill,
+    borderColor: colors.fill,
+  },
   icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 }));

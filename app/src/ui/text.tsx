@@ -1,9 +1,16 @@
-import { Platform, StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import { useColors } from './theme.ts';
 import { type ColorName, type TextPreset, typeScale } from './tokens.ts';
 
 // Phones scale text by themselves. In a browser, only rem follows the reader's chosen size.
-const scalable = (pixels: number) => (Platform.OS === 'web' ? `${pixels / 16}rem` : pixels) as number;
+const scalable = (pixels: number) =>
+  (Platform.OS === 'web' ? `${pixels / 16}rem` : pixels) as number;
 
 const styleOf = ({ size, line, weight, tracking }: (typeof typeScale)[TextPreset]): TextStyle => ({
   fontFamily: Platform.select({ web: 'Inter, system-ui, sans-serif' }),
@@ -14,7 +21,9 @@ const styleOf = ({ size, line, weight, tracking }: (typeof typeScale)[TextPreset
 });
 
 export const textStyles = StyleSheet.create(
-  Object.fromEntries(Object.entries(typeScale).map(([preset, scale]) => [preset, styleOf(scale)])) as Record<TextPreset, TextStyle>,
+  Object.fromEntries(
+    Object.entries(typeScale).map(([preset, scale]) => [preset, styleOf(scale)]),
+  ) as Record<TextPreset, TextStyle>,
 );
 
 interface Props extends TextProps {
@@ -29,7 +38,17 @@ interface Props extends TextProps {
   headingLevel?: 1 | 2 | 3;
 }
 
-export function Text({ preset = 'body', color = 'text', weight, tabular, center, grow, headingLevel, style, ...props }: Props) {
+export function Text({
+  preset = 'body',
+  color = 'text',
+  weight,
+  tabular,
+  center,
+  grow,
+  headingLevel,
+  style,
+  ...props
+}: Props) {
   return (
     <NativeText
       maxFontSizeMultiplier={2}

@@ -12,17 +12,39 @@ import { Tappable } from './tappable.tsx';
 import { Text } from './text.tsx';
 import { radius, TOUCH_TARGET } from './tokens.ts';
 
-const numbers = (count: number, step: number) => Array.from({ length: count }, (_, index) => String(index * step).padStart(2, '0'));
+const numbers = (count: number, step: number) =>
+  Array.from({ length: count }, (_, index) => String(index * step).padStart(2, '0'));
 const HOURS = numbers(24, 1);
 const MINUTES = numbers(12, 5);
 
-function Grid({ label, choices, value, onChange }: { label: string; choices: string[]; value: string; onChange: (value: string) => void }) {
+function Grid({
+  label,
+  choices,
+  value,
+  onChange,
+}: {
+  label: string;
+  choices: string[];
+  value: string;
+  onChange: (value: string) => void;
+}) {
   return (
     <Field label={label}>
       <Row wrap gap={0} role="radiogroup" aria-label={label}>
         {choices.map((choice) => (
-          <Tappable key={choice} role="radio" aria-checked={choice === value} {...(choice === value && { ground: 'accentSoft', pressedGround: 'accentSoft' })} onPress={() => onChange(choice)} style={styles.cell}>
-            <Text tabular weight={choice === value ? 'strong' : undefined} color={choice === value ? 'accent' : 'text'}>
+          <Tappable
+            key={choice}
+            role="radio"
+            aria-checked={choice === value}
+            {...(choice === value && { ground: 'accentSoft', pressedGround: 'accentSoft' })}
+            onPress={() => onChange(choice)}
+            style={styles.cell}
+          >
+            <Text
+              tabular
+              weight={choice === value ? 'strong' : undefined}
+              color={choice === value ? 'accent' : 'text'}
+            >
               {choice}
             </Text>
           </Tappable>
@@ -51,23 +73,49 @@ export function TimeField({ value, onChange, onClear, ...field }: Props) {
 
   return (
     <>
-      <OpenerField {...field} icon={Clock} text={value ?? undefined} onPress={() => setPicking(value ?? '09:00')} />
+      <OpenerField
+        {...field}
+        icon={Clock}
+        text={value ?? undefined}
+        onPress={() => setPicking(value ?? '09:00')}
+      />
       {picking !== null && (
         <Sheet
           title={field.label}
           onClose={() => setPicking(null)}
           header={
-            <Stepper text={picking} previousLabel={t('minuteEarlier')} nextLabel={t('minuteLater')} onStep={(step) => setPicking(wallTimeOf(minutesOf(picking) + step + MINUTES_PER_DAY))} />
+            <Stepper
+              text={picking}
+              previousLabel={t('minuteEarlier')}
+              nextLabel={t('minuteLater')}
+              onStep={(step) => setPicking(wallTimeOf(minutesOf(picking) + step + MINUTES_PER_DAY))}
+            />
           }
           footer={
             <>
               <Button kind="primary" label={t('done')} onPress={finish(() => onChange(picking))} />
-              {onClear && value !== null && <Button kind="quiet" label={field.placeholder ?? t('clear')} onPress={finish(onClear)} />}
+              {onClear && value !== null && (
+                <Button
+                  kind="quiet"
+                  label={field.placeholder ?? t('clear')}
+                  onPress={finish(onClear)}
+                />
+              )}
             </>
           }
         >
-          <Grid label={t('hour')} choices={HOURS} value={picking.slice(0, 2)} onChange={(hour) => setPicking(hour + picking.slice(2))} />
-          <Grid label={t('minute')} choices={MINUTES} value={picking.slice(3)} onChange={(minute) => setPicking(picking.slice(0, 3) + minute)} />
+          <Grid
+            label={t('hour')}
+            choices={HOURS}
+            value={picking.slice(0, 2)}
+            onChange={(hour) => setPicking(hour + picking.slice(2))}
+          />
+          <Grid
+            label={t('minute')}
+            choices={MINUTES}
+            value={picking.slice(3)}
+            onChange={(minute) => setPicking(picking.slice(0, 3) + minute)}
+          />
         </Sheet>
       )}
     </>
@@ -75,5 +123,11 @@ export function TimeField({ value, onChange, onClear, ...field }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cell: { width: '16.66%', minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  cell: {
+    width: '16.66%',
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
 });

@@ -44,7 +44,12 @@ export function ToastHost({ children }: { children: ReactNode }) {
       <View role="status" style={[styles.stage, { bottom: bottom + ABOVE_TABS }]}>
         {toast && (
           <Row gap={0} style={styles.toast}>
-            <Text preset="secondary" weight="medium" color={toast.failed ? 'danger' : 'text'} style={styles.message}>
+            <Text
+              preset="secondary"
+              weight="medium"
+              color={toast.failed ? 'danger' : 'text'}
+              style={styles.message}
+            >
               {toast.message}
             </Text>
             {toast.action && <Button small kind="quiet" label={toast.action.label} onPress={act} />}
@@ -56,7 +61,13 @@ export function ToastHost({ children }: { children: ReactNode }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  stage: { position: 'absolute', left: 16, right: 16, alignItems: 'center', pointerEvents: 'box-none' },
+  stage: {
+    position: 'absolute',
+    left: 16,
+    right: 16,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   toast: {
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,

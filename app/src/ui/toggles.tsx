@@ -12,11 +12,23 @@ interface ToggleProps extends ListRowProps {
 
 export function CheckMark({ checked }: { checked: boolean }) {
   const styles = useStyles();
-  return <View style={[styles.box, checked && styles.on]}>{checked && <Icon glyph={Check} size={16} color="onAccent" />}</View>;
+  return (
+    <View style={[styles.box, checked && styles.on]}>
+      {checked && <Icon glyph={Check} size={16} color="onAccent" />}
+    </View>
+  );
 }
 
 export function CheckboxRow({ value, onChange, ...row }: ToggleProps) {
-  return <ListRow {...row} role="checkbox" aria-checked={value} onPress={() => onChange(!value)} leading={<CheckMark checked={value} />} />;
+  return (
+    <ListRow
+      {...row}
+      role="checkbox"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      leading={<CheckMark checked={value} />}
+    />
+  );
 }
 
 export function SwitchRow({ value, onChange, ...row }: ToggleProps) {
@@ -26,11 +38,27 @@ export function SwitchRow({ value, onChange, ...row }: ToggleProps) {
       <View style={styles.thumb} />
     </View>
   );
-  return <ListRow {...row} role="switch" aria-checked={value} onPress={() => onChange(!value)} trailing={track} />;
+  return (
+    <ListRow
+      {...row}
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={track}
+    />
+  );
 }
 
 const useStyles = themedStyles((colors) => ({
-  box: { width: 22, height: 22, borderRadius: radius.badge, borderWidth: 1.5, borderColor: colors.outline, alignItems: 'center', justifyContent: 'center' },
+  box: {
+    width: 22,
+    height: 22,
+    borderRadius: radius.badge,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   on: { backgroundColor: colors.accentSolid, borderColor: colors.accentSolid },
   track: { width: 44, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
   trackOn: { alignItems: 'flex-end' },

@@ -8,8 +8,10 @@ export function useShortcuts(shortcuts: Shortcuts): void {
   const onKey = useEffectEvent((event: KeyboardEvent) => {
     const modified = event.ctrlKey || event.metaKey;
     const handler = shortcuts[modified ? `Mod+${event.key}` : event.key];
-    if (!handler || event.altKey || event.isComposing || document.querySelector('[aria-modal]')) return;
-    const typing = event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement;
+    if (!handler || event.altKey || event.isComposing || document.querySelector('[aria-modal]'))
+      return;
+    const typing =
+      event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement;
     if (typing && !modified && event.key !== 'Escape') return;
     event.preventDefault();
     event.stopPropagation();

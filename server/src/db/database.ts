@@ -35,7 +35,8 @@ function withNamedStatements(pool: pg.Pool): PostgresPool {
 export function openDatabase(url: string, logger: FastifyBaseLogger, connections = 10): Database {
   const openPool = (options: pg.PoolConfig) => {
     // Without listeners, a connection that drops would end the process.
-    const onError = (error: Error) => logger.warn({ reason: error.message }, 'Lost a database connection');
+    const onError = (error: Error) =>
+      logger.warn({ reason: error.message }, 'Lost a database connection');
     return new pg.Pool({ connectionString: url, ...options })
       .on('error', onError)
       .on('connect', (client) => client.on('error', onError));

@@ -5,6 +5,8 @@ import type { Db } from './database.ts';
 export const DEVELOPMENT_MARK = 'development_only';
 
 export async function hasDevelopmentMark(db: Db): Promise<boolean> {
-  const { rows } = await sql`select from pg_namespace where nspname = ${DEVELOPMENT_MARK}`.execute(db);
+  const { rows } = await sql`select from pg_namespace where nspname = ${DEVELOPMENT_MARK}`.execute(
+    db,
+  );
   return rows.length > 0;
 }

@@ -7,7 +7,9 @@ export const anyOf = <Value>(values: Expression<Value[]> | Value[]) => sql<Value
 
 /** A timestamp as an `Instant`, which unlike a Date survives being nested in JSON. */
 export const epochMs = <Value>(timestamp: Expression<Value>) =>
-  sql<null extends Value ? Instant | null : Instant>`(date_part('epoch', ${timestamp}) * 1000)::bigint`;
+  sql<
+    null extends Value ? Instant | null : Instant
+  >`(date_part('epoch', ${timestamp}) * 1000)::bigint`;
 
 export const countAll = sql<number>`count(*)`;
 
@@ -15,15 +17,18 @@ export const countAll = sql<number>`count(*)`;
 export const subquery = expressionBuilder<DB>();
 
 /** Any number of rows in one parameter: `packRows` makes the argument and `unpackRows` reads it. */
-export const packRows = <Table extends keyof DB>(_table: Table, rows: Partial<Insertable<DB[Table]>>[]) =>
-  JSON.stringify(rows);
+export const packRows = <Table extends keyof DB>(
+  _table: Table,
+  rows: Partial<Insertable<DB[Table]>>[],
+) => JSON.stringify(rows);
 
-export const unpackRows = <Table extends keyof DB>(table: Table, packed: Expression<string> | string) =>
-  sql<DB[Table]>`json_populate_recordset(null::${sql.table(table)}, ${packed})`.as('given');
+export const unpackRows = <Table extends keyof DB>(
+  table: Table,
+  packed: Expression<string> | string,
+) => sql<DB[Table]>`json_populate_recordset(null::${sql.table(table)}, ${packed})`.as('given');
 
 /** For `doUpdateSet`: these columns take the values of the row that met the conflict. */
 export const fromExcluded = <Column extends string>(columns: readonly Column[]) =>
-  Object.fromEntries(columns.map((column) => [column, sql.ref(`excluded.${column}`)])) as unknown as Record<
-    Column,
-    Expression<never>
-  >;
+  Object.fromEntries(
+    columns.map((column) => [column, sql.ref(`excluded.${column}`)]),
+  ) as unknown as Record<Column, Expression<never>>;

@@ -25,7 +25,11 @@ export async function migrate({ db, jobPool }: Database, folder: URL): Promise<v
     await turn.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await runMigrations({ pgPool: jobPool, logger: new Logger(() => () => undefined) });
     const provider = { getMigrations: () => readMigrations(folder) };
-    const { error } = await new Migrator({ db, provider, allowUnorderedMigrations: true }).migrateToLatest();
+    const { error } = await new Migrator({
+      db,
+      provider,
+      allowUnorderedMigrations: true,
+    }).migrateToLatest();
     if (error) throw new Error('Could not migrate the database', { cause: error });
   } finally {
     // Closing the connection frees the lock, whatever went wrong.

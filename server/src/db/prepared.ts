@@ -21,7 +21,8 @@ export function prepared<Args, Row>(build: (db: Db, params: Params<Args>) => Com
   return async (db: Db, args: Args): Promise<Row[]> => {
     if (!compiled) {
       compiled = build(db, placeholders as Params<Args>).compile();
-      if (!statementNames.has(compiled.sql)) statementNames.set(compiled.sql, `s${statementNames.size}`);
+      if (!statementNames.has(compiled.sql))
+        statementNames.set(compiled.sql, `s${statementNames.size}`);
     }
     const parameters = compiled.parameters.map((value) =>
       value instanceof Placeholder ? args[value.name as keyof Args] : value,

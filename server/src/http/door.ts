@@ -13,7 +13,8 @@ function tokenOf({ settings }: Scope, request: FastifyRequest): string {
 
   const token = readSessionCookie(settings, cookie);
   if (!token) throw signInRequired();
-  const fromOurPage = origin === settings.publicUrl || origin === `${request.protocol}://${request.host}`;
+  const fromOurPage =
+    origin === settings.publicUrl || origin === `${request.protocol}://${request.host}`;
   if (request.method !== 'GET' && !fromOurPage) {
     throw new Refusal(403, 'WRONG_ORIGIN', `Open the app at ${settings.publicUrl}`);
   }
@@ -21,7 +22,11 @@ function tokenOf({ settings }: Scope, request: FastifyRequest): string {
 }
 
 /** Checks what the contract says of a route: session, role and plan. */
-export async function admit(scope: Scope, request: FastifyRequest, route: RouteMeta): Promise<Actor> {
+export async function admit(
+  scope: Scope,
+  request: FastifyRequest,
+  route: RouteMeta,
+): Promise<Actor> {
   const actor = await authenticate(scope, tokenOf(scope, request));
   // Tabs share one cookie, so a tab left open must not act for whoever signs in next.
   const expectedUser = request.headers['x-user-id'];

@@ -16,7 +16,11 @@ function invalidInput({ issues }: ValidationError): Refusal {
 
 function refusalFor(error: Error, request: FastifyRequest): Refusal | undefined {
   if (error instanceof Refusal) return error;
-  if (error instanceof ORPCError && error.status === 400 && error.cause instanceof ValidationError) {
+  if (
+    error instanceof ORPCError &&
+    error.status === 400 &&
+    error.cause instanceof ValidationError
+  ) {
     return invalidInput(error.cause);
   }
   if (error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION) {

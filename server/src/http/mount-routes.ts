@@ -28,7 +28,12 @@ function inputOf({ query, body, params }: FastifyRequest): object {
   return { ...(query as object), ...(typeof fields === 'object' && fields), ...(params as object) };
 }
 
-function mount(http: FastifyInstance, services: Services, procedure: AnyProcedure, meta: RouteMeta) {
+function mount(
+  http: FastifyInstance,
+  services: Services,
+  procedure: AnyProcedure,
+  meta: RouteMeta,
+) {
   const { method = 'POST', path = '/' } = procedure['~orpc'].route;
   const call = createProcedureClient(procedure, { context: (context: Scope) => context });
 
@@ -38,7 +43,8 @@ function mount(http: FastifyInstance, services: Services, procedure: AnyProcedur
     bodyLimit: meta.upload?.maxBytes,
     // Before the body is read, so that a stranger cannot make us take in an upload.
     async onRequest(request) {
-      if (meta.access !== 'public') request.actor = await admit(beginScope(services), request, meta);
+      if (meta.access !== 'public')
+        request.actor = await admit(beginScope(services), request, meta);
     },
     async handler(request, reply) {
       const scope = beginScope(services);
@@ -58,7 +64,9 @@ export function mountRoutes(http: FastifyInstance, services: Services): void {
     void http.register((routeScope, _options, registered) => {
       if (meta.upload) {
         routeScope.removeAllContentTypeParsers();
-        routeScope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, parsed) => parsed(null, bytes));
+        routeScope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, parsed) =>
+          parsed(null, bytes),
+        );
       }
       mount(routeScope, services, procedure, meta);
       registered();

@@ -8,7 +8,10 @@ export async function describeApi(): Promise<object> {
   const valibot: ConditionalSchemaConverter = {
     condition: (schema) => schema?.['~standard'].vendor === 'valibot',
     convert(schema, { strategy }) {
-      const { $schema: _, ...described } = toJsonSchema(schema as GenericSchema, { typeMode: strategy, errorMode: 'ignore' });
+      const { $schema: _, ...described } = toJsonSchema(schema as GenericSchema, {
+        typeMode: strategy,
+        errorMode: 'ignore',
+      });
       return [true, described as JSONSchema];
     },
   };

@@ -4,7 +4,11 @@ import { Download } from '@standup/contract/replies';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
-export function sendReply(request: FastifyRequest, reply: FastifyReply, output: unknown): FastifyReply {
+export function sendReply(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  output: unknown,
+): FastifyReply {
   if (output instanceof Download) {
     return reply
       .type(output.contentType)

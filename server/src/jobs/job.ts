@@ -15,7 +15,11 @@ export interface Job<Payload> {
   run(scope: Scope, payload: Payload, attempt: { isLast: boolean }): Promise<void>;
 }
 
-export async function enqueue<Payload>({ db }: Scope, job: Job<Payload>, payloads: Payload[]): Promise<void> {
+export async function enqueue<Payload>(
+  { db }: Scope,
+  job: Job<Payload>,
+  payloads: Payload[],
+): Promise<void> {
   await sql`
     select graphile_worker.add_job(${job.name}, payload, max_attempts => ${job.maxAttempts})
     from json_array_elements(${JSON.stringify(payloads)}) as payload`.execute(db);

@@ -34,7 +34,11 @@ export function workerOptions(services: Services, { jobPool }: Database) {
 
 export function startJobs(services: Services, database: Database) {
   const parsedCronItems = parseCronItems(
-    sweeps.map(({ name, every }) => ({ task: name, match: CRON[every], options: { maxAttempts: 1, jobKey: name } })),
+    sweeps.map(({ name, every }) => ({
+      task: name,
+      match: CRON[every],
+      options: { maxAttempts: 1, jobKey: name },
+    })),
   );
   return run({ ...workerOptions(services, database), parsedCronItems, concurrency: 4 });
 }

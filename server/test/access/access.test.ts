@@ -5,13 +5,22 @@ import { type AccessRules, ANYONE, buildWorld, PRIVATE_WORD } from './world.ts';
 
 const server = await serverForFile();
 
-const rules: AccessRules = Object.assign({}, ...Object.values(import.meta.glob('./rules/*.ts', { eager: true, import: 'rules' })));
+const rules: AccessRules = Object.assign(
+  {},
+  ...Object.values(import.meta.glob('./rules/*.ts', { eager: true, import: 'rules' })),
+);
 const routes = Object.entries(contract).flatMap(([feature, procedures]) =>
-  Object.entries(procedures).map(([name, procedure]) => ({ name: `${feature}.${name}`, ...procedure['~orpc'].route })),
+  Object.entries(procedures).map(([name, procedure]) => ({
+    name: `${feature}.${name}`,
+    ...procedure['~orpc'].route,
+  })),
 );
 
 function send({ method, path }, { bytes, ...input }, token) {
-  const url = new URL(path.replace(/\{(\w+)\}/g, (_, name) => input[name]), server.url);
+  const url = new URL(
+    path.replace(/\{(\w+)\}/g, (_, name) => input[name]),
+    server.url,
+  );
   if (method === 'GET' || bytes) url.search = new URLSearchParams(input).toString();
   return fetch(url, {
     method,
@@ -34,11 +43,17 @@ test.each(routes)('$name answers only those whom its rule allows', async (route)
   // The refused go first, while the record that they must not reach is still untouched.
   for (const who of [...ANYONE.filter((name) => !allowed.includes(name)), ...allowed]) {
     const caller = world[who];
-    const response = await send(route, (await input?.(world, caller ?? world.owner)) ?? {}, await caller?.token());
+    const response = await send(
+      route,
+      (await input?.(world, caller ?? world.owner)) ?? {},
+      await caller?.token(),
+    );
     const body = await response.text();
 
     const refusals = who === 'stranger' ? [401] : [403, 404];
-    expect(response.status, `${who} got ${body}`).toBeOneOf(allowed.includes(who) ? [200] : refusals);
+    expect(response.status, `${who} got ${body}`).toBeOneOf(
+      allowed.includes(who) ? [200] : refusals,
+    );
     if (who !== 'owner' && who !== 'lead') expect(body, who).not.toContain(PRIVATE_WORD);
     if (who === 'otherAdmin') expect(body, who).not.toContain(world.owner.id);
   }

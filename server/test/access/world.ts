@@ -19,7 +19,11 @@ export async function buildWorld(server: TestServer) {
     admin: { role: 'admin', team: null },
   });
   server.clock.stoppedAt = Date.parse('2027-01-12T09:10:00Z');
-  const posted = await ours.owner.post({ finished: PRIVATE_WORD, next: PRIVATE_WORD, blockers: PRIVATE_WORD });
+  const posted = await ours.owner.post({
+    finished: PRIVATE_WORD,
+    next: PRIVATE_WORD,
+    blockers: PRIVATE_WORD,
+  });
   const update = await ours.owner.api.updates.get({ id: posted.id });
   return { ...ours, otherAdmin, server, update };
 }
@@ -30,4 +34,7 @@ export type World = Awaited<ReturnType<typeof buildWorld>>;
  * For each route, by its name in the contract: who succeeds. Everyone else must be refused.
  * `input` runs before each call, so it can create what the call uses up.
  */
-export type AccessRules = Record<string, { allowed: string[]; input?: (world: World, caller: World['owner']) => unknown }>;
+export type AccessRules = Record<
+  string,
+  { allowed: string[]; input?: (world: World, caller: World['owner']) => unknown }
+>;

@@ -7,7 +7,13 @@ import { StatusBadge } from './status-badge.tsx';
 import { useAttendanceStrings } from './strings.ts';
 
 /** On time or late, when it was posted, and when it arrived if that was later. */
-export function PostingLine({ posting: { timing, postedTime: time, synced }, workDate }: { posting: Posting; workDate: CalendarDate }) {
+export function PostingLine({
+  posting: { timing, postedTime: time, synced },
+  workDate,
+}: {
+  posting: Posting;
+  workDate: CalendarDate;
+}) {
   const t = useAttendanceStrings();
   if (!time) return null;
   const syncedDay = synced && synced.date !== workDate ? `${formatDate(synced.date)} ` : '';
@@ -15,7 +21,9 @@ export function PostingLine({ posting: { timing, postedTime: time, synced }, wor
     <Row wrap>
       {timing && <StatusBadge status={timing} />}
       <Text preset="secondary" color="textMuted" tabular>
-        {synced ? t('postedAndSynced', { time, synced: syncedDay + synced.time }) : t('posted', { time })}
+        {synced
+          ? t('postedAndSynced', { time, synced: syncedDay + synced.time })
+          : t('posted', { time })}
       </Text>
     </Row>
   );

@@ -21,7 +21,8 @@ export function BlockerAge({ blocker: { status, raisedAt } }: { blocker: Blocker
   if (status === 'resolved') return <Badge tone="success" label={t('resolved')} />;
   if (!raisedAt) return null;
   const label = t('raised', { ago: words.ago(raisedAt, now) });
-  if (now - Date.parse(raisedAt) >= OLD_AFTER) return <Badge tone="danger" icon={Hourglass} label={label} />;
+  if (now - Date.parse(raisedAt) >= OLD_AFTER)
+    return <Badge tone="danger" icon={Hourglass} label={label} />;
   return (
     <Text preset="secondary" color="textFaint">
       {label}
@@ -39,8 +40,19 @@ export function ResolveButton({ blocker: { id, text, status } }: { blocker: Bloc
   const reopen = useAction(() => api.blockers.reopen({ id }), { refreshes });
   const resolve = useAction(() => api.blockers.resolve({ id }), {
     refreshes,
-    onDone: () => toast({ message: t('justResolved'), action: { label: t('undo'), onPress: reopen.run } }),
+    onDone: () =>
+      toast({ message: t('justResolved'), action: { label: t('undo'), onPress: reopen.run } }),
   });
   const [label, action] = status === 'open' ? [t('resolve'), resolve] : [t('reopen'), reopen];
-  return <Button small kind="quiet" label={label} aria-label={`${label}: ${text}`} disabled={!online} busy={action.busy} onPress={action.run} />;
+  return (
+    <Button
+      small
+      kind="quiet"
+      label={label}
+      aria-label={`${label}: ${text}`}
+      disabled={!online}
+      busy={action.busy}
+      onPress={action.run}
+    />
+  );
 }

@@ -18,12 +18,27 @@ import { UpdatePanes } from '../updates/update-panes.tsx';
 import { BlockerAge, ResolveButton } from './blocker-controls.tsx';
 import { useStrings } from './strings.ts';
 
-function BlockerRow({ blocker, selected, onOpen }: { blocker: OpenBlocker; selected: boolean; onOpen: (updateId: string) => void }) {
+function BlockerRow({
+  blocker,
+  selected,
+  onOpen,
+}: {
+  blocker: OpenBlocker;
+  selected: boolean;
+  onOpen: (updateId: string) => void;
+}) {
   const { accentSoft } = useColors();
   const { text, person, updateId } = blocker;
   return (
     <Column style={selected && { backgroundColor: accentSoft }}>
-      <ListRow title={text} subtitle={person.name} leading={<Avatar name={person.name} />} selected={selected} onPress={updateId ? () => onOpen(updateId) : undefined} style={styles.text} />
+      <ListRow
+        title={text}
+        subtitle={person.name}
+        leading={<Avatar name={person.name} />}
+        selected={selected}
+        onPress={updateId ? () => onOpen(updateId) : undefined}
+        style={styles.text}
+      />
       <Row wrap gap={0} justify="space-between" style={styles.foot}>
         <BlockerAge blocker={blocker} />
         <ResolveButton blocker={blocker} />
@@ -38,14 +53,31 @@ export function BlockersScreen() {
   const { blockers } = useSession().queries;
   const [{ of = ledTeams[0]?.id ?? 'me' }, setParams] = useParams('Blockers');
   const selection = useSelection('Blockers', 'update');
-  const query = useScreenQuery({ ...(of === 'me' ? blockers.mine.queryOptions() : blockers.ofTeam.queryOptions({ input: { id: of } })), ...POLLED });
-  const choices = [...ledTeams.map(({ id, name }) => ({ value: id, label: name })), { value: 'me', label: t('mine') }];
+  const query = useScreenQuery({
+    ...(of === 'me'
+      ? blockers.mine.queryOptions()
+      : blockers.ofTeam.queryOptions({ input: { id: of } })),
+    ...POLLED,
+  });
+  const choices = [
+    ...ledTeams.map(({ id, name }) => ({ value: id, label: name })),
+    { value: 'me', label: t('mine') },
+  ];
 
   return (
     <UpdatePanes selection={selection} prompt={t('choose')}>
       <Screen
         title={t('title')}
-        toolbar={ledTeams.length > 0 && <Segmented label={t('whose')} options={choices} value={of} onChange={(whose) => setParams({ of: whose, update: undefined })} />}
+        toolbar={
+          ledTeams.length > 0 && (
+            <Segmented
+              label={t('whose')}
+              options={choices}
+              value={of}
+              onChange={(whose) => setParams({ of: whose, update: undefined })}
+            />
+          )
+        }
         onRefresh={query.refetch}
       >
         <Loaded query={query}>
@@ -56,7 +88,12 @@ export function BlockersScreen() {
               <Section title={t('open', { count: items.length })}>
                 <RowGroup>
                   {items.map((blocker) => (
-                    <BlockerRow key={blocker.id} blocker={blocker} selected={blocker.updateId === selection.selected} onOpen={selection.select} />
+                    <BlockerRow
+                      key={blocker.id}
+                      blocker={blocker}
+                      selected={blocker.updateId === selection.selected}
+                      onOpen={selection.select}
+                    />
                   ))}
                 </RowGroup>
               </Section>

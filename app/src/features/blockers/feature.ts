@@ -9,5 +9,12 @@ declare global {
 }
 
 export const blockers: Feature = {
-  screens: [{ name: 'Blockers', path: 'blockers', place: 'more', component: lazyScreen(async () => (await import('./blockers-screen.tsx')).BlockersScreen) }],
+  screens: [
+    {
+      name: 'Blockers',
+      path: 'blockers',
+      place: 'more',
+      component: lazyScreen(async () => (await import('./blockers-screen.tsx')).BlockersScreen),
+    },
+  ],
 };

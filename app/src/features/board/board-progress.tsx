@@ -10,7 +10,12 @@ import { radius } from '../../ui/tokens.ts';
 import { STATUS_LOOKS } from '../attendance/status-badge.tsx';
 import { useStrings } from './strings.ts';
 
-export const GROUP_LOOKS = { onTime: STATUS_LOOKS.on_time, late: STATUS_LOOKS.late, notPosted: STATUS_LOOKS.pending, off: STATUS_LOOKS.off };
+export const GROUP_LOOKS = {
+  onTime: STATUS_LOOKS.on_time,
+  late: STATUS_LOOKS.late,
+  notPosted: STATUS_LOOKS.pending,
+  off: STATUS_LOOKS.off,
+};
 
 const SEGMENTS = [
   { group: 'onTime', color: 'success' },
@@ -33,12 +38,20 @@ export function BoardProgress({ board }: { board: Board }) {
           {expected > 0 ? t('progress', { posted, expected }) : t('nobodyDue')}
         </Text>
         {count !== null && (
-          <Chip label={t('blockers', { count })} icon={OctagonAlert} tone={count > 0 ? 'danger' : undefined} onPress={() => navigation.navigate('Blockers', { of: board.team.id })} />
+          <Chip
+            label={t('blockers', { count })}
+            icon={OctagonAlert}
+            tone={count > 0 ? 'danger' : undefined}
+            onPress={() => navigation.navigate('Blockers', { of: board.team.id })}
+          />
         )}
       </Row>
       <Row gap={2} aria-hidden>
         {SEGMENTS.filter(({ group }) => board[group].length > 0).map(({ group, color }) => (
-          <View key={group} style={[styles.segment, { flex: board[group].length, backgroundColor: colors[color] }]} />
+          <View
+            key={group}
+            style={[styles.segment, { flex: board[group].length, backgroundColor: colors[color] }]}
+          />
         ))}
       </Row>
     </Column>

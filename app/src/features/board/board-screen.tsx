@@ -23,19 +23,36 @@ import { BoardProgress, GROUP_LOOKS } from './board-progress.tsx';
 import { MemberRow } from './member-row.tsx';
 import { useStrings } from './strings.ts';
 
-function Groups({ board, selected, onOpen }: { board: Board; selected: string | undefined; onOpen: (updateId: string) => void }) {
+function Groups({
+  board,
+  selected,
+  onOpen,
+}: {
+  board: Board;
+  selected: string | undefined;
+  onOpen: (updateId: string) => void;
+}) {
   const t = useStrings();
   const rowProps = { boardDate: board.date, selected, onOpen };
   const isEmpty = BOARD_GROUPS.every((group) => board[group].length === 0);
 
   return (
     <>
-      {isEmpty ? <EmptyState icon={Users} message={t('nobody')} /> : <BoardProgress board={board} />}
+      {isEmpty ? (
+        <EmptyState icon={Users} message={t('nobody')} />
+      ) : (
+        <BoardProgress board={board} />
+      )}
       {!isEmpty &&
         BOARD_GROUPS.map((group) => {
           const { icon, tone } = GROUP_LOOKS[group];
           return (
-            <Section key={group} title={t(group)} count={board[group].length} leading={<Icon glyph={icon} size={16} color={tones[tone].ink} />}>
+            <Section
+              key={group}
+              title={t(group)}
+              count={board[group].length}
+              leading={<Icon glyph={icon} size={16} color={tones[tone].ink} />}
+            >
               {board[group].length > 0 && (
                 <RowGroup>
                   {board[group].map((row) => (
@@ -77,12 +94,38 @@ export function BoardScreen() {
     <UpdatePanes selection={selection} prompt={t('choose')}>
       <Screen
         title={ledTeams.find(({ id }) => id === teamId)?.name ?? t('title')}
-        actions={ledTeams.length > 1 && <IconButton label={t('switchTeam')} icon={ChevronsUpDown} onPress={() => setSwitching(true)} />}
-        toolbar={today !== undefined && <DateStepper value={date ?? today} today={today} onChange={(chosen) => setParams({ date: chosen === today ? undefined : chosen, update: undefined })} />}
+        actions={
+          ledTeams.length > 1 && (
+            <IconButton
+              label={t('switchTeam')}
+              icon={ChevronsUpDown}
+              onPress={() => setSwitching(true)}
+            />
+          )
+        }
+        toolbar={
+          today !== undefined && (
+            <DateStepper
+              value={date ?? today}
+              today={today}
+              onChange={(chosen) =>
+                setParams({ date: chosen === today ? undefined : chosen, update: undefined })
+              }
+            />
+          )
+        }
         onRefresh={query.refetch}
       >
-        <Loaded query={{ data: query.isPlaceholderData ? undefined : query.data, error: query.error, refetch: query.refetch }}>
-          {(board) => <Groups board={board} selected={selection.selected} onOpen={selection.select} />}
+        <Loaded
+          query={{
+            data: query.isPlaceholderData ? undefined : query.data,
+            error: query.error,
+            refetch: query.refetch,
+          }}
+        >
+          {(board) => (
+            <Groups board={board} selected={selection.selected} onOpen={selection.select} />
+          )}
         </Loaded>
       </Screen>
       {switching && (

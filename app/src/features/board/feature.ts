@@ -8,5 +8,13 @@ declare global {
 }
 
 export const board: Feature = {
-  screens: [{ name: 'Board', path: 'team', place: 'team', isFor: isLead, component: lazyScreen(async () => (await import('./board-screen.tsx')).BoardScreen) }],
+  screens: [
+    {
+      name: 'Board',
+      path: 'team',
+      place: 'team',
+      isFor: isLead,
+      component: lazyScreen(async () => (await import('./board-screen.tsx')).BoardScreen),
+    },
+  ],
 };

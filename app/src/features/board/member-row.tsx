@@ -12,7 +12,14 @@ import { Text } from '../../ui/text.tsx';
 import { useAttendanceStrings } from '../attendance/strings.ts';
 import { useStrings } from './strings.ts';
 
-function useSummary({ update, status, leave, holidayName, deadline, deadlineTime }: BoardRow): string {
+function useSummary({
+  update,
+  status,
+  leave,
+  holidayName,
+  deadline,
+  deadlineTime,
+}: BoardRow): string {
   const t = useStrings();
   const words = useAttendanceStrings();
   const now = useNow();
@@ -40,9 +47,23 @@ export function MemberRow({ row, boardDate, isLead, selected, onOpen }: Props) {
 
   const badges = [
     workDate !== boardDate && <Badge key="date" label={formatDate(workDate)} />,
-    !!update?.openBlockers && <Badge key="blockers" tone="danger" icon={OctagonAlert} label={t('blockers', { count: update.openBlockers })} />,
+    !!update?.openBlockers && (
+      <Badge
+        key="blockers"
+        tone="danger"
+        icon={OctagonAlert}
+        label={t('blockers', { count: update.openBlockers })}
+      />
+    ),
     readState === 'edited_since_read' && <Badge key="edited" tone="accent" label={t(readState)} />,
-    synced && <Badge key="synced" tone={row.deviceTimeInDoubt ? 'warning' : 'neutral'} icon={CloudUpload} label={t('synced', synced)} />,
+    synced && (
+      <Badge
+        key="synced"
+        tone={row.deviceTimeInDoubt ? 'warning' : 'neutral'}
+        icon={CloudUpload}
+        label={t('synced', synced)}
+      />
+    ),
   ].filter(Boolean);
 
   const trailing = postedTime !== null && (

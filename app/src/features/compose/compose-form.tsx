@@ -26,7 +26,15 @@ import { useSavedDraft } from './use-saved-draft.ts';
 
 const EMPTY: Writing = { finished: '', next: '', blockers: '', focus: [], viaVoice: false };
 
-export function ComposeForm({ today, draft, onClose }: { today: Today; draft: Draft | null; onClose: () => void }) {
+export function ComposeForm({
+  today,
+  draft,
+  onClose,
+}: {
+  today: Today;
+  draft: Draft | null;
+  onClose: () => void;
+}) {
   const t = useStrings();
   const { outbox } = useSession();
   const { newId } = useDevice();
@@ -43,18 +51,32 @@ export function ComposeForm({ today, draft, onClose }: { today: Today; draft: Dr
     schema: updateForm,
     initial: { ...(restored ?? blank), id: existing?.id ?? newId() },
     async onSubmit({ id, focus, viaVoice, ...text }) {
-      await outbox.add(existing ? editUpdate : postUpdate, { ...textOf(text), id, focus, viaVoice, workDate });
+      await outbox.add(existing ? editUpdate : postUpdate, {
+        ...textOf(text),
+        id,
+        focus,
+        viaVoice,
+        workDate,
+      });
       await kept.discard();
       onClose();
     },
   });
-  const kept = useSavedDraft({ workDate, restoredFrom: restored?.workDate, blank, writing: form.values });
+  const kept = useSavedDraft({
+    workDate,
+    restoredFrom: restored?.workDate,
+    blank,
+    writing: form.values,
+  });
   useShortcuts({ 'Mod+Enter': form.submit });
 
   function startAfresh() {
     const before = form.values;
     form.set(EMPTY);
-    toast({ message: t('draftCleared'), action: { label: t('undo'), onPress: () => form.set(before) } });
+    toast({
+      message: t('draftCleared'),
+      action: { label: t('undo'), onPress: () => form.set(before) },
+    });
   }
 
   const failure = kept.error ? messageFor(kept.error) : form.failure;
@@ -63,7 +85,13 @@ export function ComposeForm({ today, draft, onClose }: { today: Today; draft: Dr
       {failure !== undefined && <Notice tone="danger" message={failure} />}
       <Row gap={12}>
         <Column grow>{!existing && <Deadline day={today.day} />}</Column>
-        <Button kind="primary" label={t(existing ? 'save' : 'post')} busy={form.busy} onPress={form.submit} style={{ minWidth: 112 }} />
+        <Button
+          kind="primary"
+          label={t(existing ? 'save' : 'post')}
+          busy={form.busy}
+          onPress={form.submit}
+          style={{ minWidth: 112 }}
+        />
       </Row>
     </>
   );
@@ -81,7 +109,10 @@ export function ComposeForm({ today, draft, onClose }: { today: Today; draft: Dr
           <Button small ground="surface" label={t('startAfresh')} onPress={startAfresh} />
         </Notice>
       )}
-      <FocusMarks items={today.focus.filter(({ updateId }) => updateId !== today.update?.id)} {...form.field('focus')} />
+      <FocusMarks
+        items={today.focus.filter(({ updateId }) => updateId !== today.update?.id)}
+        {...form.field('focus')}
+      />
       <Column gap={16}>
         {UPDATE_FIELDS.map((name) => (
           <UpdateFieldInput key={name} name={name} {...form.textField(name)} />

@@ -18,5 +18,7 @@ export const draftsOf = ({ shelf }: Pick<Session, 'shelf'>) => shelf.within<Draf
 /** The date's own draft, or else the latest one that an earlier day left unsent. */
 export async function draftFor(session: Session, workDate: CalendarDate): Promise<Draft | null> {
   const drafts = (await draftsOf(session).all()).filter((draft) => draft.workDate <= workDate);
-  return drafts.sort((first, second) => first.workDate.localeCompare(second.workDate)).at(-1) ?? null;
+  return (
+    drafts.sort((first, second) => first.workDate.localeCompare(second.workDate)).at(-1) ?? null
+  );
 }

@@ -8,5 +8,12 @@ declare global {
 }
 
 export const compose: Feature = {
-  screens: [{ name: 'Compose', path: 'compose', place: 'dialog', component: lazyScreen(async () => (await import('./compose-screen.tsx')).ComposeScreen) }],
+  screens: [
+    {
+      name: 'Compose',
+      path: 'compose',
+      place: 'dialog',
+      component: lazyScreen(async () => (await import('./compose-screen.tsx')).ComposeScreen),
+    },
+  ],
 };

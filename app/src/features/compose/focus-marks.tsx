@@ -24,7 +24,11 @@ export function FocusMarks({ items, value: marks, onChange }: Props) {
           const state = marks.find((mark) => mark.id === id)?.state ?? stored;
           const toggle = (pressed: FocusMark['state']) => ({
             checked: state === pressed,
-            onPress: () => onChange([...marks.filter((mark) => mark.id !== id), { id, state: state === pressed ? 'open' : pressed }]),
+            onPress: () =>
+              onChange([
+                ...marks.filter((mark) => mark.id !== id),
+                { id, state: state === pressed ? 'open' : pressed },
+              ]),
           });
           return (
             <Row key={id} wrap gap={0} role="group" aria-label={text} style={styles.row}>

@@ -7,18 +7,34 @@ import { useStrings } from './strings.ts';
 
 const COUNT_CHARACTERS_FROM = 1800;
 
-export function UpdateFieldInput({ name, ...input }: Omit<InputProps, 'label'> & { name: UpdateField; error?: string }) {
+export function UpdateFieldInput({
+  name,
+  ...input
+}: Omit<InputProps, 'label'> & { name: UpdateField; error?: string }) {
   const t = useStrings();
   const count = (name === 'blockers' ? blockerLinesOf : linesOf)(input.value).length;
   const length = lengthOf(input.value);
   const counts = [
     count > 0 && t(`${name}Count`, { count }),
-    length >= COUNT_CHARACTERS_FROM && t('length', { length: length.toLocaleString('en'), limit: LIMITS.updateField.toLocaleString('en') }),
+    length >= COUNT_CHARACTERS_FROM &&
+      t('length', {
+        length: length.toLocaleString('en'),
+        limit: LIMITS.updateField.toLocaleString('en'),
+      }),
   ];
   const aside = (
     <Text preset="caption" color={length > LIMITS.updateField ? 'danger' : 'textFaint'} tabular>
       {counts.filter(Boolean).join(' · ')}
     </Text>
   );
-  return <TextField growing label={t(name)} placeholder={t(`${name}Hint`)} aside={aside} style={{ minHeight: 72 }} {...input} />;
+  return (
+    <TextField
+      growing
+      label={t(name)}
+      placeholder={t(`${name}Hint`)}
+      aside={aside}
+      style={{ minHeight: 72 }}
+      {...input}
+    />
+  );
 }

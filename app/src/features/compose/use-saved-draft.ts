@@ -16,7 +16,9 @@ interface Options {
 /** Keeps every change on the device as it is made. */
 export function useSavedDraft({ workDate, restoredFrom, blank, writing }: Options) {
   const drafts = draftsOf(useSession());
-  const [state, setState] = useState<{ saved: boolean; error?: unknown }>({ saved: restoredFrom !== undefined });
+  const [state, setState] = useState<{ saved: boolean; error?: unknown }>({
+    saved: restoredFrom !== undefined,
+  });
   const opened = useRef(writing);
 
   async function discard() {
@@ -27,13 +29,16 @@ export function useSavedDraft({ workDate, restoredFrom, blank, writing }: Option
   const keep = useEffectEvent(async () => {
     const { focus, viaVoice } = writing;
     const saved = !isSameText(writing, blank) || focus.length > 0;
-    await (saved ? drafts.set(workDate, { ...textOf(writing), focus, viaVoice, workDate }) : discard());
+    await (saved
+      ? drafts.set(workDate, { ...textOf(writing), focus, viaVoice, workDate })
+      : discard());
     if (restoredFrom && restoredFrom !== workDate) await drafts.remove(restoredFrom);
     setState({ saved });
   });
 
   useEffect(() => {
-    if (writing !== opened.current) keep().catch((error: unknown) => setState({ saved: false, error }));
+    if (writing !== opened.current)
+      keep().catch((error: unknown) => setState({ saved: false, error }));
   }, [writing]);
 
   return { ...state, discard };

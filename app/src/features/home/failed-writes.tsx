@@ -20,7 +20,9 @@ function FailedWrite({ write }: { write: WaitingWrite }) {
   const [discarding, setDiscarding] = useState(false);
   const text = outbox.kindOf(write)?.textOf(write.input) ?? '';
   const retry = useAction(() => outbox.retry(write));
-  const copy = useAction(() => device.copyText(text), { onDone: () => toast({ message: t('copied') }) });
+  const copy = useAction(() => device.copyText(text), {
+    onDone: () => toast({ message: t('copied') }),
+  });
 
   return (
     <Notice tone="danger" message={t('notSaved', { reason: write.failure?.message })}>
@@ -33,7 +35,14 @@ function FailedWrite({ write }: { write: WaitingWrite }) {
         <Button small kind="danger" label={t('discard')} onPress={() => setDiscarding(true)} />
       </Row>
       {discarding && (
-        <ConfirmSheet destructive title={t('discardTitle')} message={t('discardMessage')} confirmLabel={t('discard')} onConfirm={() => void outbox.discard(write)} onClose={() => setDiscarding(false)} />
+        <ConfirmSheet
+          destructive
+          title={t('discardTitle')}
+          message={t('discardMessage')}
+          confirmLabel={t('discard')}
+          onConfirm={() => void outbox.discard(write)}
+          onClose={() => setDiscarding(false)}
+        />
       )}
     </Notice>
   );

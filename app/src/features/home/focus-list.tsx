@@ -22,19 +22,45 @@ const OFTEN_CARRIED = 3;
 export function CarriedBadge({ times }: { times: number }) {
   const t = useStrings();
   if (times === 0) return null;
-  return <Badge icon={Redo2} tone={times >= OFTEN_CARRIED ? 'warning' : 'neutral'} label={times === 1 ? t('carriedOver') : t('carriedTimes', { count: times })} />;
+  return (
+    <Badge
+      icon={Redo2}
+      tone={times >= OFTEN_CARRIED ? 'warning' : 'neutral'}
+      label={times === 1 ? t('carriedOver') : t('carriedTimes', { count: times })}
+    />
+  );
 }
 
-function FocusRow({ item: { id, text, state, forDate, timesCarried }, dated }: { item: FocusItem; dated?: boolean }) {
+function FocusRow({
+  item: { id, text, state, forDate, timesCarried },
+  dated,
+}: {
+  item: FocusItem;
+  dated?: boolean;
+}) {
   const t = useStrings();
   const { outbox } = useSession();
-  const tick = useAction((done: boolean) => outbox.add(tickFocus, { id, text, state: done ? 'done' : 'open' }));
+  const tick = useAction((done: boolean) =>
+    outbox.add(tickFocus, { id, text, state: done ? 'done' : 'open' }),
+  );
 
   if (state === 'carried') {
-    return <ListRow title={text} titleColor="textFaint" subtitle={t('movedOn')} leading={<Icon glyph={ArrowRight} size={22} color="outline" />} />;
+    return (
+      <ListRow
+        title={text}
+        titleColor="textFaint"
+        subtitle={t('movedOn')}
+        leading={<Icon glyph={ArrowRight} size={22} color="outline" />}
+      />
+    );
   }
   return (
-    <CheckboxRow title={text} titleColor={state === 'done' ? 'textFaint' : 'text'} value={state === 'done'} onChange={tick.run}>
+    <CheckboxRow
+      title={text}
+      titleColor={state === 'done' ? 'textFaint' : 'text'}
+      value={state === 'done'}
+      onChange={tick.run}
+    >
       {(dated || timesCarried > 0) && (
         <Row wrap>
           {dated && (

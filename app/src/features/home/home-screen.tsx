@@ -81,7 +81,14 @@ export function HomeScreen() {
       documentTitle={t('title')}
       title={today ? t(greetingAt(today.localHour), { name }) : t('title')}
       overline={today && formatDate(today.workDate, 'long')}
-      actions={<IconButton label={t('notifications', { count: unread })} icon={Bell} dot={unread > 0} onPress={() => navigation.navigate('Notifications')} />}
+      actions={
+        <IconButton
+          label={t('notifications', { count: unread })}
+          icon={Bell}
+          dot={unread > 0}
+          onPress={() => navigation.navigate('Notifications')}
+        />
+      }
       maxWidth={wide ? TWO_COLUMN_WIDTH : undefined}
       onRefresh={query.refetch}
     >

@@ -8,7 +8,10 @@ export const homeQuery = (queries: Queries) => ({ ...queries.home.get.queryOptio
 export const XP_GAINED = ['xp-gained'];
 
 /** Shows a confirmed change at once, then fetches the rest of what followed from it. */
-export async function patchHome({ cache, queries }: WriteContext, patch: (home: Home) => Home): Promise<void> {
+export async function patchHome(
+  { cache, queries }: WriteContext,
+  patch: (home: Home) => Home,
+): Promise<void> {
   const { queryKey } = homeQuery(queries);
   // A poll that set out before the change must not land after it.
   await cache.cancelQueries({ queryKey });

@@ -15,24 +15,49 @@ import { useStrings } from './strings.ts';
 import type { Today } from './today.ts';
 import { XpGained } from './xp-gained.tsx';
 
-function DayDot({ date, status, timing, isToday }: Home['recentDays'][number] & { isToday: boolean }) {
+function DayDot({
+  date,
+  status,
+  timing,
+  isToday,
+}: Home['recentDays'][number] & { isToday: boolean }) {
   const words = useAttendanceStrings();
   const styles = useStyles();
   const standing = timing ?? status;
   const onTime = standing === 'on_time';
   return (
-    <Column gap={4} align="center" accessible role="img" aria-label={`${formatDate(date, 'weekday')}: ${words(standing)}`}>
+    <Column
+      gap={4}
+      align="center"
+      accessible
+      role="img"
+      aria-label={`${formatDate(date, 'weekday')}: ${words(standing)}`}
+    >
       <View style={[styles.dot, onTime && styles.lit, standing === 'pending' && styles.waiting]}>
-        {standing !== 'pending' && <Icon glyph={onTime ? Check : STATUS_LOOKS[standing].icon} size={onTime ? 18 : 14} color={onTime ? 'surface' : 'textFaint'} />}
+        {standing !== 'pending' && (
+          <Icon
+            glyph={onTime ? Check : STATUS_LOOKS[standing].icon}
+            size={onTime ? 18 : 14}
+            color={onTime ? 'surface' : 'textFaint'}
+          />
+        )}
       </View>
-      <Text preset="caption" color={isToday ? 'text' : 'textFaint'} weight={isToday ? 'strong' : undefined}>
+      <Text
+        preset="caption"
+        color={isToday ? 'text' : 'textFaint'}
+        weight={isToday ? 'strong' : undefined}
+      >
         {formatDate(date, 'weekdayInitial')}
       </Text>
     </Column>
   );
 }
 
-export function StreakCard({ today: { streak, bestStreak, xp, recentDays, workDate } }: { today: Today }) {
+export function StreakCard({
+  today: { streak, bestStreak, xp, recentDays, workDate },
+}: {
+  today: Today;
+}) {
   const t = useStrings();
   const colors = useColors();
   const burning = streak > 0;
@@ -40,7 +65,11 @@ export function StreakCard({ today: { streak, bestStreak, xp, recentDays, workDa
     <Card gap={16}>
       <Row wrap justify="space-between">
         <Row accessible role="img" aria-label={t('streakLabel', { count: streak })}>
-          <Flame size={36} color={burning ? colors.flame : colors.outline} fill={burning ? colors.streakSoft : 'none'} />
+          <Flame
+            size={36}
+            color={burning ? colors.flame : colors.outline}
+            fill={burning ? colors.streakSoft : 'none'}
+          />
           <Text preset="display">{streak}</Text>
           <Column>
             <Text preset="label">{t('streak', { count: streak })}</Text>
@@ -66,7 +95,19 @@ export function StreakCard({ today: { streak, bestStreak, xp, recentDays, workDa
 }
 
 const useStyles = themedStyles((colors) => ({
-  dot: { width: 32, height: 32, borderRadius: radius.round, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.fill },
+  dot: {
+    width: 32,
+    height: 32,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.fill,
+  },
   lit: { backgroundColor: colors.flame },
-  waiting: { backgroundColor: colors.surface, borderWidth: 2, borderStyle: 'dashed', borderColor: colors.flame },
+  waiting: {
+    backgroundColor: colors.surface,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.flame,
+  },
 }));

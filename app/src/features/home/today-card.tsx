@@ -22,10 +22,15 @@ function useHeading(day: ScheduledDay | undefined): { label: string; headline?: 
   const { shift, leave, kind, holidayName } = day;
   if (shift) {
     const usual = kind === 'working_saturday' ? 'workingSaturday' : 'shift';
-    return { label: t(leave && leave.part !== 'full' ? `${leave.part}Off` : usual), headline: formatShift(shift) };
+    return {
+      label: t(leave && leave.part !== 'full' ? `${leave.part}Off` : usual),
+      headline: formatShift(shift),
+    };
   }
   if (leave) return { label: t('today'), headline: words(leave.kind) };
-  return holidayName ? { label: t('holiday'), headline: holidayName } : { label: t('today'), headline: t('dayOff') };
+  return holidayName
+    ? { label: t('holiday'), headline: holidayName }
+    : { label: t('today'), headline: t('dayOff') };
 }
 
 function useAdvice({ day, schedule, streak, update, unsent }: Today): string | null {
@@ -34,7 +39,9 @@ function useAdvice({ day, schedule, streak, update, unsent }: Today): string | n
   if (!day) return t('scheduleRanOut');
   if (!day.deadline) {
     const next = schedule.find(({ date, shift }) => date > day.date && shift);
-    return next?.shift ? t('nextWorkingDay', { date: formatDate(next.date), shift: formatShift(next.shift) }) : t('noWorkAhead');
+    return next?.shift
+      ? t('nextWorkingDay', { date: formatDate(next.date), shift: formatShift(next.shift) })
+      : t('noWorkAhead');
   }
   if (update ?? unsent) return update?.deviceTimeInDoubt ? t('inDoubt') : null;
   if (now > Date.parse(day.deadline)) return t('pastDeadline', { time: day.deadlineTime });
@@ -48,7 +55,10 @@ export function TodayCard({ today }: { today: Today }) {
   const { label, headline } = useHeading(day);
   const advice = useAdvice(today);
   const due = !update && !unsent && day?.shift !== null;
-  const open = () => (update && !unsent ? navigation.navigate('Update', { id: update.id }) : navigation.navigate('Compose'));
+  const open = () =>
+    update && !unsent
+      ? navigation.navigate('Update', { id: update.id })
+      : navigation.navigate('Compose');
 
   return (
     <Card tone="accent" gap={16}>
@@ -58,7 +68,13 @@ export function TodayCard({ today }: { today: Today }) {
         </Text>
         {headline !== undefined && <Text preset="title">{headline}</Text>}
         {unsent && (
-          <Row>{unsent.failure ? <Badge tone="danger" icon={CircleAlert} label={t('notSent')} /> : <Badge tone="warning" icon={CloudUpload} label={t('waiting')} />}</Row>
+          <Row>
+            {unsent.failure ? (
+              <Badge tone="danger" icon={CircleAlert} label={t('notSent')} />
+            ) : (
+              <Badge tone="warning" icon={CloudUpload} label={t('waiting')} />
+            )}
+          </Row>
         )}
         {update && !unsent && <PostingLine posting={update} workDate={today.workDate} />}
         {advice !== null && (
@@ -67,7 +83,11 @@ export function TodayCard({ today }: { today: Today }) {
           </Text>
         )}
       </Column>
-      <Button label={t('todaysUpdate')} onPress={open} {...(due ? { kind: 'primary', icon: PenLine } : { ground: 'surface' })} />
+      <Button
+        label={t('todaysUpdate')}
+        onPress={open}
+        {...(due ? { kind: 'primary', icon: PenLine } : { ground: 'surface' })}
+      />
     </Card>
   );
 }

@@ -31,7 +31,10 @@ function wallClock({ schedule, workDate }: Home, now: Instant) {
   const sinceItBegan = now - (nearest ? Date.parse(nearest.midnight) - DAY : now);
   // The first day's start is not known, but a later day's is: the day before it has ended.
   const days = Math.max(Math.floor(sinceItBegan / DAY), nearest === schedule[0] ? -1 : 0);
-  return { localDate: addDays(nearest?.date ?? workDate, days), localHour: (sinceItBegan - days * DAY) / HOUR };
+  return {
+    localDate: addDays(nearest?.date ?? workDate, days),
+    localHour: (sinceItBegan - days * DAY) / HOUR,
+  };
 }
 
 export function todayOf(cached: Home, waiting: WaitingWrite[], now: Instant): Today {
@@ -41,7 +44,16 @@ export function todayOf(cached: Home, waiting: WaitingWrite[], now: Instant): To
   const home =
     workDate === cached.workDate
       ? cached
-      : { ...cached, workDate, shift: day?.shift ?? null, update: null, focus: cached.focus.filter(({ state }) => state === 'open') };
-  const unsent = waiting.filter(isUpdateWrite).filter(({ input }) => input.workDate === workDate).at(-1);
+      : {
+          ...cached,
+          workDate,
+          shift: day?.shift ?? null,
+          update: null,
+          focus: cached.focus.filter(({ state }) => state === 'open'),
+        };
+  const unsent = waiting
+    .filter(isUpdateWrite)
+    .filter(({ input }) => input.workDate === workDate)
+    .at(-1);
   return { ...withMarks(home, waiting.flatMap(marksOf)), ...clock, day, unsent };
 }

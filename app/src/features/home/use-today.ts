@@ -8,7 +8,10 @@ import { todayOf } from './today.ts';
 
 /** The person's day, right even when offline. Any screen that needs "today" takes it from here. */
 export function useToday() {
-  const { data, error, refetch } = useQuery({ ...homeQuery(useSession().queries), staleTime: MINUTE });
+  const { data, error, refetch } = useQuery({
+    ...homeQuery(useSession().queries),
+    staleTime: MINUTE,
+  });
   const waiting = useOutbox();
   const now = useNow();
   return { data: data && todayOf(data, waiting, now), error, refetch };

@@ -16,12 +16,18 @@ export interface UpdateWrite extends UpdateText {
 
 export function withMarks(home: Home, marks: FocusMark[]): Home {
   const states = new Map(marks.map(({ id, state }) => [id, state]));
-  return { ...home, focus: home.focus.map((item) => ({ ...item, state: states.get(item.id) ?? item.state })) };
+  return {
+    ...home,
+    focus: home.focus.map((item) => ({ ...item, state: states.get(item.id) ?? item.state })),
+  };
 }
 
 const ofUpdate = {
   recordOf: ({ id }: UpdateWrite) => `update/${id}`,
-  textOf: (update: UpdateWrite) => UPDATE_FIELDS.map((field) => update[field]).filter(Boolean).join('\n\n'),
+  textOf: (update: UpdateWrite) =>
+    UPDATE_FIELDS.map((field) => update[field])
+      .filter(Boolean)
+      .join('\n\n'),
 };
 
 export const postUpdate: QueuedWrite<UpdateWrite, Posted> = {
@@ -30,7 +36,9 @@ export const postUpdate: QueuedWrite<UpdateWrite, Posted> = {
   send: (api, input) => api.updates.post(input),
   async confirm(context, input, { workDate, xpGained, ...posting }) {
     await patchHome(context, (home) =>
-      home.workDate === workDate ? withMarks({ ...home, update: { ...textOf(input), ...posting } }, input.focus) : home,
+      home.workDate === workDate
+        ? withMarks({ ...home, update: { ...textOf(input), ...posting } }, input.focus)
+        : home,
     );
     context.cache.setQueryData(XP_GAINED, xpGained);
   },
@@ -42,7 +50,9 @@ export const editUpdate: QueuedWrite<UpdateWrite, Update> = {
   send: (api, input) => api.updates.edit(input),
   async confirm(context, input, update) {
     await patchHome(context, (home) =>
-      home.update?.id === update.id ? withMarks({ ...home, update: { ...home.update, ...textOf(update) } }, input.focus) : home,
+      home.update?.id === update.id
+        ? withMarks({ ...home, update: { ...home.update, ...textOf(update) } }, input.focus)
+        : home,
     );
     const queryKey = context.queries.updates.get.queryKey({ input: { id: update.id } });
     await context.cache.cancelQueries({ queryKey });

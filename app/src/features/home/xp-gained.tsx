@@ -26,7 +26,11 @@ export function XpGained() {
     if (!shown) return;
     device.tapLightly();
     arrival.setValue(0);
-    const rise = Animated.timing(arrival, { toValue: 1, duration: motion.calm, useNativeDriver: Platform.OS !== 'web' });
+    const rise = Animated.timing(arrival, {
+      toValue: 1,
+      duration: motion.calm,
+      useNativeDriver: Platform.OS !== 'web',
+    });
     rise.start();
     const timer = setTimeout(() => cache.setQueryData(XP_GAINED, 0), SHOWN_FOR_MS);
     return () => {
@@ -36,7 +40,10 @@ export function XpGained() {
   }, [shown, arrival, cache, device]);
 
   if (!shown) return null;
-  const translateY = arrival.interpolate({ inputRange: [0, 1], outputRange: [reducedMotion ? 0 : 16, 0] });
+  const translateY = arrival.interpolate({
+    inputRange: [0, 1],
+    outputRange: [reducedMotion ? 0 : 16, 0],
+  });
   return (
     <Animated.View role="status" style={{ opacity: arrival, transform: [{ translateY }] }}>
       <Badge tone="streak" label={t('xpGained', { xp: gained })} />

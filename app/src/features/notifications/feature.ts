@@ -9,6 +9,13 @@ declare global {
 
 export const notifications: Feature = {
   screens: [
-    { name: 'Notifications', path: 'notifications', place: 'more', component: lazyScreen(async () => (await import('./notifications-screen.tsx')).NotificationsScreen) },
+    {
+      name: 'Notifications',
+      path: 'notifications',
+      place: 'more',
+      component: lazyScreen(
+        async () => (await import('./notifications-screen.tsx')).NotificationsScreen,
+      ),
+    },
   ],
 };

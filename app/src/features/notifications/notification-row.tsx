@@ -15,13 +15,25 @@ function wordingOf({ kind, actor, subject }: Notification, myId: string) {
   return subject?.id === actor?.id ? 'commentByAuthor' : 'commentElsewhere';
 }
 
-export function NotificationRow({ notification, selected, onPress }: { notification: Notification; selected: boolean; onPress: () => void }) {
+export function NotificationRow({
+  notification,
+  selected,
+  onPress,
+}: {
+  notification: Notification;
+  selected: boolean;
+  onPress: () => void;
+}) {
   const t = useStrings();
   const words = useDateWords();
   const me = useMe();
   const now = useNow();
   const { actor, subject, date, excerpt, read, createdAt } = notification;
-  const title = t(wordingOf(notification, me.id), { actor: actor?.name ?? t('server'), subject: subject?.name, date: date && formatDate(date) });
+  const title = t(wordingOf(notification, me.id), {
+    actor: actor?.name ?? t('server'),
+    subject: subject?.name,
+    date: date && formatDate(date),
+  });
 
   return (
     <ListRow

@@ -31,7 +31,9 @@ export function NotificationsScreen() {
       ...POLLED,
     }),
   );
-  const markRead = useAction((id: string | undefined) => api.notifications.markRead({ id }), { refreshes: [queries.notifications.key(), queries.home.key()] });
+  const markRead = useAction((id: string | undefined) => api.notifications.markRead({ id }), {
+    refreshes: [queries.notifications.key(), queries.home.key()],
+  });
 
   function open({ id, kind, read, updateId }: Notification) {
     if (!read && online) markRead.run(id);
@@ -50,14 +52,33 @@ export function NotificationsScreen() {
             return (
               <Section
                 title={t('unreadCount', { count })}
-                action={<Button small kind="quiet" label={t('markAllRead')} disabled={count === 0 || !online} onPress={() => markRead.run(undefined)} />}
+                action={
+                  <Button
+                    small
+                    kind="quiet"
+                    label={t('markAllRead')}
+                    disabled={count === 0 || !online}
+                    onPress={() => markRead.run(undefined)}
+                  />
+                }
               >
                 <RowGroup>
                   {items.map((item) => (
-                    <NotificationRow key={item.id} notification={item} selected={item.updateId === selection.selected} onPress={() => open(item)} />
+                    <NotificationRow
+                      key={item.id}
+                      notification={item}
+                      selected={item.updateId === selection.selected}
+                      onPress={() => open(item)}
+                    />
                   ))}
                 </RowGroup>
-                {query.hasNextPage && <Button label={t('older')} busy={query.isFetchingNextPage} onPress={() => void query.fetchNextPage()} />}
+                {query.hasNextPage && (
+                  <Button
+                    label={t('older')}
+                    busy={query.isFetchingNextPage}
+                    onPress={() => void query.fetchNextPage()}
+                  />
+                )}
               </Section>
             );
           }}

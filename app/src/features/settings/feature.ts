@@ -8,5 +8,12 @@ declare global {
 }
 
 export const settings: Feature = {
-  screens: [{ name: 'Settings', path: 'settings', place: 'more', component: lazyScreen(async () => (await import('./settings-screen.tsx')).SettingsScreen) }],
+  screens: [
+    {
+      name: 'Settings',
+      path: 'settings',
+      place: 'more',
+      component: lazyScreen(async () => (await import('./settings-screen.tsx')).SettingsScreen),
+    },
+  ],
 };

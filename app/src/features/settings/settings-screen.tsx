@@ -13,7 +13,12 @@ export function SettingsScreen() {
   return (
     <Screen title={t('title')}>
       <Section title={t('theme')}>
-        <Segmented label={t('theme')} options={THEMES.map((value) => ({ value, label: t(value) }))} value={choice} onChange={choose} />
+        <Segmented
+          label={t('theme')}
+          options={THEMES.map((value) => ({ value, label: t(value) }))}
+          value={choice}
+          onChange={choose}
+        />
       </Section>
       <SignOutButton />
     </Screen>

@@ -28,9 +28,21 @@ export function SignOutButton() {
 
   return (
     <>
-      <Button icon={LogOut} label={t('signOut')} busy={signOut.busy} onPress={() => void signOutUnlessUnsent()} />
+      <Button
+        icon={LogOut}
+        label={t('signOut')}
+        busy={signOut.busy}
+        onPress={() => void signOutUnlessUnsent()}
+      />
       {unsent > 0 && (
-        <ConfirmSheet destructive title={t('signOutTitle')} message={t('unsent', { count: unsent })} confirmLabel={t('signOut')} onConfirm={signOutAnyway} onClose={() => setUnsent(0)} />
+        <ConfirmSheet
+          destructive
+          title={t('signOutTitle')}
+          message={t('unsent', { count: unsent })}
+          confirmLabel={t('signOut')}
+          onConfirm={signOutAnyway}
+          onClose={() => setUnsent(0)}
+        />
       )}
     </>
   );

@@ -41,7 +41,16 @@ export function ConnectScreen() {
 
   return (
     <Entrance title={t('connectTitle')} lead={t('connectLead')}>
-      <TextField label={t('server')} placeholder={t('serverExample')} {...form.textField('server')} inputMode="url" autoCapitalize="none" autoCorrect={false} enterKeyHint="go" onSubmitEditing={form.submit} />
+      <TextField
+        label={t('server')}
+        placeholder={t('serverExample')}
+        {...form.textField('server')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
       {form.failure !== undefined && <Notice tone="danger" message={form.failure} />}
       <Button kind="primary" label={t('continue')} busy={form.busy} onPress={form.submit} />
     </Entrance>

@@ -7,12 +7,24 @@ import { Column } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 
 /** The frame of every step before Home. */
-export function Entrance({ title, lead, children }: { title: string; lead: string; children: ReactNode }) {
+export function Entrance({
+  title,
+  lead,
+  children,
+}: {
+  title: string;
+  lead: string;
+  children: ReactNode;
+}) {
   const navigation = useNavigator();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <KeyboardAwareScrollView bottomOffset={96} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stage}>
+    <KeyboardAwareScrollView
+      bottomOffset={96}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.stage}
+    >
       <Column gap={32} role="main" style={styles.column}>
         <Column gap={24}>
           <Logo size={48} />
@@ -30,6 +42,12 @@ export function Entrance({ title, lead, children }: { title: string; lead: strin
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 24, paddingBottom: 48 },
+  stage: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 24,
+    paddingBottom: 48,
+  },
   column: { width: '100%', maxWidth: 380 },
 });

@@ -10,7 +10,17 @@ declare global {
 
 export const signIn: Feature = {
   screens: [
-    { name: 'SignIn', path: 'sign-in', place: 'signed-out', component: lazyScreen(async () => (await import('./sign-in-screen.tsx')).SignInScreen) },
-    { name: 'Connect', path: 'connect', place: 'signed-out', component: lazyScreen(async () => (await import('./connect-screen.tsx')).ConnectScreen) },
+    {
+      name: 'SignIn',
+      path: 'sign-in',
+      place: 'signed-out',
+      component: lazyScreen(async () => (await import('./sign-in-screen.tsx')).SignInScreen),
+    },
+    {
+      name: 'Connect',
+      path: 'connect',
+      place: 'signed-out',
+      component: lazyScreen(async () => (await import('./connect-screen.tsx')).ConnectScreen),
+    },
   ],
 };

@@ -17,7 +17,8 @@ export function SignInScreen() {
   const form = useForm({
     schema: passwordForm,
     initial: { identifier: '', password: '' },
-    onSubmit: async (values) => accounts.signIn(await accounts.api.signIn.password({ ...values, ...accounts.delivery })),
+    onSubmit: async (values) =>
+      accounts.signIn(await accounts.api.signIn.password({ ...values, ...accounts.delivery })),
     explain: (error) => (isRefusal(error) ? undefined : t('unreachable')),
   });
 
@@ -25,11 +26,34 @@ export function SignInScreen() {
   return (
     <Entrance title={t('title')} lead={t('lead')}>
       {ended && <Notice tone="warning" message={t(ended)} />}
-      <TextField label={t('identifier')} {...form.textField('identifier')} autoComplete="username" inputMode="email" autoCapitalize="none" autoCorrect={false} onSubmitEditing={form.submit} />
-      <TextField label={t('password')} {...form.textField('password')} secureTextEntry autoComplete="current-password" autoCapitalize="none" enterKeyHint="go" onSubmitEditing={form.submit} />
+      <TextField
+        label={t('identifier')}
+        {...form.textField('identifier')}
+        autoComplete="username"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={form.submit}
+      />
+      <TextField
+        label={t('password')}
+        {...form.textField('password')}
+        secureTextEntry
+        autoComplete="current-password"
+        autoCapitalize="none"
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
       {form.failure !== undefined && <Notice tone="danger" message={form.failure} />}
       <Button kind="primary" label={t('submit')} busy={form.busy} onPress={form.submit} />
-      {!ownServer && <Button small kind="quiet" label={t('changeServer', { host: new URL(serverUrl).host })} onPress={() => void accounts.chooseServer(null)} />}
+      {!ownServer && (
+        <Button
+          small
+          kind="quiet"
+          label={t('changeServer', { host: new URL(serverUrl).host })}
+          onPress={() => void accounts.chooseServer(null)}
+        />
+      )}
     </Entrance>
   );
 }

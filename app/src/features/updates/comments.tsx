@@ -38,7 +38,11 @@ export function Comments({ comments }: { comments: Comment[] }) {
             </Column>
           </Row>
         ))}
-        {comments.length === 0 && <Text preset="secondary" color="textFaint">{t('noComments')}</Text>}
+        {comments.length === 0 && (
+          <Text preset="secondary" color="textFaint">
+            {t('noComments')}
+          </Text>
+        )}
       </Column>
     </Section>
   );
@@ -78,9 +82,22 @@ export function CommentField({ updateId }: { updateId: string }) {
       {problem !== undefined && <Notice tone="danger" message={problem} />}
       <Row align="flex-end">
         <Column grow>
-          <Input growing label={t('addComment')} placeholder={t(online ? 'addComment' : 'commentsNeedConnection')} style={{ maxHeight: 160 }} {...input} />
+          <Input
+            growing
+            label={t('addComment')}
+            placeholder={t(online ? 'addComment' : 'commentsNeedConnection')}
+            style={{ maxHeight: 160 }}
+            {...input}
+          />
         </Column>
-        <IconButton label={t('send')} icon={ArrowUp} color="accent" ground="accentSoft" disabled={!online || form.busy} onPress={form.submit} />
+        <IconButton
+          label={t('send')}
+          icon={ArrowUp}
+          color="accent"
+          ground="accentSoft"
+          disabled={!online || form.busy}
+          onPress={form.submit}
+        />
       </Row>
     </>
   );

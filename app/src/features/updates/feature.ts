@@ -8,5 +8,12 @@ declare global {
 }
 
 export const updates: Feature = {
-  screens: [{ name: 'Update', path: 'updates/:id', place: 'home', component: lazyScreen(async () => (await import('./update-screen.tsx')).UpdateScreen) }],
+  screens: [
+    {
+      name: 'Update',
+      path: 'updates/:id',
+      place: 'home',
+      component: lazyScreen(async () => (await import('./update-screen.tsx')).UpdateScreen),
+    },
+  ],
 };

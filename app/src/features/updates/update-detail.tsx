@@ -26,14 +26,20 @@ import { CommentField, Comments } from './comments.tsx';
 import { useStrings } from './strings.ts';
 import { UpdateSections } from './update-sections.tsx';
 
-const READ_LOOKS = { unread: {}, read: { icon: CheckCheck }, edited_since_read: { icon: PenLine, tone: 'accent' } } as const;
+const READ_LOOKS = {
+  unread: {},
+  read: { icon: CheckCheck },
+  edited_since_read: { icon: PenLine, tone: 'accent' },
+} as const;
 
 function Standing({ update }: { update: Update }) {
   const t = useStrings();
   const { api, queries } = useSession();
   const online = useOnline();
   const { id, revision, readState } = update;
-  const markRead = useAction(() => api.updates.markRead({ id, revision }), { refreshes: [queries.updates.key(), queries.board.key()] });
+  const markRead = useAction(() => api.updates.markRead({ id, revision }), {
+    refreshes: [queries.updates.key(), queries.board.key()],
+  });
 
   return (
     <Column gap={12}>
@@ -45,7 +51,14 @@ function Standing({ update }: { update: Update }) {
         </Row>
       </Row>
       {update.can.markRead && readState !== 'read' && (
-        <Button kind="primary" icon={CheckCheck} label={t('markRead')} disabled={!online} busy={markRead.busy} onPress={markRead.run} />
+        <Button
+          kind="primary"
+          icon={CheckCheck}
+          label={t('markRead')}
+          disabled={!online}
+          busy={markRead.busy}
+          onPress={markRead.run}
+        />
       )}
     </Column>
   );
@@ -74,7 +87,10 @@ export function UpdateDetail({ id }: { id: string }) {
   const t = useStrings();
   const me = useMe();
   const navigation = useNavigator();
-  const query = useScreenQuery({ ...useSession().queries.updates.get.queryOptions({ input: { id } }), ...POLLED });
+  const query = useScreenQuery({
+    ...useSession().queries.updates.get.queryOptions({ input: { id } }),
+    ...POLLED,
+  });
   const update = query.data;
   const today = useToday().data;
   // Known from Home, so today's update can be edited even when this screen cannot load.
@@ -82,14 +98,27 @@ export function UpdateDetail({ id }: { id: string }) {
 
   return (
     <Screen
-      title={isTodays || update?.author.id === me.id ? t('yours') : (update?.author.name ?? t('title'))}
+      title={
+        isTodays || update?.author.id === me.id ? t('yours') : (update?.author.name ?? t('title'))
+      }
       subtitle={update && formatDate(update.workDate, 'long')}
-      actions={isTodays && <Button small icon={PenLine} label={t('edit')} onPress={() => navigation.navigate('Compose')} />}
+      actions={
+        isTodays && (
+          <Button
+            small
+            icon={PenLine}
+            label={t('edit')}
+            onPress={() => navigation.navigate('Compose')}
+          />
+        )
+      }
       footer={update && <CommentField updateId={update.id} />}
       onRefresh={query.refetch}
     >
       {isTodays && <FailedWrites under="updates." />}
-      {isTodays && today.unsent && !today.unsent.failure && <Notice tone="warning" icon={CloudUpload} message={t('editWaiting')} />}
+      {isTodays && today.unsent && !today.unsent.failure && (
+        <Notice tone="warning" icon={CloudUpload} message={t('editWaiting')} />
+      )}
       <Loaded query={query}>
         {(loaded) => (
           <>

@@ -58,9 +58,21 @@ const BLOCKER_LOOKS: Record<Blocker['status'], Pick<LineProps, 'icon' | 'color'>
 /** Finished, Next and Blockers. Focus items marked done or carried over count as lines of the first two. */
 export function UpdateSections({ update }: { update: Update }) {
   const t = useStrings();
-  const finished = linesOf(withLines(update.finished, update.focusDone.map(({ text }) => text)));
-  const next = linesOf(withLines(update.next, update.focusCarried.map(({ text }) => text)));
-  const timesCarried = new Map(update.focusCarried.map((item) => [lineKey(item.text), item.timesCarried]));
+  const finished = linesOf(
+    withLines(
+      update.finished,
+      update.focusDone.map(({ text }) => text),
+    ),
+  );
+  const next = linesOf(
+    withLines(
+      update.next,
+      update.focusCarried.map(({ text }) => text),
+    ),
+  );
+  const timesCarried = new Map(
+    update.focusCarried.map((item) => [lineKey(item.text), item.timesCarried]),
+  );
 
   return (
     <RowGroup>
@@ -72,7 +84,15 @@ export function UpdateSections({ update }: { update: Update }) {
       <Part title={t('next')} empty={t('nothing')}>
         {next.map((text) => {
           const times = timesCarried.get(lineKey(text));
-          return <Line key={text} icon={ArrowRight} color="accent" text={text} note={times !== undefined && <CarriedBadge times={times} />} />;
+          return (
+            <Line
+              key={text}
+              icon={ArrowRight}
+              color="accent"
+              text={text}
+              note={times !== undefined && <CarriedBadge times={times} />}
+            />
+          );
         })}
       </Part>
       <Part title={t('blockers')} empty={t('noBlockers')}>

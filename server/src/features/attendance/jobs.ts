@@ -6,10 +6,15 @@ import { inBatches, loadLedgers, settleLedgers } from './settle.ts';
 
 async function closeDaysOf(scope: Scope, userIds: string[]): Promise<void> {
   try {
-    await withPeopleLocked(scope, userIds, async (locked) => settleLedgers(locked, await loadLedgers(locked, userIds)));
+    await withPeopleLocked(scope, userIds, async (locked) =>
+      settleLedgers(locked, await loadLedgers(locked, userIds)),
+    );
   } catch (error) {
     if (userIds.length === 1) {
-      scope.logger.error({ userId: userIds[0], stack: (error as Error).stack }, "Could not close a person's days");
+      scope.logger.error(
+        { userId: userIds[0], stack: (error as Error).stack },
+        "Could not close a person's days",
+      );
       return;
     }
     // One person's failure must not hold up the rest of their batch.
@@ -21,7 +26,8 @@ const closeDays: Sweep = {
   name: 'close-days',
   every: 'minute',
   async run(scope) {
-    for (const batch of inBatches(await findPeopleDue(scope.db, new Date(scope.now)))) await closeDaysOf(scope, batch);
+    for (const batch of inBatches(await findPeopleDue(scope.db, new Date(scope.now))))
+      await closeDaysOf(scope, batch);
   },
 };
 

@@ -8,13 +8,21 @@ import { selectSchedules } from '../schedules/store.ts';
 
 /** Always in the same order, so that two transactions cannot each wait for the other. */
 export const lockStandings = prepared((db, p: Params<{ userIds: string[] }>) =>
-  db.selectFrom('standings').select('user_id').where('user_id', '=', anyOf(p.userIds)).orderBy('user_id').forUpdate(),
+  db
+    .selectFrom('standings')
+    .select('user_id')
+    .where('user_id', '=', anyOf(p.userIds))
+    .orderBy('user_id')
+    .forUpdate(),
 );
 
 export const findLedgers = prepared((db, p: Params<DateRange & { userIds: string[] }>) => {
   // Reaches back to wherever the sweep stopped, however long the outage.
   const from = sql<CalendarDate>`least(${p.from}::date, standings.closed_through)`;
-  return selectSchedules(db, { from, to: sql`greatest(${p.to}::date, standings.closed_through + 2)` })
+  return selectSchedules(db, {
+    from,
+    to: sql`greatest(${p.to}::date, standings.closed_through + 2)`,
+  })
     .innerJoin('standings', 'standings.user_id', 'users.id')
     .select((eb) => [
       'users.location_id as locationId',
@@ -52,7 +60,11 @@ export const findLedgers = prepared((db, p: Params<DateRange & { userIds: string
 });
 
 export async function findPeopleDue(db: Db, now: Date): Promise<string[]> {
-  const rows = await db.selectFrom('standings').select('user_id').where('next_close_at', '<=', now).execute();
+  const rows = await db
+    .selectFrom('standings')
+    .select('user_id')
+    .where('next_close_at', '<=', now)
+    .execute();
   return rows.map((row) => row.user_id);
 }
 

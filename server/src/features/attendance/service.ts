@@ -28,7 +28,12 @@ export function withPeopleLocked<Outer extends Scope, Result>(
   });
 }
 
-async function settleEach(scope: Scope, userIds: string[], from?: CalendarDate, daysOf?: (ledger: PersonLedger) => DaysToSettle) {
+async function settleEach(
+  scope: Scope,
+  userIds: string[],
+  from?: CalendarDate,
+  daysOf?: (ledger: PersonLedger) => DaysToSettle,
+) {
   for (const batch of inBatches(userIds)) {
     await settleLedgers(scope, await loadLedgers(scope, batch, { from }), daysOf);
   }
@@ -54,9 +59,13 @@ export function excuseAbsences(
   reason: { kind: 'holiday'; holidayName: string } | { kind: 'outside_employment' },
 ): Promise<void> {
   const excused = (record: DayRecord | undefined): DayPlan[] =>
-    record?.status === 'absent' ? [{ ...record, ...reason, shift: null, deadline: null, deadlineAfterMorningOff: null }] : [];
+    record?.status === 'absent'
+      ? [{ ...record, ...reason, shift: null, deadline: null, deadlineAfterMorningOff: null }]
+      : [];
   const dates = datesIn(range);
-  return settleEach(scope, userIds, range.from, ({ recorded }) => ({ plans: dates.flatMap((date) => excused(recorded[date])) }));
+  return settleEach(scope, userIds, range.from, ({ recorded }) => ({
+    plans: dates.flatMap((date) => excused(recorded[date])),
+  }));
 }
 
 /**
@@ -72,13 +81,19 @@ export function changeSchedules<Outer extends Scope>(
   return withPeopleLocked(outer, userIds, async (scope) => {
     // Dates that the sweep has not reached yet must close as they were.
     await settleEach(scope, userIds);
-    const before = new Map((await loadLedgers(scope, userIds, nearFuture)).map((ledger) => [ledger.userId, ledger]));
+    const before = new Map(
+      (await loadLedgers(scope, userIds, nearFuture)).map((ledger) => [ledger.userId, ledger]),
+    );
     await edit(scope);
 
     const firstDates = new Set<CalendarDate>();
     for (const batch of inBatches(userIds)) {
       await settleLedgers(scope, await loadLedgers(scope, batch, nearFuture), (after) => {
-        const { appliesFrom, plansToKeep } = reachOfEdit(reachable(before.get(after.userId)), after, scope.now);
+        const { appliesFrom, plansToKeep } = reachOfEdit(
+          reachable(before.get(after.userId)),
+          after,
+          scope.now,
+        );
         firstDates.add(appliesFrom);
         return { plans: plansToKeep };
       });
@@ -88,7 +103,11 @@ export function changeSchedules<Outer extends Scope>(
 }
 
 /** A locked person's ledger, from an instant in the past to their next working day. */
-export async function ledgerSince(scope: Scope, userId: string, instant: Instant): Promise<PersonLedger> {
+export async function ledgerSince(
+  scope: Scope,
+  userId: string,
+  instant: Instant,
+): Promise<PersonLedger> {
   const { from, to } = datesAround(instant);
   const [ledger] = await loadLedgers(scope, [userId], { from, to: addDays(to, LOOKAHEAD_DAYS) });
   return reachable(ledger);
@@ -101,11 +120,17 @@ export async function settleSubmission(
   submission: Omit<Submission, 'arrival'> & { date: CalendarDate },
 ): Promise<DayRecord | undefined> {
   const submissions = [...ledger.submissions, { ...submission, arrival: Infinity }];
-  const [settled] = await settleLedgers(scope, [{ ...ledger, submissions }], () => ({ dates: [submission.date] }));
+  const [settled] = await settleLedgers(scope, [{ ...ledger, submissions }], () => ({
+    dates: [submission.date],
+  }));
   return settled?.records.find(({ date }) => date === submission.date);
 }
 
 /** The XP gained, which is nothing the second time on a work date. */
-export async function awardGameXp({ db }: Scope, userId: string, workDate: CalendarDate): Promise<number> {
+export async function awardGameXp(
+  { db }: Scope,
+  userId: string,
+  workDate: CalendarDate,
+): Promise<number> {
   return (await insertGameXp(db, userId, workDate, XP.game)) ? XP.game : 0;
 }

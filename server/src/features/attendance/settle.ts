@@ -10,11 +10,16 @@ const BATCH_SIZE = 250;
 
 /** Keeps the ledgers that are in memory at once to a fixed number. */
 export function* inBatches(userIds: string[]): Generator<string[]> {
-  for (let start = 0; start < userIds.length; start += BATCH_SIZE) yield userIds.slice(start, start + BATCH_SIZE);
+  for (let start = 0; start < userIds.length; start += BATCH_SIZE)
+    yield userIds.slice(start, start + BATCH_SIZE);
 }
 
 /** Ledgers that cover today and whatever else is asked for. */
-export async function loadLedgers({ db, now }: Scope, userIds: string[], also: Partial<DateRange> = {}): Promise<PersonLedger[]> {
+export async function loadLedgers(
+  { db, now }: Scope,
+  userIds: string[],
+  also: Partial<DateRange> = {},
+): Promise<PersonLedger[]> {
   const today = datesAround(now);
   const from = also.from && also.from < today.from ? also.from : today.from;
   const to = also.to && also.to > today.to ? also.to : today.to;
@@ -33,7 +38,10 @@ export async function settleLedgers(
   const toReplay = settled.filter(({ streak }) => !streak).map(({ ledger }) => ledger.userId);
   if (toReplay.length > 0) {
     const histories = await findStreakDays(db, toReplay);
-    await saveStreaks(db, histories.map(({ userId, days }) => ({ userId, streak: continueStreak(NO_STREAK, days) })));
+    await saveStreaks(
+      db,
+      histories.map(({ userId, days }) => ({ userId, streak: continueStreak(NO_STREAK, days) })),
+    );
   }
   return settled;
 }

@@ -19,8 +19,22 @@ export interface Settled extends Settlement {
 
 const WRITTEN_ONCE = ['user_id', 'date', 'team_id', 'location_id'] as const;
 const SETTLED = [
-  'kind', 'holiday_name', 'zone', 'shift_start', 'shift_end', 'deadline', 'deadline_after_morning_off',
-  'closed_at', 'status', 'hours', 'timing', 'xp', 'streak_effect', 'posted_at', 'received_at', 'device_time_in_doubt',
+  'kind',
+  'holiday_name',
+  'zone',
+  'shift_start',
+  'shift_end',
+  'deadline',
+  'deadline_after_morning_off',
+  'closed_at',
+  'status',
+  'hours',
+  'timing',
+  'xp',
+  'streak_effect',
+  'posted_at',
+  'received_at',
+  'device_time_in_doubt',
 ] as const;
 const XP_EVENT = ['user_id', 'date', 'source', 'points'] as const;
 
@@ -52,7 +66,12 @@ const recordRow = (ledger: PersonLedger, record: DayRecord) => ({
 const xpRows = ({ ledger, records }: Settled) =>
   records
     .filter(({ date, xp }) => xp !== (ledger.recorded[date]?.xp ?? 0))
-    .map(({ date, xp }) => ({ user_id: ledger.userId, date, source: 'update' as const, points: xp }));
+    .map(({ date, xp }) => ({
+      user_id: ledger.userId,
+      date,
+      source: 'update' as const,
+      points: xp,
+    }));
 
 const streakRow = (userId: string, streak: Streak) => ({
   user_id: userId,
@@ -68,45 +87,63 @@ const standingRow = ({ ledger, streak, xpGained, closedThrough, nextCloseAt }: S
   next_close_at: timestamp(nextCloseAt),
 });
 
-const writeSettlements = prepared((db, p: Params<{ records: string; xpEvents: string; standings: string }>) =>
-  db
-    .with('records', (query) =>
-      query
-        .insertInto('day_records')
-        .columns([...WRITTEN_ONCE, ...SETTLED])
-        .expression(db.selectFrom(unpackRows('day_records', p.records)).select([...WRITTEN_ONCE, ...SETTLED]))
-        .onConflict((conflict) => conflict.columns(['user_id', 'date']).doUpdateSet(fromExcluded(SETTLED))),
-    )
-    .with('events', (query) =>
-      query
-        .insertInto('xp_events')
-        .columns(XP_EVENT)
-        .expression(db.selectFrom(unpackRows('xp_events', p.xpEvents)).select(XP_EVENT))
-        .onConflict((conflict) => conflict.columns(['user_id', 'date', 'source']).doUpdateSet(fromExcluded(['points']))),
-    )
-    .updateTable('standings')
-    .from(unpackRows('standings', p.standings))
-    .set((eb) => ({
-      streak: eb.ref('given.streak'),
-      best_streak: eb.ref('given.best_streak'),
-      streak_last_date: eb.ref('given.streak_last_date'),
-      xp: eb('standings.xp', '+', eb.ref('given.xp')),
-      closed_through: eb.ref('given.closed_through'),
-      next_close_at: eb.ref('given.next_close_at'),
-    }))
-    .whereRef('standings.user_id', '=', 'given.user_id'),
+const writeSettlements = prepared(
+  (db, p: Params<{ records: string; xpEvents: string; standings: string }>) =>
+    db
+      .with('records', (query) =>
+        query
+          .insertInto('day_records')
+          .columns([...WRITTEN_ONCE, ...SETTLED])
+          .expression(
+            db
+              .selectFrom(unpackRows('day_records', p.records))
+              .select([...WRITTEN_ONCE, ...SETTLED]),
+          )
+          .onConflict((conflict) =>
+            conflict.columns(['user_id', 'date']).doUpdateSet(fromExcluded(SETTLED)),
+          ),
+      )
+      .with('events', (query) =>
+        query
+          .insertInto('xp_events')
+          .columns(XP_EVENT)
+          .expression(db.selectFrom(unpackRows('xp_events', p.xpEvents)).select(XP_EVENT))
+          .onConflict((conflict) =>
+            conflict.columns(['user_id', 'date', 'source']).doUpdateSet(fromExcluded(['points'])),
+          ),
+      )
+      .updateTable('standings')
+      .from(unpackRows('standings', p.standings))
+      .set((eb) => ({
+        streak: eb.ref('given.streak'),
+        best_streak: eb.ref('given.best_streak'),
+        streak_last_date: eb.ref('given.streak_last_date'),
+        xp: eb('standings.xp', '+', eb.ref('given.xp')),
+        closed_through: eb.ref('given.closed_through'),
+        next_close_at: eb.ref('given.next_close_at'),
+      }))
+      .whereRef('standings.user_id', '=', 'given.user_id'),
 );
 
 export async function saveSettlements(db: Db, settled: Settled[]): Promise<void> {
   await writeSettlements(db, {
-    records: packRows('day_records', settled.flatMap(({ ledger, records }) => records.map((record) => recordRow(ledger, record)))),
+    records: packRows(
+      'day_records',
+      settled.flatMap(({ ledger, records }) => records.map((record) => recordRow(ledger, record))),
+    ),
     xpEvents: packRows('xp_events', settled.flatMap(xpRows)),
     standings: packRows('standings', settled.map(standingRow)),
   });
 }
 
-export async function saveStreaks(db: Db, streaks: { userId: string; streak: Streak }[]): Promise<void> {
-  const rows = packRows('standings', streaks.map(({ userId, streak }) => streakRow(userId, streak)));
+export async function saveStreaks(
+  db: Db,
+  streaks: { userId: string; streak: Streak }[],
+): Promise<void> {
+  const rows = packRows(
+    'standings',
+    streaks.map(({ userId, streak }) => streakRow(userId, streak)),
+  );
   await db
     .updateTable('standings')
     .from(unpackRows('standings', rows))
@@ -119,14 +156,30 @@ export async function saveStreaks(db: Db, streaks: { userId: string; streak: Str
     .execute();
 }
 
-export async function insertStandings(db: Db, userIds: string[], closedThrough: CalendarDate): Promise<void> {
-  const rows = packRows('standings', userIds.map((id) => ({ user_id: id, closed_through: closedThrough })));
+export async function insertStandings(
+  db: Db,
+  userIds: string[],
+  closedThrough: CalendarDate,
+): Promise<void> {
+  const rows = packRows(
+    'standings',
+    userIds.map((id) => ({ user_id: id, closed_through: closedThrough })),
+  );
   const columns = ['user_id', 'closed_through'] as const;
-  await db.insertInto('standings').columns(columns).expression(db.selectFrom(unpackRows('standings', rows)).select(columns)).execute();
+  await db
+    .insertInto('standings')
+    .columns(columns)
+    .expression(db.selectFrom(unpackRows('standings', rows)).select(columns))
+    .execute();
 }
 
 /** False when the date already has its game XP. */
-export async function insertGameXp(db: Db, userId: string, date: CalendarDate, points: number): Promise<boolean> {
+export async function insertGameXp(
+  db: Db,
+  userId: string,
+  date: CalendarDate,
+  points: number,
+): Promise<boolean> {
   const { numUpdatedRows } = await db
     .with('event', (query) =>
       query

@@ -16,6 +16,13 @@ export async function insertAuditEvent(
 ): Promise<void> {
   await db
     .insertInto('audit_events')
-    .values({ org_id: actor.orgId, actor_id: actor.id, subject_id: subjectId, action, summary, created_at: now })
+    .values({
+      org_id: actor.orgId,
+      actor_id: actor.id,
+      subject_id: subjectId,
+      action,
+      summary,
+      created_at: now,
+    })
     .execute();
 }

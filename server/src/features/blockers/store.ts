@@ -15,8 +15,17 @@ const writeBlockers = prepared((db, p: Params<{ save: string; withdraw: string[]
     .onConflict((conflict) => conflict.column('id').doUpdateSet(fromExcluded(['text']))),
 );
 
-export async function saveBlockers(db: Db, origin: { userId: string; updateId: string; raisedAt: Date }, plan: BlockerPlan): Promise<void> {
-  const rows = plan.save.map((line) => ({ ...line, user_id: origin.userId, update_id: origin.updateId, raised_at: origin.raisedAt }));
+export async function saveBlockers(
+  db: Db,
+  origin: { userId: string; updateId: string; raisedAt: Date },
+  plan: BlockerPlan,
+): Promise<void> {
+  const rows = plan.save.map((line) => ({
+    ...line,
+    user_id: origin.userId,
+    update_id: origin.updateId,
+    raised_at: origin.raisedAt,
+  }));
   await writeBlockers(db, { save: packRows('blockers', rows), withdraw: plan.withdraw });
 }
 
@@ -40,10 +49,14 @@ const selectOpen = (db: Db) =>
     .orderBy('blockers.arrival');
 export type OpenBlockerRow = InferResult<ReturnType<typeof selectOpen>>[number];
 
-export const findOpenOfPerson = prepared((db, p: Params<{ userId: string }>) => selectOpen(db).where('users.id', '=', p.userId));
+export const findOpenOfPerson = prepared((db, p: Params<{ userId: string }>) =>
+  selectOpen(db).where('users.id', '=', p.userId),
+);
 
 /** Open blockers follow the person, whichever team they were raised in. */
-export const findOpenOfTeam = prepared((db, p: Params<{ teamId: string }>) => selectOpen(db).where('users.team_id', '=', p.teamId));
+export const findOpenOfTeam = prepared((db, p: Params<{ teamId: string }>) =>
+  selectOpen(db).where('users.team_id', '=', p.teamId),
+);
 
 export function findHolder(db: Db, id: string) {
   return db
@@ -56,5 +69,10 @@ export function findHolder(db: Db, id: string) {
 
 export async function saveResolution(db: Db, id: string, resolvedAt: Date | null): Promise<void> {
   const status = resolvedAt ? 'resolved' : 'open';
-  await db.updateTable('blockers').set({ status, resolved_at: resolvedAt }).where('id', '=', id).where('status', '<>', status).execute();
+  await db
+    .updateTable('blockers')
+    .set({ status, resolved_at: resolvedAt })
+    .where('id', '=', id)
+    .where('status', '<>', status)
+    .execute();
 }

@@ -14,11 +14,21 @@ import { presentPosting, readStateOf } from '../updates/present.ts';
 import { findBoard } from './store.ts';
 
 /** Without a date, each person stands on their own current work date. */
-export async function getBoard({ db, actor, now }: ActorScope, teamId: string, date?: CalendarDate): Promise<Board> {
-  const [found] = await findBoard(db, { teamId, ...(date ? { from: date, to: addDays(date, 1) } : datesAround(now)) });
+export async function getBoard(
+  { db, actor, now }: ActorScope,
+  teamId: string,
+  date?: CalendarDate,
+): Promise<Board> {
+  const [found] = await findBoard(db, {
+    teamId,
+    ...(date ? { from: date, to: addDays(date, 1) } : datesAround(now)),
+  });
   const team = reachable(found, (candidate) => mayOverseeTeam(actor, candidate));
   const updates = new Map(team.updates.map((update) => [update.userId + update.workDate, update]));
-  const today = localDateAt(team.people.find(({ userId }) => userId === actor.id)?.zone ?? team.zone, now);
+  const today = localDateAt(
+    team.people.find(({ userId }) => userId === actor.id)?.zone ?? team.zone,
+    now,
+  );
 
   const board: Board = {
     team: { id: team.id, name: team.name },
@@ -36,7 +46,11 @@ export async function getBoard({ db, actor, now }: ActorScope, teamId: string, d
     const standing = standingOf(person, day, now);
     const update = updates.get(person.userId + day.date);
     const notYetHere = day.date < person.createdOn && standing.status !== 'pending';
-    if (standing.teamId !== teamId || (!update && (standing.kind === 'outside_employment' || notYetHere))) continue;
+    if (
+      standing.teamId !== teamId ||
+      (!update && (standing.kind === 'outside_employment' || notYetHere))
+    )
+      continue;
 
     const row: BoardRow = {
       userId: person.userId,
@@ -47,7 +61,12 @@ export async function getBoard({ db, actor, now }: ActorScope, teamId: string, d
       ...presentPosting(standing, day),
       update:
         update && mayReadUpdate(actor, { ...update, teamId })
-          ? { id: update.id, firstLine: linesOf(update.opening)[0] ?? '', openBlockers: update.openBlockers, readState: readStateOf(update) }
+          ? {
+              id: update.id,
+              firstLine: linesOf(update.opening)[0] ?? '',
+              openBlockers: update.openBlockers,
+              readState: readStateOf(update),
+            }
           : null,
     };
     if (person.userId === team.leadId) board.lead = row;

@@ -28,7 +28,9 @@ export const findBoard = prepared((db, p: Params<DateRange & { teamId: string }>
       'revision',
       'read_revision as readRevision',
       sql<string>`left(coalesce(nullif(finished, ''), next), 160)`.as('opening'),
-      sql<number>`(select count(*) from blockers where id = any(blocker_ids) and resolved_at is null)`.as('openBlockers'),
+      sql<number>`(select count(*) from blockers where id = any(blocker_ids) and resolved_at is null)`.as(
+        'openBlockers',
+      ),
     ])
     .where('team_id', '=', p.teamId)
     .where((eb) => eb.between('work_date', p.from, p.to));
@@ -44,7 +46,12 @@ export const findBoard = prepared((db, p: Params<DateRange & { teamId: string }>
       sql<number>`(
         select count(*) from blockers join users on users.id = blockers.user_id
         where users.team_id = teams.id and resolved_at is null)`.as('openBlockers'),
-      jsonArrayFrom(selectSchedules(db, p).where('users.id', 'in', people).orderBy('users.name').orderBy('users.id')).as('people'),
+      jsonArrayFrom(
+        selectSchedules(db, p)
+          .where('users.id', 'in', people)
+          .orderBy('users.name')
+          .orderBy('users.id'),
+      ).as('people'),
       jsonArrayFrom(updates).as('updates'),
     ])
     .where('id', '=', p.teamId);

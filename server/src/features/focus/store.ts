@@ -4,7 +4,14 @@ import type { Db } from '../../db/database.ts';
 import { anyOf, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 
-const CHANGING = ['position', 'text', 'state', 'settled_on', 'carried_from_id', 'times_carried'] as const;
+const CHANGING = [
+  'position',
+  'text',
+  'state',
+  'settled_on',
+  'carried_from_id',
+  'times_carried',
+] as const;
 const COLUMNS = ['id', 'user_id', 'update_id', 'for_date', ...CHANGING] as const;
 
 const writeItems = prepared((db, p: Params<{ save: string; remove: string[] }>) =>
@@ -16,7 +23,12 @@ const writeItems = prepared((db, p: Params<{ save: string; remove: string[] }>) 
     .onConflict((conflict) => conflict.column('id').doUpdateSet(fromExcluded(CHANGING))),
 );
 
-export async function saveFocusItems(db: Db, userId: string, items: FocusRecord[], remove: string[]): Promise<void> {
+export async function saveFocusItems(
+  db: Db,
+  userId: string,
+  items: FocusRecord[],
+  remove: string[],
+): Promise<void> {
   const rows = items.map((item) => ({
     id: item.id,
     user_id: userId,
@@ -33,9 +45,18 @@ export async function saveFocusItems(db: Db, userId: string, items: FocusRecord[
 }
 
 export function findOwnItem(db: Db, userId: string, id: string) {
-  return db.selectFrom('focus_items').select('state').where('id', '=', id).where('user_id', '=', userId).executeTakeFirst();
+  return db
+    .selectFrom('focus_items')
+    .select('state')
+    .where('id', '=', id)
+    .where('user_id', '=', userId)
+    .executeTakeFirst();
 }
 
 export async function saveTick(db: Db, id: string, doneOn: CalendarDate | null): Promise<void> {
-  await db.updateTable('focus_items').set({ state: doneOn ? 'done' : 'open', settled_on: doneOn }).where('id', '=', id).execute();
+  await db
+    .updateTable('focus_items')
+    .set({ state: doneOn ? 'done' : 'open', settled_on: doneOn })
+    .where('id', '=', id)
+    .execute();
 }

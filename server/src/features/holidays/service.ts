@@ -4,6 +4,12 @@ import { changeSchedules } from '../attendance/service.ts';
 import { everyoneIn } from '../schedules/service.ts';
 import { insertManualHoliday } from './store.ts';
 
-export async function addHoliday(scope: Scope, orgId: string, holiday: { date: CalendarDate; name: string }) {
-  return changeSchedules(scope, await everyoneIn(scope, orgId), ({ db }) => insertManualHoliday(db, orgId, holiday));
+export async function addHoliday(
+  scope: Scope,
+  orgId: string,
+  holiday: { date: CalendarDate; name: string },
+) {
+  return changeSchedules(scope, await everyoneIn(scope, orgId), ({ db }) =>
+    insertManualHoliday(db, orgId, holiday),
+  );
 }

@@ -31,23 +31,38 @@ function presentDay(day: WorkDay, reminderTime: WallTime | null): ScheduledDay {
 
 export async function getHome({ db, actor, now }: ActorScope): Promise<Home> {
   const { from, to } = datesAround(now);
-  const [row] = await findHome(db, { userId: actor.id, from: addDays(from, -DAYS_BACK), to: addDays(to, DAYS_AHEAD) });
+  const [row] = await findHome(db, {
+    userId: actor.id,
+    from: addDays(from, -DAYS_BACK),
+    to: addDays(to, DAYS_AHEAD),
+  });
   const person = scheduleOf(reachable(row));
   const today = workDayAt(person, now);
   const daysFrom = (first: number, last: number) =>
-    datesIn({ from: addDays(today.date, first), to: addDays(today.date, last) }).map((date) => workDayOn(person, date));
+    datesIn({ from: addDays(today.date, first), to: addDays(today.date, last) }).map((date) =>
+      workDayOn(person, date),
+    );
   const update = person.updates.find(({ workDate }) => workDate === today.date);
 
   return {
     workDate: today.date,
     shift: today.shift,
-    focus: person.focus.flatMap(({ settledOn, ...item }) => (settledOn === null || settledOn === today.date ? [item] : [])),
+    focus: person.focus.flatMap(({ settledOn, ...item }) =>
+      settledOn === null || settledOn === today.date ? [item] : [],
+    ),
     openBlockers: person.openBlockers,
     streak: person.streak,
     bestStreak: person.bestStreak,
     xp: person.xp,
     unreadNotifications: person.unreadNotifications,
-    update: update ? { id: update.id, shared: update.shared, ...textOf(update), ...presentPosting(person.recorded[today.date], today) } : null,
+    update: update
+      ? {
+          id: update.id,
+          shared: update.shared,
+          ...textOf(update),
+          ...presentPosting(person.recorded[today.date], today),
+        }
+      : null,
     recentDays: daysFrom(-DAYS_BACK, 0).map((day) => {
       const { date, status, timing } = standingOf(person, day, now);
       return { date, status, timing };

@@ -14,8 +14,12 @@ export const findHome = prepared((db, p: Params<DateRange & { userId: string }>)
       'standings.streak',
       'standings.best_streak as bestStreak',
       'standings.xp',
-      sql<number>`(select count(*) from blockers where user_id = users.id and resolved_at is null)`.as('openBlockers'),
-      sql<number>`(select count(*) from notifications where user_id = users.id and not read)`.as('unreadNotifications'),
+      sql<number>`(select count(*) from blockers where user_id = users.id and resolved_at is null)`.as(
+        'openBlockers',
+      ),
+      sql<number>`(select count(*) from notifications where user_id = users.id and not read)`.as(
+        'unreadNotifications',
+      ),
       jsonArrayFrom(
         db
           .selectFrom('updates')
@@ -26,7 +30,15 @@ export const findHome = prepared((db, p: Params<DateRange & { userId: string }>)
       jsonArrayFrom(
         db
           .selectFrom('focus_items')
-          .select(['id', 'text', 'state', 'for_date as forDate', 'update_id as updateId', 'times_carried as timesCarried', 'settled_on as settledOn'])
+          .select([
+            'id',
+            'text',
+            'state',
+            'for_date as forDate',
+            'update_id as updateId',
+            'times_carried as timesCarried',
+            'settled_on as settledOn',
+          ])
           .where('focus_items.user_id', '=', p.userId)
           .where((eb) => eb('settled_on', 'is', null).or('settled_on', '>', lastClosed))
           .orderBy('for_date')

@@ -7,10 +7,20 @@ export interface NewLocation {
   holidayRegion?: string | null;
 }
 
-export function insertLocation(db: Db, orgId: string, { name, timezone, holidayCountry, holidayRegion }: NewLocation) {
+export function insertLocation(
+  db: Db,
+  orgId: string,
+  { name, timezone, holidayCountry, holidayRegion }: NewLocation,
+) {
   return db
     .insertInto('locations')
-    .values({ org_id: orgId, name, timezone, holiday_country: holidayCountry, holiday_region: holidayRegion })
+    .values({
+      org_id: orgId,
+      name,
+      timezone,
+      holiday_country: holidayCountry,
+      holiday_region: holidayRegion,
+    })
     .returning('id')
     .executeTakeFirstOrThrow();
 }

@@ -11,7 +11,11 @@ export const findProfile = prepared((db, p: Params<{ userId: string }>) =>
       'users.email',
       'users.phone',
       'users.role',
-      jsonBuildObject({ id: eb.ref('org.id'), name: eb.ref('org.name'), plan: eb.ref('org.plan') }).as('organisation'),
+      jsonBuildObject({
+        id: eb.ref('org.id'),
+        name: eb.ref('org.name'),
+        plan: eb.ref('org.plan'),
+      }).as('organisation'),
       jsonObjectFrom(
         eb
           .selectFrom('teams')
@@ -20,7 +24,10 @@ export const findProfile = prepared((db, p: Params<{ userId: string }>) =>
             'teams.name',
             'teams.shares',
             jsonObjectFrom(
-              team.selectFrom('users as lead').select(['lead.id', 'lead.name']).whereRef('lead.id', '=', 'teams.lead_id'),
+              team
+                .selectFrom('users as lead')
+                .select(['lead.id', 'lead.name'])
+                .whereRef('lead.id', '=', 'teams.lead_id'),
             ).as('lead'),
           ])
           .whereRef('teams.id', '=', 'users.team_id'),

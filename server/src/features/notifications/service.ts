@@ -1,7 +1,14 @@
 import { mayReadUpdate, type Owned } from '@standup/domain/permissions';
 import type { ActorScope } from '../../http/context.ts';
 import type { Scope } from '../../services.ts';
-import { type AddressedNotice, findAdminIds, findLeadId, findViewers, insertNotifications, type Notice } from './store.ts';
+import {
+  type AddressedNotice,
+  findAdminIds,
+  findLeadId,
+  findViewers,
+  insertNotifications,
+  type Notice,
+} from './store.ts';
 
 /** For notices that the server raises by itself. */
 export function deliverNotices({ db, now }: Scope, notices: AddressedNotice[]): Promise<void> {
@@ -12,18 +19,39 @@ export function deliverNotices({ db, now }: Scope, notices: AddressedNotice[]): 
 export function notify(scope: ActorScope, userIds: string[], notice: Notice): Promise<void> {
   const actorId = scope.actor.id;
   const others = [...new Set(userIds)].filter((userId) => userId !== actorId);
-  return deliverNotices(scope, others.map((userId) => ({ ...notice, userId, actorId })));
+  return deliverNotices(
+    scope,
+    others.map((userId) => ({ ...notice, userId, actorId })),
+  );
 }
 
 /** Tells those of them who may still read the update. */
-export async function notifyReaders(scope: ActorScope, update: Owned & { shared: boolean }, userIds: string[], notice: Notice): Promise<void> {
-  const readers = (await findViewers(scope.db, userIds)).filter((viewer) => mayReadUpdate(viewer, update));
-  await notify(scope, readers.map(({ id }) => id), notice);
+export async function notifyReaders(
+  scope: ActorScope,
+  update: Owned & { shared: boolean },
+  userIds: string[],
+  notice: Notice,
+): Promise<void> {
+  const readers = (await findViewers(scope.db, userIds)).filter((viewer) =>
+    mayReadUpdate(viewer, update),
+  );
+  await notify(
+    scope,
+    readers.map(({ id }) => id),
+    notice,
+  );
 }
 
 /** Tells the team's lead. Admins stand in where there is none, or the notice is about the lead. */
-export async function notifyLead(scope: ActorScope, teamId: string | null, notice: Notice): Promise<void> {
+export async function notifyLead(
+  scope: ActorScope,
+  teamId: string | null,
+  notice: Notice,
+): Promise<void> {
   const leadId = teamId && (await findLeadId(scope.db, teamId));
-  const userIds = leadId && leadId !== notice.subjectId ? [leadId] : await findAdminIds(scope.db, scope.actor.orgId);
+  const userIds =
+    leadId && leadId !== notice.subjectId
+      ? [leadId]
+      : await findAdminIds(scope.db, scope.actor.orgId);
   await notify(scope, userIds, notice);
 }

@@ -15,9 +15,21 @@ export interface Notice {
 
 export type AddressedNotice = Notice & { userId: string; actorId?: string };
 
-const COLUMNS = ['user_id', 'kind', 'actor_id', 'subject_id', 'date', 'excerpt', 'created_at'] as const;
+const COLUMNS = [
+  'user_id',
+  'kind',
+  'actor_id',
+  'subject_id',
+  'date',
+  'excerpt',
+  'created_at',
+] as const;
 
-export async function insertNotifications(db: Db, notices: AddressedNotice[], now: Date): Promise<void> {
+export async function insertNotifications(
+  db: Db,
+  notices: AddressedNotice[],
+  now: Date,
+): Promise<void> {
   const rows = notices.map(({ userId, actorId, subjectId, kind, date, excerpt }) => ({
     user_id: userId,
     actor_id: actorId,
@@ -30,37 +42,69 @@ export async function insertNotifications(db: Db, notices: AddressedNotice[], no
   await db
     .insertInto('notifications')
     .columns(COLUMNS)
-    .expression(db.selectFrom(unpackRows('notifications', packRows('notifications', rows))).select(COLUMNS))
+    .expression(
+      db.selectFrom(unpackRows('notifications', packRows('notifications', rows))).select(COLUMNS),
+    )
     .execute();
 }
 
 export function findViewers(db: Db, userIds: string[]) {
-  return db.selectFrom('users').select(viewerColumns).where('id', '=', anyOf(userIds)).where('active', '=', true).execute();
+  return db
+    .selectFrom('users')
+    .select(viewerColumns)
+    .where('id', '=', anyOf(userIds))
+    .where('active', '=', true)
+    .execute();
 }
 
 export async function findLeadId(db: Db, teamId: string): Promise<string | null> {
-  const team = await db.selectFrom('teams').select('lead_id').where('id', '=', teamId).executeTakeFirstOrThrow();
+  const team = await db
+    .selectFrom('teams')
+    .select('lead_id')
+    .where('id', '=', teamId)
+    .executeTakeFirstOrThrow();
   return team.lead_id;
 }
 
 export async function findAdminIds(db: Db, orgId: string): Promise<string[]> {
-  const admins = await db.selectFrom('users').select('id').where('org_id', '=', orgId).where('role', '=', 'admin').where('active', '=', true).execute();
+  const admins = await db
+    .selectFrom('users')
+    .select('id')
+    .where('org_id', '=', orgId)
+    .where('role', '=', 'admin')
+    .where('active', '=', true)
+    .execute();
   return admins.map(({ id }) => id);
 }
 
-export function findNotifications(db: Db, userId: string, before: string | undefined, limit: number) {
+export function findNotifications(
+  db: Db,
+  userId: string,
+  before: string | undefined,
+  limit: number,
+) {
   let query = db
     .selectFrom('notifications as notice')
     .select((eb) => {
       const person = (column: 'notice.actor_id' | 'notice.subject_id') =>
-        jsonObjectFrom(eb.selectFrom('users').select(['users.id', 'users.name']).whereRef('users.id', '=', column));
+        jsonObjectFrom(
+          eb
+            .selectFrom('users')
+            .select(['users.id', 'users.name'])
+            .whereRef('users.id', '=', column),
+        );
       const update = eb
         .selectFrom('updates')
         .select(['updates.id', 'updates.user_id as userId', 'team_id as teamId', 'shared'])
         .whereRef('updates.user_id', '=', 'notice.subject_id')
         .whereRef('work_date', '=', 'notice.date');
       return [
-        'notice.id', 'kind', 'date', 'excerpt', 'read', 'created_at as createdAt',
+        'notice.id',
+        'kind',
+        'date',
+        'excerpt',
+        'read',
+        'created_at as createdAt',
         person('notice.actor_id').as('actor'),
         person('notice.subject_id').as('subject'),
         jsonObjectFrom(update).as('update'),
@@ -68,17 +112,38 @@ export function findNotifications(db: Db, userId: string, before: string | undef
     })
     .where('notice.user_id', '=', userId);
   if (before) {
-    query = query.where('arrival', '<', db.selectFrom('notifications').select('arrival').where('id', '=', before).where('user_id', '=', userId));
+    query = query.where(
+      'arrival',
+      '<',
+      db
+        .selectFrom('notifications')
+        .select('arrival')
+        .where('id', '=', before)
+        .where('user_id', '=', userId),
+    );
   }
   return query.orderBy('arrival', 'desc').limit(limit).execute();
 }
 
 export async function countUnread(db: Db, userId: string): Promise<number> {
-  const { count } = await db.selectFrom('notifications').select(countAll.as('count')).where('user_id', '=', userId).where('read', '=', false).executeTakeFirstOrThrow();
+  const { count } = await db
+    .selectFrom('notifications')
+    .select(countAll.as('count'))
+    .where('user_id', '=', userId)
+    .where('read', '=', false)
+    .executeTakeFirstOrThrow();
   return count;
 }
 
-export async function markNotificationsRead(db: Db, userId: string, id: string | undefined): Promise<void> {
-  const unread = db.updateTable('notifications').set({ read: true }).where('user_id', '=', userId).where('read', '=', false);
+export async function markNotificationsRead(
+  db: Db,
+  userId: string,
+  id: string | undefined,
+): Promise<void> {
+  const unread = db
+    .updateTable('notifications')
+    .set({ read: true })
+    .where('user_id', '=', userId)
+    .where('read', '=', false);
   await (id ? unread.where('id', '=', id) : unread).execute();
 }

@@ -21,7 +21,10 @@ export function addPeople<Person extends NewPerson & { shifts: WeeklyShift[] }>(
     });
     await insertPeople(scope.db, orgId, added);
     await giveFirstShifts(scope, added);
-    await enrol(scope, added.map(({ id }) => id));
+    await enrol(
+      scope,
+      added.map(({ id }) => id),
+    );
     return added;
   });
 }

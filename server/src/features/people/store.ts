@@ -16,17 +16,38 @@ export interface NewPerson {
   startDate?: CalendarDate;
 }
 
-const COLUMNS = ['id', 'org_id', 'team_id', 'location_id', 'name', 'email', 'phone', 'employee_id', 'role', 'start_date', 'created_on'] as const;
+const COLUMNS = [
+  'id',
+  'org_id',
+  'team_id',
+  'location_id',
+  'name',
+  'email',
+  'phone',
+  'employee_id',
+  'role',
+  'start_date',
+  'created_on',
+] as const;
 
 export function findZones(db: Db, orgId: string) {
   return db
     .selectFrom('organisations')
-    .select(['timezone', jsonArrayFrom(db.selectFrom('locations').select(['id', 'timezone']).where('org_id', '=', orgId)).as('locations')])
+    .select([
+      'timezone',
+      jsonArrayFrom(
+        db.selectFrom('locations').select(['id', 'timezone']).where('org_id', '=', orgId),
+      ).as('locations'),
+    ])
     .where('id', '=', orgId)
     .executeTakeFirstOrThrow();
 }
 
-export async function insertPeople(db: Db, orgId: string, people: (NewPerson & { id: string; createdOn: CalendarDate })[]): Promise<void> {
+export async function insertPeople(
+  db: Db,
+  orgId: string,
+  people: (NewPerson & { id: string; createdOn: CalendarDate })[],
+): Promise<void> {
   const rows = people.map((person) => ({
     id: person.id,
     org_id: orgId,
@@ -40,5 +61,9 @@ export async function insertPeople(db: Db, orgId: string, people: (NewPerson & {
     start_date: person.startDate ?? person.createdOn,
     created_on: person.createdOn,
   }));
-  await db.insertInto('users').columns(COLUMNS).expression(db.selectFrom(unpackRows('users', packRows('users', rows))).select(COLUMNS)).execute();
+  await db
+    .insertInto('users')
+    .columns(COLUMNS)
+    .expression(db.selectFrom(unpackRows('users', packRows('users', rows))).select(COLUMNS))
+    .execute();
 }

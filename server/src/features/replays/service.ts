@@ -25,10 +25,21 @@ export function once<Reply>(
     if (!writeId) return write(scope);
     const [first] = await findReply(scope.db, { userId, writeId });
     if (first?.action === action) return first.reply as Reply;
-    if (first) throw new Refusal(409, 'WRITE_ID_REUSED', 'This id was already used for another kind of change');
+    if (first)
+      throw new Refusal(
+        409,
+        'WRITE_ID_REUSED',
+        'This id was already used for another kind of change',
+      );
 
     const reply = await write(scope);
-    await insertReply(scope.db, { userId, writeId, action, reply: JSON.stringify(reply), now: new Date(scope.now) });
+    await insertReply(scope.db, {
+      userId,
+      writeId,
+      action,
+      reply: JSON.stringify(reply),
+      now: new Date(scope.now),
+    });
     return reply;
   });
 }

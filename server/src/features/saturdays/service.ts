@@ -5,5 +5,7 @@ import { everyoneIn } from '../schedules/service.ts';
 import { insertWorkingSaturday } from './store.ts';
 
 export async function addWorkingSaturday(scope: Scope, orgId: string, date: CalendarDate) {
-  return changeSchedules(scope, await everyoneIn(scope, orgId), ({ db }) => insertWorkingSaturday(db, orgId, date));
+  return changeSchedules(scope, await everyoneIn(scope, orgId), ({ db }) =>
+    insertWorkingSaturday(db, orgId, date),
+  );
 }

@@ -9,11 +9,17 @@ import { findPeopleInAttendance, findSchedules, type ScheduleRow } from './store
 
 /** The dates that can bear on which work date an instant has, in any zone from UTC-12 to UTC+14. */
 export function datesAround(instant: Instant): DateRange {
-  return { from: addDays(utcDateOf(instant - 12 * HOUR), -2), to: addDays(utcDateOf(instant + 14 * HOUR), 2) };
+  return {
+    from: addDays(utcDateOf(instant - 12 * HOUR), -2),
+    to: addDays(utcDateOf(instant + 14 * HOUR), 2),
+  };
 }
 
 export function scheduleOf<Row extends ScheduleRow>(row: Row): Row & History {
-  return { ...row, recorded: Object.fromEntries(row.records.map((record) => [record.date, record])) };
+  return {
+    ...row,
+    recorded: Object.fromEntries(row.records.map((record) => [record.date, record])),
+  };
 }
 
 /** Schedules and day records, good for any date of the range. */
@@ -22,7 +28,11 @@ export async function loadSchedules({ db }: Scope, userIds: string[], { from, to
   return (await findSchedules(db, { userIds, from, to: addDays(to, 1) })).map(scheduleOf);
 }
 
-export async function workDayOf(scope: Scope, userId: string, instant = scope.now): Promise<WorkDay> {
+export async function workDayOf(
+  scope: Scope,
+  userId: string,
+  instant = scope.now,
+): Promise<WorkDay> {
   const [schedule] = await loadSchedules(scope, [userId], datesAround(instant));
   return workDayAt(reachable(schedule), instant);
 }

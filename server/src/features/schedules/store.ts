@@ -8,7 +8,8 @@ import { type Params, prepared } from '../../db/prepared.ts';
 
 type Range = Record<keyof DateRange, Expression<CalendarDate>>;
 
-const person = (column: 'id' | 'org_id' | 'team_id' | 'location_id') => sql.ref<string>(`users.${column}`);
+const person = (column: 'id' | 'org_id' | 'team_id' | 'location_id') =>
+  sql.ref<string>(`users.${column}`);
 
 /** People without a location use the organisation's zone and calendar. */
 const local = <Value>(column: 'timezone' | 'holiday_country' | 'holiday_region') =>
@@ -29,21 +30,34 @@ const holidaysIn = ({ from, to }: Range) =>
     .where('holidays.org_id', '=', person('org_id'))
     .where((eb) => eb.between('holidays.date', from, to))
     .where('observed', 'is', true)
-    .where((eb) => eb('holidays.location_id', 'is', null).or('holidays.location_id', '=', person('location_id')))
+    .where((eb) =>
+      eb('holidays.location_id', 'is', null).or('holidays.location_id', '=', person('location_id')),
+    )
     .where((eb) =>
       eb('country', 'is', null).or(
-        eb('country', '=', local<string>('holiday_country')).and('region', 'is not distinct from', local<string>('holiday_region')),
+        eb('country', '=', local<string>('holiday_country')).and(
+          'region',
+          'is not distinct from',
+          local<string>('holiday_region'),
+        ),
       ),
     );
 
 const workingSaturdaysIn = ({ from, to }: Range) =>
   subquery
     .selectFrom('working_saturdays as saturday')
-    .select((eb) => ['saturday.date', shiftOf(eb.ref('start_time'), eb.ref('end_time')).as('shift')])
+    .select((eb) => [
+      'saturday.date',
+      shiftOf(eb.ref('start_time'), eb.ref('end_time')).as('shift'),
+    ])
     .where('saturday.org_id', '=', person('org_id'))
     .where((eb) => eb.between('saturday.date', from, to))
-    .where((eb) => eb('saturday.location_id', 'is', null).or('saturday.location_id', '=', person('location_id')))
-    .where((eb) => eb('saturday.team_id', 'is', null).or('saturday.team_id', '=', person('team_id')))
+    .where((eb) =>
+      eb('saturday.location_id', 'is', null).or('saturday.location_id', '=', person('location_id')),
+    )
+    .where((eb) =>
+      eb('saturday.team_id', 'is', null).or('saturday.team_id', '=', person('team_id')),
+    )
     // Nulls sort last, so a team's record comes before a location's, and that before everybody's.
     .orderBy('saturday.team_id')
     .orderBy('saturday.location_id');
@@ -51,7 +65,14 @@ const workingSaturdaysIn = ({ from, to }: Range) =>
 const leaveIn = ({ from, to }: Range) =>
   subquery
     .selectFrom('leave')
-    .select((eb) => ['from_date as from', 'to_date as to', 'kind', 'part', 'arrival', epochMs(eb.ref('entered_at')).as('enteredAt')])
+    .select((eb) => [
+      'from_date as from',
+      'to_date as to',
+      'kind',
+      'part',
+      'arrival',
+      epochMs(eb.ref('entered_at')).as('enteredAt'),
+    ])
     .where('leave.user_id', '=', person('id'))
     .where('to_date', '>=', from)
     .where('from_date', '<=', to)

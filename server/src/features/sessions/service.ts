@@ -15,7 +15,11 @@ export const signInRequired = () => new Refusal(401, 'SIGN_IN_REQUIRED', 'Sign i
 export const tokenFor = (settings: Settings, sessionId: string) =>
   `${sessionId}.${keyedHash(settings, 'session', sessionId)}`;
 
-export async function startSession({ db, now, settings }: Scope, userId: string, userAgent: string): Promise<string> {
+export async function startSession(
+  { db, now, settings }: Scope,
+  userId: string,
+  userAgent: string,
+): Promise<string> {
   const session = await insertSession(db, userId, userAgent, new Date(now));
   return tokenFor(settings, session.id);
 }
@@ -27,9 +31,11 @@ export async function authenticate({ db, now, settings }: Scope, token: string):
   if (!session) throw signInRequired();
 
   const { deactivated, createdAt, lastSeenAt, ...person } = session;
-  if (deactivated) throw new Refusal(401, 'ACCOUNT_DEACTIVATED', 'This account has been deactivated');
+  if (deactivated)
+    throw new Refusal(401, 'ACCOUNT_DEACTIVATED', 'This account has been deactivated');
   const idle = now - lastSeenAt.getTime();
-  if (idle >= IDLE_LIFETIME || now - createdAt.getTime() >= SESSION_LIFETIME) throw signInRequired();
+  if (idle >= IDLE_LIFETIME || now - createdAt.getTime() >= SESSION_LIFETIME)
+    throw signInRequired();
   if (idle >= LAST_SEEN_PRECISION) await touchSession(db, sessionId, new Date(now));
   return { ...person, sessionId };
 }

@@ -13,5 +13,9 @@ export async function giveFirstShifts({ db }: Scope, people: PersonShifts[]): Pr
 }
 
 export function setShifts(outer: Scope, people: PersonShifts[]) {
-  return changeSchedules(outer, people.map(({ id }) => id), (scope) => giveFirstShifts(scope, people));
+  return changeSchedules(
+    outer,
+    people.map(({ id }) => id),
+    (scope) => giveFirstShifts(scope, people),
+  );
 }

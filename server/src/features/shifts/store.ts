@@ -11,8 +11,20 @@ const COLUMNS = ['user_id', 'weekday', 'start_time', 'end_time'] as const;
 
 export async function replaceShifts(db: Db, people: PersonShifts[]): Promise<void> {
   const rows = people.flatMap(({ id, shifts }) =>
-    shifts.map(({ weekday, start, end }) => ({ user_id: id, weekday, start_time: start, end_time: end })),
+    shifts.map(({ weekday, start, end }) => ({
+      user_id: id,
+      weekday,
+      start_time: start,
+      end_time: end,
+    })),
   );
-  await db.deleteFrom('shifts').where('user_id', '=', anyOf(people.map(({ id }) => id))).execute();
-  await db.insertInto('shifts').columns(COLUMNS).expression(db.selectFrom(unpackRows('shifts', packRows('shifts', rows))).select(COLUMNS)).execute();
+  await db
+    .deleteFrom('shifts')
+    .where('user_id', '=', anyOf(people.map(({ id }) => id)))
+    .execute();
+  await db
+    .insertInto('shifts')
+    .columns(COLUMNS)
+    .expression(db.selectFrom(unpackRows('shifts', packRows('shifts', rows))).select(COLUMNS))
+    .execute();
 }

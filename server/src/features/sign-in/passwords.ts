@@ -17,11 +17,15 @@ export async function setPassword({ db }: Scope, userId: string, password: strin
   if (lengthOf(password) < shortestPassword || lengthOf(password) > longestPassword) {
     throw invalidField('password', `Use ${shortestPassword} to ${longestPassword} characters`);
   }
-  if (await isCommon(password)) throw invalidField('password', 'That password is too common. Choose another.');
+  if (await isCommon(password))
+    throw invalidField('password', 'That password is too common. Choose another.');
   // The library's defaults are Argon2id with 19 MiB and two passes.
   await savePasswordHash(db, userId, await hash(normalised(password)));
 }
 
-export async function isRightPassword(passwordHash: string | null, password: string): Promise<boolean> {
+export async function isRightPassword(
+  passwordHash: string | null,
+  password: string,
+): Promise<boolean> {
   return passwordHash !== null && verify(passwordHash, normalised(password));
 }

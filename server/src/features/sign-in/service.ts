@@ -8,7 +8,8 @@ import { isRightPassword } from './passwords.ts';
 
 type SignInScope = Scope & { caller: Caller };
 
-const noAccount = () => new Refusal(401, 'NO_ACCOUNT', 'No account for this address. Ask your organisation admin.');
+const noAccount = () =>
+  new Refusal(401, 'NO_ACCOUNT', 'No account for this address. Ask your organisation admin.');
 const wrongPassword = () => new Refusal(401, 'WRONG_PASSWORD', 'That password is not right');
 
 async function completeSignIn(scope: SignInScope, userId: string, cookie: boolean) {
@@ -25,6 +26,11 @@ export async function signInWithPassword(
 ) {
   const account = await findAccount(scope.db, identifier);
   if (!account) throw noAccount();
-  await attempt(scope, account.id, (_, { passwordHash }) => isRightPassword(passwordHash, password), wrongPassword);
+  await attempt(
+    scope,
+    account.id,
+    (_, { passwordHash }) => isRightPassword(passwordHash, password),
+    wrongPassword,
+  );
   return completeSignIn(scope, account.id, cookie);
 }

@@ -1,14 +1,17 @@
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 
-const activeUsers = (db: Db) => db.selectFrom('users').select(['id', 'email', 'phone']).where('active', '=', true);
+const activeUsers = (db: Db) =>
+  db.selectFrom('users').select(['id', 'email', 'phone']).where('active', '=', true);
 
 export function findByEmail(db: Db, email: string) {
   return activeUsers(db).where('email', '=', email).executeTakeFirst();
 }
 
 export function findByPhoneEnding(db: Db, digits: string) {
-  return activeUsers(db).where(sql`right(phone, 6)`, '=', digits.slice(-6)).execute();
+  return activeUsers(db)
+    .where(sql`right(phone, 6)`, '=', digits.slice(-6))
+    .execute();
 }
 
 /** Holds the row until the transaction ends, so that parallel tries are counted one by one. */
@@ -22,8 +25,17 @@ export function lockCredentials(db: Db, userId: string) {
 }
 export type Credentials = Awaited<ReturnType<typeof lockCredentials>>;
 
-export async function saveFailures(db: Db, userId: string, failures: number, lockedUntil: Date | null): Promise<void> {
-  await db.updateTable('credentials').set({ failures, locked_until: lockedUntil }).where('user_id', '=', userId).execute();
+export async function saveFailures(
+  db: Db,
+  userId: string,
+  failures: number,
+  lockedUntil: Date | null,
+): Promise<void> {
+  await db
+    .updateTable('credentials')
+    .set({ failures, locked_until: lockedUntil })
+    .where('user_id', '=', userId)
+    .execute();
 }
 
 export async function savePasswordHash(db: Db, userId: string, hash: string): Promise<void> {

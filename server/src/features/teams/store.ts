@@ -1,7 +1,11 @@
 import type { Db } from '../../db/database.ts';
 
 export function insertTeam(db: Db, orgId: string, name: string) {
-  return db.insertInto('teams').values({ org_id: orgId, name }).returning('id').executeTakeFirstOrThrow();
+  return db
+    .insertInto('teams')
+    .values({ org_id: orgId, name })
+    .returning('id')
+    .executeTakeFirstOrThrow();
 }
 
 export async function saveLead(db: Db, teamId: string, leadId: string | null): Promise<void> {

@@ -27,7 +27,12 @@ export function selectUpdateDetails(db: Db) {
       jsonArrayFrom(
         eb
           .selectFrom('blockers as blocker')
-          .select((row) => ['blocker.id', 'text', 'status', epochMs(row.ref('raised_at')).as('raisedAt')])
+          .select((row) => [
+            'blocker.id',
+            'text',
+            'status',
+            epochMs(row.ref('raised_at')).as('raisedAt'),
+          ])
           .where('blocker.id', '=', anyOf(eb.ref('updates.blocker_ids')))
           .orderBy(sql`array_position(updates.blocker_ids, blocker.id)`),
       ).as('blockerItems'),
@@ -60,7 +65,9 @@ export function selectUpdateDetails(db: Db) {
           .select((row) => [
             'comments.id',
             'body',
-            jsonBuildObject({ id: row.ref('writer.id'), name: row.ref('writer.name') }).as('author'),
+            jsonBuildObject({ id: row.ref('writer.id'), name: row.ref('writer.name') }).as(
+              'author',
+            ),
             epochMs(row.ref('comments.created_at')).as('createdAt'),
           ])
           .whereRef('comments.update_id', '=', 'updates.id')
@@ -74,7 +81,9 @@ export type UpdateDetail = InferResult<ReturnType<typeof selectUpdateDetails>>[n
 export const findUpdateDetail = prepared((db, p: Params<{ id: string }>) =>
   selectUpdateDetails(db)
     .innerJoin('submissions', (join) =>
-      join.onRef('submissions.user_id', '=', 'updates.user_id').onRef('submissions.work_date', '=', 'updates.work_date'),
+      join
+        .onRef('submissions.user_id', '=', 'updates.user_id')
+        .onRef('submissions.work_date', '=', 'updates.work_date'),
     )
     .where('submissions.id', '=', p.id),
 );

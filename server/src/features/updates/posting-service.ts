@@ -18,7 +18,13 @@ import { notifyLead } from '../notifications/service.ts';
 import { once } from '../replays/service.ts';
 import { presentPosting } from './present.ts';
 import { getUpdate, readableUpdate } from './service.ts';
-import { findWritingState, type NewSubmission, saveUpdate, type StoredUpdate, type WritingState } from './store.ts';
+import {
+  findWritingState,
+  type NewSubmission,
+  saveUpdate,
+  type StoredUpdate,
+  type WritingState,
+} from './store.ts';
 
 interface Writing {
   state: WritingState;
@@ -33,9 +39,17 @@ async function writingState({ db, actor }: ActorScope, date: string): Promise<Wr
 }
 
 /** Stores an update with the focus items and blockers that its lines make. */
-async function write(scope: ActorScope, update: StoredUpdate, { state, schedule, marks, submissions }: Writing) {
+async function write(
+  scope: ActorScope,
+  update: StoredUpdate,
+  { state, schedule, marks, submissions }: Writing,
+) {
   const { id, workDate, next, blockers } = update;
-  const blockerPlan = planBlockers(state.blockerRecords, { id, blockers, listedIds: update.blockerIds }, randomUUID);
+  const blockerPlan = planBlockers(
+    state.blockerRecords,
+    { id, blockers, listedIds: update.blockerIds },
+    randomUUID,
+  );
   const forDate = nextWorkingDay(schedule, workDate) ?? addDays(workDate, 1);
   await saveUpdate(scope.db, { ...update, blockerIds: blockerPlan.ids }, submissions);
   await reviseFocus(scope, state.focusItems, { updateId: id, workDate, forDate, next, marks });
@@ -47,12 +61,19 @@ export function postUpdate(outer: ActorScope, input: UpdateWriting): Promise<Pos
   return once(outer, { action: 'updates.post', writeId: input.id }, async (scope) => {
     const { actor, now } = scope;
     if (input.queuedMs > LIMITS.queuedPostDays * DAY) {
-      throw new Refusal(400, 'TOO_OLD', `An update that waited over ${LIMITS.queuedPostDays} days cannot be posted`);
+      throw new Refusal(
+        400,
+        'TOO_OLD',
+        `An update that waited over ${LIMITS.queuedPostDays} days cannot be posted`,
+      );
     }
     const times = { postedAt: now - input.queuedMs, receivedAt: now };
     const ledger = await ledgerSince(scope, actor.id, times.postedAt);
     const day = workDayAt(ledger, times.postedAt);
-    const credit = creditFor(times, day, { allowanceMinutes: ledger.allowanceMinutes, locked: isLocked(ledger, day.date) });
+    const credit = creditFor(times, day, {
+      allowanceMinutes: ledger.allowanceMinutes,
+      locked: isLocked(ledger, day.date),
+    });
     const submission = { ...times, credit, id: input.id, date: day.date };
 
     const state = await writingState(scope, day.date);
@@ -65,19 +86,35 @@ export function postUpdate(outer: ActorScope, input: UpdateWriting): Promise<Pos
           userId: actor.id,
           teamId: (ledger.recorded[day.date] ?? ledger).teamId,
           workDate: day.date,
-          shared: state.teamShares && (ledger.recorded[day.date] ?? ledger).teamId === ledger.teamId,
+          shared:
+            state.teamShares && (ledger.recorded[day.date] ?? ledger).teamId === ledger.teamId,
           blockerIds: [],
           revision: 1,
           otherTexts: [],
         };
-    await write(scope, update, { state, schedule: ledger, marks: input.focus, submissions: [submission] });
+    await write(scope, update, {
+      state,
+      schedule: ledger,
+      marks: input.focus,
+      submissions: [submission],
+    });
 
     const before = ledger.recorded[day.date];
     const after = (await settleSubmission(scope, ledger, submission)) ?? before;
     if (after?.deviceTimeInDoubt && !before?.deviceTimeInDoubt) {
-      await notifyLead(scope, update.teamId, { kind: 'device_time_in_doubt', subjectId: actor.id, date: day.date });
+      await notifyLead(scope, update.teamId, {
+        kind: 'device_time_in_doubt',
+        subjectId: actor.id,
+        date: day.date,
+      });
     }
-    return { id: update.id, workDate: day.date, shared: update.shared, ...presentPosting(after, day), xpGained: (after?.xp ?? 0) - (before?.xp ?? 0) };
+    return {
+      id: update.id,
+      workDate: day.date,
+      shared: update.shared,
+      ...presentPosting(after, day),
+      xpGained: (after?.xp ?? 0) - (before?.xp ?? 0),
+    };
   });
 }
 
@@ -88,11 +125,19 @@ export function editUpdate(outer: ActorScope, input: UpdateWriting): Promise<Upd
     if (userId !== actor.id) throw notFound();
     const ledger = await ledgerSince(scope, actor.id, now);
     if (workDate < workDayAt(ledger, now).date) {
-      throw new Refusal(409, 'DATE_CLOSED', 'This day has closed, so its update can no longer be edited');
+      throw new Refusal(
+        409,
+        'DATE_CLOSED',
+        'This day has closed, so its update can no longer be edited',
+      );
     }
 
     const state = await writingState(scope, workDate);
-    const update = afterEdit(reachable(state.update), { ...textOf(input), viaVoice: input.viaVoice, writtenAt: now - input.queuedMs });
+    const update = afterEdit(reachable(state.update), {
+      ...textOf(input),
+      viaVoice: input.viaVoice,
+      writtenAt: now - input.queuedMs,
+    });
     await write(scope, update, { state, schedule: ledger, marks: input.focus, submissions: [] });
     return getUpdate(scope, update.id);
   });

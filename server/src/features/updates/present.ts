@@ -7,7 +7,13 @@ import { type WorkDay, workDayOn } from '@standup/domain/work-day';
 import { localDateAt, localTimeAt } from '@standup/domain/zone';
 import type { UpdateDetail } from './detail-store.ts';
 
-const NO_POSTING: Posting = { timing: null, postedAt: null, postedTime: null, synced: null, deviceTimeInDoubt: null };
+const NO_POSTING: Posting = {
+  timing: null,
+  postedAt: null,
+  postedTime: null,
+  synced: null,
+  deviceTimeInDoubt: null,
+};
 
 export function presentPosting(record: DayRecord | undefined, day: WorkDay): Posting {
   if (!record || record.postedAt === null || record.receivedAt === null) return NO_POSTING;
@@ -16,18 +22,30 @@ export function presentPosting(record: DayRecord | undefined, day: WorkDay): Pos
     timing,
     postedAt: isoOf(postedAt),
     postedTime: localTimeAt(zone, postedAt, day.deadline),
-    synced: isDelayShown(postedAt, receivedAt) ? { date: localDateAt(zone, receivedAt), time: localTimeAt(zone, receivedAt) } : null,
+    synced: isDelayShown(postedAt, receivedAt)
+      ? { date: localDateAt(zone, receivedAt), time: localTimeAt(zone, receivedAt) }
+      : null,
     deviceTimeInDoubt,
   };
 }
 
-export function readStateOf({ revision, readRevision }: { revision: number; readRevision: number | null }): ReadState {
+export function readStateOf({
+  revision,
+  readRevision,
+}: {
+  revision: number;
+  readRevision: number | null;
+}): ReadState {
   if (readRevision === null) return 'unread';
   return readRevision < revision ? 'edited_since_read' : 'read';
 }
 
 /** The update as this reader may see it. `author` must cover its work date. */
-export function presentUpdate({ actor, now }: { actor: Viewer; now: Instant }, update: UpdateDetail, author: History): Update {
+export function presentUpdate(
+  { actor, now }: { actor: Viewer; now: Instant },
+  update: UpdateDetail,
+  author: History,
+): Update {
   const isAuthor = actor.id === update.userId;
   const isAuthorOrLead = ownsOrLeads(actor, update);
   const day = workDayOn(author, update.workDate);
@@ -44,10 +62,16 @@ export function presentUpdate({ actor, now }: { actor: Viewer; now: Instant }, u
     readState: isAuthorOrLead ? readStateOf(update) : null,
     readByLeadAt: (isAuthorOrLead && update.readByLeadAt?.toISOString()) || null,
     // A blocker is raised at the instant of posting, which teammates are not told.
-    blockerItems: update.blockerItems.map((item) => ({ ...item, raisedAt: isAuthorOrLead ? isoOf(item.raisedAt) : null })),
+    blockerItems: update.blockerItems.map((item) => ({
+      ...item,
+      raisedAt: isAuthorOrLead ? isoOf(item.raisedAt) : null,
+    })),
     focusDone: update.focusDone,
     focusCarried: update.focusCarried,
-    comments: update.comments.map((comment) => ({ ...comment, createdAt: isoOf(comment.createdAt) })),
+    comments: update.comments.map((comment) => ({
+      ...comment,
+      createdAt: isoOf(comment.createdAt),
+    })),
     otherTexts: isAuthor ? update.otherTexts : [],
     can: {
       edit: isAuthor && now < day.closesAt,

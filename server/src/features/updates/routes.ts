@@ -6,5 +6,7 @@ export const updates = {
   post: signedIn.updates.post.handler(({ context, input }) => postUpdate(context, input)),
   get: signedIn.updates.get.handler(({ context, input }) => getUpdate(context, input.id)),
   edit: signedIn.updates.edit.handler(({ context, input }) => editUpdate(context, input)),
-  markRead: signedIn.updates.markRead.handler(({ context, input }) => markRead(context, input.id, input.revision)),
+  markRead: signedIn.updates.markRead.handler(({ context, input }) =>
+    markRead(context, input.id, input.revision),
+  ),
 };

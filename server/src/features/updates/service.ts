@@ -14,13 +14,25 @@ export async function readableUpdate({ db, actor }: ActorScope, id: string): Pro
 
 export async function getUpdate(scope: ActorScope, id: string): Promise<Update> {
   const update = await readableUpdate(scope, id);
-  const [author] = await loadSchedules(scope, [update.userId], { from: update.workDate, to: update.workDate });
+  const [author] = await loadSchedules(scope, [update.userId], {
+    from: update.workDate,
+    to: update.workDate,
+  });
   return presentUpdate(scope, update, reachable(author));
 }
 
-export async function markRead(scope: ActorScope, id: string, revisionSeen = Infinity): Promise<Update> {
+export async function markRead(
+  scope: ActorScope,
+  id: string,
+  revisionSeen = Infinity,
+): Promise<Update> {
   const update = await readableUpdate(scope, id);
   if (!leads(scope.actor, update.teamId)) throw notFound();
-  await saveReading(scope.db, update.id, Math.min(revisionSeen, update.revision), new Date(scope.now));
+  await saveReading(
+    scope.db,
+    update.id,
+    Math.min(revisionSeen, update.revision),
+    new Date(scope.now),
+  );
   return getUpdate(scope, id);
 }

@@ -31,65 +31,116 @@ export interface NewSubmission {
 export const otherTexts = sql<UpdateText[]>`updates.other_texts`.as('otherTexts');
 
 /** What writing a person's update for a date has to take into account. */
-export const findWritingState = prepared((db, p: Params<{ userId: string; date: CalendarDate }>) => {
-  const update = db.selectFrom('updates').where('user_id', '=', p.userId).where('work_date', '=', p.date);
-  return db
-    .selectFrom('users')
-    .leftJoin('teams', 'teams.id', 'users.team_id')
-    .select([
-      sql<boolean>`teams.shares is true`.as('teamShares'),
-      jsonObjectFrom(
-        update.select((eb) => [
-          'id', 'user_id as userId', 'team_id as teamId', 'work_date as workDate', 'shared', 'finished', 'next', 'blockers',
-          'blocker_ids as blockerIds', 'via_voice as viaVoice', 'revision', epochMs(eb.ref('written_at')).as('writtenAt'), otherTexts,
-        ]),
-      ).as('update'),
-      jsonArrayFrom(
-        db
-          .selectFrom('focus_items as item')
-          .innerJoin('updates', 'updates.id', 'item.update_id')
-          .select([
-            'item.id', 'update_id as updateId', 'work_date as madeOn', 'position', 'text', 'for_date as forDate', 'state',
-            'settled_on as settledOn', 'carried_from_id as carriedFromId', 'times_carried as timesCarried',
-          ])
-          .where('item.user_id', '=', p.userId)
-          .where((eb) => eb('settled_on', 'is', null).or('settled_on', '>=', p.date))
-          .where((eb) => eb('settled_on', 'is', null).or('settled_on', '=', p.date).or('work_date', '=', p.date))
-          .orderBy('work_date')
-          .orderBy('position'),
-      ).as('focusItems'),
-      jsonArrayFrom(
-        db
-          .selectFrom('blockers')
-          .select(['id', 'text', 'update_id as updateId', sql<boolean>`status = 'open'`.as('open')])
-          .where((eb) =>
-            eb.or([
-              eb('user_id', '=', p.userId).and('resolved_at', 'is', null),
-              eb('id', '=', sql<string>`any(${update.select('blocker_ids')}::uuid[])`),
-            ]),
-          ),
-      ).as('blockerRecords'),
-    ])
-    .where('users.id', '=', p.userId);
-});
+export const findWritingState = prepared(
+  (db, p: Params<{ userId: string; date: CalendarDate }>) => {
+    const update = db
+      .selectFrom('updates')
+      .where('user_id', '=', p.userId)
+      .where('work_date', '=', p.date);
+    return db
+      .selectFrom('users')
+      .leftJoin('teams', 'teams.id', 'users.team_id')
+      .select([
+        sql<boolean>`teams.shares is true`.as('teamShares'),
+        jsonObjectFrom(
+          update.select((eb) => [
+            'id',
+            'user_id as userId',
+            'team_id as teamId',
+            'work_date as workDate',
+            'shared',
+            'finished',
+            'next',
+            'blockers',
+            'blocker_ids as blockerIds',
+            'via_voice as viaVoice',
+            'revision',
+            epochMs(eb.ref('written_at')).as('writtenAt'),
+            otherTexts,
+          ]),
+        ).as('update'),
+        jsonArrayFrom(
+          db
+            .selectFrom('focus_items as item')
+            .innerJoin('updates', 'updates.id', 'item.update_id')
+            .select([
+              'item.id',
+              'update_id as updateId',
+              'work_date as madeOn',
+              'position',
+              'text',
+              'for_date as forDate',
+              'state',
+              'settled_on as settledOn',
+              'carried_from_id as carriedFromId',
+              'times_carried as timesCarried',
+            ])
+            .where('item.user_id', '=', p.userId)
+            .where((eb) => eb('settled_on', 'is', null).or('settled_on', '>=', p.date))
+            .where((eb) =>
+              eb('settled_on', 'is', null)
+                .or('settled_on', '=', p.date)
+                .or('work_date', '=', p.date),
+            )
+            .orderBy('work_date')
+            .orderBy('position'),
+        ).as('focusItems'),
+        jsonArrayFrom(
+          db
+            .selectFrom('blockers')
+            .select([
+              'id',
+              'text',
+              'update_id as updateId',
+              sql<boolean>`status = 'open'`.as('open'),
+            ])
+            .where((eb) =>
+              eb.or([
+                eb('user_id', '=', p.userId).and('resolved_at', 'is', null),
+                eb('id', '=', sql<string>`any(${update.select('blocker_ids')}::uuid[])`),
+              ]),
+            ),
+        ).as('blockerRecords'),
+      ])
+      .where('users.id', '=', p.userId);
+  },
+);
 export type WritingState = Awaited<ReturnType<typeof findWritingState>>[number];
 
-const REWRITTEN = ['finished', 'next', 'blockers', 'blocker_ids', 'via_voice', 'written_at', 'revision', 'other_texts'] as const;
+const REWRITTEN = [
+  'finished',
+  'next',
+  'blockers',
+  'blocker_ids',
+  'via_voice',
+  'written_at',
+  'revision',
+  'other_texts',
+] as const;
 const UPDATE = ['id', 'user_id', 'team_id', 'work_date', 'shared', ...REWRITTEN] as const;
 const SUBMISSION = ['id', 'user_id', 'work_date', 'posted_at', 'received_at', 'credit'] as const;
 
 const writeUpdate = prepared((db, p: Params<{ updates: string; submissions: string }>) =>
   db
     .with('submitted', (query) =>
-      query.insertInto('submissions').columns(SUBMISSION).expression(db.selectFrom(unpackRows('submissions', p.submissions)).select(SUBMISSION)),
+      query
+        .insertInto('submissions')
+        .columns(SUBMISSION)
+        .expression(db.selectFrom(unpackRows('submissions', p.submissions)).select(SUBMISSION)),
     )
     .insertInto('updates')
     .columns(UPDATE)
     .expression(db.selectFrom(unpackRows('updates', p.updates)).select(UPDATE))
-    .onConflict((conflict) => conflict.columns(['user_id', 'work_date']).doUpdateSet(fromExcluded(REWRITTEN))),
+    .onConflict((conflict) =>
+      conflict.columns(['user_id', 'work_date']).doUpdateSet(fromExcluded(REWRITTEN)),
+    ),
 );
 
-export async function saveUpdate(db: Db, update: StoredUpdate, submissions: NewSubmission[]): Promise<void> {
+export async function saveUpdate(
+  db: Db,
+  update: StoredUpdate,
+  submissions: NewSubmission[],
+): Promise<void> {
   const day = { user_id: update.userId, work_date: update.workDate };
   const row = {
     ...day,
@@ -112,7 +163,10 @@ export async function saveUpdate(db: Db, update: StoredUpdate, submissions: NewS
     posted_at: isoOf(postedAt),
     received_at: isoOf(receivedAt),
   }));
-  await writeUpdate(db, { updates: packRows('updates', [row]), submissions: packRows('submissions', submissionRows) });
+  await writeUpdate(db, {
+    updates: packRows('updates', [row]),
+    submissions: packRows('submissions', submissionRows),
+  });
 }
 
 export async function saveReading(db: Db, id: string, revision: number, now: Date): Promise<void> {

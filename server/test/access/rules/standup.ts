@@ -14,9 +14,15 @@ export const rules: AccessRules = {
   },
   'updates.post': { allowed: SIGNED_IN, input: () => ({ id: randomUUID(), finished: 'Mine' }) },
   'updates.get': { allowed: ['owner', 'lead'], input: theUpdate },
-  'updates.edit': { allowed: ['owner'], input: ({ update }) => ({ id: update.id, finished: 'Edited' }) },
+  'updates.edit': {
+    allowed: ['owner'],
+    input: ({ update }) => ({ id: update.id, finished: 'Edited' }),
+  },
   'updates.markRead': { allowed: ['lead'], input: theUpdate },
-  'comments.add': { allowed: ['owner', 'lead'], input: ({ update }) => ({ id: randomUUID(), updateId: update.id, body: 'Hello' }) },
+  'comments.add': {
+    allowed: ['owner', 'lead'],
+    input: ({ update }) => ({ id: randomUUID(), updateId: update.id, body: 'Hello' }),
+  },
   'board.get': { allowed: ['lead', 'admin'], input: theTeam },
   'blockers.mine': { allowed: SIGNED_IN },
   'blockers.ofTeam': { allowed: ['lead'], input: theTeam },
