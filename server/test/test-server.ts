@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createORPCClient } from '@orpc/client';
-import { OpenAPILink } from '@orpc/openapi-client/fetch';
-import { type Api, contract } from '@standup/contract';
 import { runOnce } from 'graphile-worker';
 import { pino } from 'pino';
 import { buildOrganisation } from '../dev/build-organisation.ts';
@@ -12,30 +9,25 @@ import { createScratchDatabase } from '../dev/scratch-database.ts';
 import { devSettings } from '../dev/settings.ts';
 import { createServer, type Server, type ServerParts } from '../src/create-server.ts';
 import { openDatabase } from '../src/db/database.ts';
-import { startSession } from '../src/features/sessions/service.ts';
 import { workerOptions } from '../src/jobs/runner.ts';
 import { beginScope } from '../src/services.ts';
+import { createUserClient, type TestUser } from './test-user.ts';
 
-export const PASSWORD = 'a long and unusual password';
+/** A Friday. Organisations are created at this instant, and tests start on the Monday after. */
+export const SETUP_TIME = '2027-01-08T12:00:00Z';
 
-/** A Friday. Tests create their organisation here, and use it from the Monday after. */
-export const SET_UP_AT = '2027-01-08T12:00:00Z';
-
-export function apiClient(url: string, token?: () => string | Promise<string>): Api {
-  const headers = async () => (token ? { authorization: `Bearer ${await token()}` } : {});
-  return createORPCClient(new OpenAPILink(contract, { url, headers }));
+export interface TestServerOptions extends Partial<ServerParts> {
+  /** Runs before the server listens, to register more routes. */
+  configure?: (server: Server) => void;
 }
 
-/** The real server on loopback, with a database of its own, a stopped clock and an inbox. */
-export async function startTestServer({
-  prepare,
-  ...parts
-}: Partial<ServerParts> & { prepare?: (server: Server) => void } = {}) {
-  const scratch = await createScratchDatabase();
+/** Starts the real server on loopback with its own database, a stopped clock and an inbox. */
+export async function startTestServer({ configure, ...overrides }: TestServerOptions = {}) {
+  const scratchDatabase = await createScratchDatabase();
   const logger = pino({ level: 'error' });
-  const database = openDatabase(scratch.url, logger);
+  const database = openDatabase(scratchDatabase.url, logger);
   const clock = new MovableClock();
-  clock.stoppedAt = Date.parse(SET_UP_AT);
+  clock.stoppedAt = Date.parse(SETUP_TIME);
   const inbox = new Inbox();
   const settings = devSettings('');
   const server = createServer({
@@ -45,91 +37,64 @@ export async function startTestServer({
     transcriber: null,
     logger,
     settings,
-    ...parts,
+    ...overrides,
   });
+  const { services } = server;
   addDevControls(server, clock, inbox);
-  prepare?.(server);
+  configure?.(server);
   const url = await server.http.listen({ host: '127.0.0.1', port: 0 });
   settings.publicUrl = url;
-  const scope = () => beginScope(server.services);
 
-  /** Stops the clock at an instant and runs the sweeps. */
-  async function at(instant: string) {
-    clock.stoppedAt = Date.parse(instant);
+  /** Stops the clock at `isoTime` and runs the sweeps. */
+  async function setTime(isoTime: string) {
+    clock.stoppedAt = Date.parse(isoTime);
     await server.runSweeps();
   }
 
-  /** Acts as someone. Their session is renewed whenever the clock has jumped a week. */
-  function actAs(id: string) {
-    let session;
-    const token = (): Promise<string> => {
-      if (!session || clock.now() - session.since > 7 * 86_400_000) {
-        session = { since: clock.now(), token: startSession(scope(), id, 'test') };
-      }
-      return session.token;
-    };
-    const api = apiClient(url, token);
-    return {
-      id,
-      token,
-      api,
-      post: (fields = {}) =>
-        api.updates.post({ id: randomUUID(), finished: 'Did the work', ...fields }),
-      fetch: async (path: string, init: RequestInit = {}) =>
-        fetch(url + path, {
-          ...init,
-          headers: { authorization: `Bearer ${await token()}`, ...init.headers },
-        }),
-    };
-  }
-
   /**
-   * Builds an organisation from `{ key: person }` and returns each person under their key. Everyone
-   * is in the team Core and works Monday to Friday, 09:00-17:00, unless they say otherwise.
+   * Creates an organisation from `{ key: person }` and returns a client for each key. By default
+   * a person is a member of the team Core in Europe/London, Monday to Friday, 09:00-17:00.
    */
-  async function organisation<Key extends string>(
-    people: Record<Key, object>,
-    { createdAt = SET_UP_AT, ...options } = {},
+  async function createOrganisation<Key extends string>(
+    peopleByKey: Record<Key, object>,
+    { createdAt = SETUP_TIME, ...options } = {},
   ) {
     clock.stoppedAt = Date.parse(createdAt);
-    const domain = `${randomUUID().slice(0, 8)}.example.com`;
-    const cast = Object.entries<object>(people).map(([key, person]) => ({
+    const emailDomain = `${randomUUID().slice(0, 8)}.example.com`;
+    const people = Object.entries<object>(peopleByKey).map(([key, person]) => ({
       key,
       name: key.replace(/^./, (letter) => letter.toUpperCase()),
-      email: `${key.toLowerCase()}@${domain}`,
+      email: `${key.toLowerCase()}@${emailDomain}`,
       team: 'Core',
       ...person,
     }));
-    const built = await buildOrganisation(scope(), { ...options, people: cast });
-    const actors = Object.fromEntries(
-      cast.map(({ key, name, email }) => [key, { name, email, ...actAs(built.people[email]) }]),
-    );
-    return {
-      ...(actors as Record<Key, (typeof actors)[string]>),
-      orgId: built.id,
-      teams: built.teams,
-      locations: built.locations,
-    };
+    const created = await buildOrganisation(beginScope(services), { ...options, people });
+
+    const users = {} as Record<Key, TestUser>;
+    for (const { key, name, email } of people) {
+      users[key] = { name, email, ...createUserClient(services, url, created.people[email]) };
+    }
+    return { ...users, orgId: created.id, teams: created.teams, locations: created.locations };
   }
 
   return {
     url,
-    databaseUrl: scratch.url,
+    databaseUrl: scratchDatabase.url,
     db: database.db,
-    services: server.services,
+    services,
     clock,
     inbox,
-    scope,
-    at,
-    actAs,
-    organisation,
-    /** Runs the queued jobs that are due, such as sending mail. */
-    runJobs: () => runOnce(workerOptions(server.services, database)),
+    setTime,
+    createOrganisation,
+    createScope: () => beginScope(services),
+    createClient: (userId: string) => createUserClient(services, url, userId),
+    /** Runs the queued jobs that are due, such as mail delivery. */
+    runJobs: () => runOnce(workerOptions(services, database)),
     async stop() {
       server.http.server.closeAllConnections();
       await server.stop();
       await database.close();
-      await scratch.drop();
+      await scratchDatabase.drop();
     },
   };
 }

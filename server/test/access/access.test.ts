@@ -1,60 +1,36 @@
-import { contract } from '@standup/contract';
 import { expect, test } from 'vitest';
-import { serverForFile } from '../server-for-file.ts';
-import { type AccessRules, ANYONE, buildWorld, PRIVATE_WORD } from './world.ts';
+import { ROUTES, sendRouteRequest } from '../routes.ts';
+import { startSuiteServer } from '../suite-server.ts';
+import { ACCESS_RULES } from './access-rules.ts';
+import { ANYONE, createAccessFixture, PRIVATE_WORD } from './fixture.ts';
 
-const server = await serverForFile();
+const server = await startSuiteServer();
 
-const rules: AccessRules = Object.assign(
-  {},
-  ...Object.values(import.meta.glob('./rules/*.ts', { eager: true, import: 'rules' })),
-);
-const routes = Object.entries(contract).flatMap(([feature, procedures]) =>
-  Object.entries(procedures).map(([name, procedure]) => ({
-    name: `${feature}.${name}`,
-    ...procedure['~orpc'].route,
-  })),
-);
-
-function send({ method, path }, { bytes, ...input }, token) {
-  const url = new URL(
-    path.replace(/\{(\w+)\}/g, (_, name) => input[name]),
-    server.url,
-  );
-  if (method === 'GET' || bytes) url.search = new URLSearchParams(input).toString();
-  return fetch(url, {
-    method,
-    body: method === 'GET' ? undefined : (bytes ?? JSON.stringify(input)),
-    headers: {
-      'content-type': bytes ? 'application/octet-stream' : 'application/json',
-      ...(token && { authorization: `Bearer ${token}` }),
-    },
-  });
+function getExpectedStatuses(callerKey, allowed) {
+  if (allowed.includes(callerKey)) return [200];
+  return callerKey === 'anonymous' ? [401] : [403, 404];
 }
 
-test('every route in the contract has an access rule, and every rule a route', () => {
-  expect(Object.keys(rules).sort()).toEqual(routes.map(({ name }) => name).sort());
+test('the access rules name exactly the routes of the contract', () => {
+  expect(Object.keys(ACCESS_RULES).sort()).toEqual(ROUTES.map(({ name }) => name).sort());
 });
 
-test.each(routes)('$name answers only those whom its rule allows', async (route) => {
-  const { allowed, input } = rules[route.name];
-  const world = await buildWorld(server);
+test.each(ROUTES)('$name serves only the callers that its rule allows', async (route) => {
+  const { allowed, getInput } = ACCESS_RULES[route.name];
+  const fixture = await createAccessFixture(server);
+  const denied = ANYONE.filter((callerKey) => !allowed.includes(callerKey));
 
-  // The refused go first, while the record that they must not reach is still untouched.
-  for (const who of [...ANYONE.filter((name) => !allowed.includes(name)), ...allowed]) {
-    const caller = world[who];
-    const response = await send(
-      route,
-      (await input?.(world, caller ?? world.owner)) ?? {},
-      await caller?.token(),
-    );
+  // Denied callers go first, while the record is still unchanged.
+  for (const callerKey of [...denied, ...allowed]) {
+    const caller = fixture[callerKey];
+    const input = (await getInput?.(fixture, caller ?? fixture.owner)) ?? {};
+    const response = await sendRouteRequest(server.url, route, input, await caller?.getToken());
     const body = await response.text();
 
-    const refusals = who === 'stranger' ? [401] : [403, 404];
-    expect(response.status, `${who} got ${body}`).toBeOneOf(
-      allowed.includes(who) ? [200] : refusals,
+    expect(response.status, `${callerKey} got ${body}`).toBeOneOf(
+      getExpectedStatuses(callerKey, allowed),
     );
-    if (who !== 'owner' && who !== 'lead') expect(body, who).not.toContain(PRIVATE_WORD);
-    if (who === 'otherAdmin') expect(body, who).not.toContain(world.owner.id);
+    if (!['owner', 'lead'].includes(callerKey)) expect(body, callerKey).not.toContain(PRIVATE_WORD);
+    if (callerKey === 'otherAdmin') expect(body, callerKey).not.toContain(fixture.owner.id);
   }
 });

@@ -1,12 +1,12 @@
 import { setPassword } from '../../../src/features/sign-in/passwords.ts';
-import { PASSWORD } from '../../test-server.ts';
-import { type AccessRules, ANYONE, SIGNED_IN } from '../world.ts';
+import { PASSWORD } from '../../test-user.ts';
+import { type AccessRules, ANYONE, SIGNED_IN } from '../fixture.ts';
 
 export const rules: AccessRules = {
   'signIn.password': {
     allowed: ANYONE,
-    async input({ server, owner }) {
-      await setPassword(server.scope(), owner.id, PASSWORD);
+    async getInput({ server, owner }) {
+      await setPassword(server.createScope(), owner.id, PASSWORD);
       return { identifier: owner.email, password: PASSWORD };
     },
   },
