@@ -1,6 +1,9 @@
 import { pino } from 'pino';
 import { createServer } from '../src/create-server.ts';
+import { beginScope } from '../src/services.ts';
 import { addDevControls } from './controls.ts';
+import { printDemoAccounts } from './demo/print-accounts.ts';
+import { seedDemo } from './demo/seed-demo.ts';
 import { openDevDatabase } from './dev-database.ts';
 import { exitOnSetupProblem, PORT } from './environment.ts';
 import { Inbox } from './inbox.ts';
@@ -24,7 +27,10 @@ const server = createServer({
   settings,
 });
 addDevControls(server, clock, inbox);
+const isDemoEnabled = process.env.DEMO !== 'off';
+if (isDemoEnabled) await seedDemo(beginScope(server.services));
 await server.start({ host: 'localhost', port: PORT });
 
 console.log(`\nTeam Standup Tracker is at ${settings.publicUrl}`);
 console.log(`E-mail and SMS appear here and on the /dev page.`);
+if (isDemoEnabled) printDemoAccounts();
