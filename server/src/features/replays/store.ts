@@ -17,15 +17,13 @@ export const findReply = prepared((db, p: Params<Write>) =>
 
 export const insertReply = prepared(
   (db, p: Params<Write & { action: string; reply: string; now: Date }>) =>
-    db
-      .insertInto('replies')
-      .values({
-        user_id: p.userId,
-        write_id: p.writeId,
-        action: p.action,
-        reply: sql`${p.reply}::json`,
-        created_at: p.now,
-      }),
+    db.insertInto('replies').values({
+      user_id: p.userId,
+      write_id: p.writeId,
+      action: p.action,
+      reply: sql`${p.reply}::json`,
+      created_at: p.now,
+    }),
 );
 
 export async function deleteRepliesBefore(db: Db, cutoff: Date): Promise<void> {
