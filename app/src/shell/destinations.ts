@@ -1,9 +1,20 @@
 import type { Me } from '@standup/contract/me';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import Menu from 'lucide-react-native/icons/menu';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import Puzzle from 'lucide-react-native/icons/puzzle';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import Shield from 'lucide-react-native/icons/shield';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import Table2 from 'lucide-react-native/icons/table-2';
+import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import type { ScreenName, TabName } from '../navigation/feature.ts';
 import type { Glyph } from '../ui/icon.tsx';
@@ -19,12 +30,30 @@ export interface Destination {
 /** Where two share a tab, the first that is for the person gets it. */
 const TABS: (Destination & { tab: TabName })[] = [
   { tab: 'home', screen: 'Home', label: 'home', icon: House },
+  { tab: 'tasks', screen: 'Tasks', label: 'tasks', icon: SquareCheckBig },
   { tab: 'team', screen: 'Board', label: 'team', icon: Users },
+  { tab: 'team', screen: 'Leaderboard', label: 'leaderboard', icon: Trophy },
+  { tab: 'assistant', screen: 'Assistant', label: 'assistant', icon: MessageCircleQuestionMark },
   { tab: 'more', screen: 'More', label: 'more', icon: Menu },
+  { tab: 'admin', screen: 'Admin', label: 'admin', icon: Shield },
 ];
 
 const UNDER_MORE: Destination[][] = [
-  [{ screen: 'Blockers', label: 'blockers', icon: OctagonAlert }],
+  [
+    { screen: 'Feed', label: 'feed', icon: MessagesSquare },
+    { screen: 'Blockers', label: 'blockers', icon: OctagonAlert },
+    { screen: 'Search', label: 'search', icon: Search },
+    { screen: 'Notes', label: 'notes', icon: NotebookPen },
+  ],
+  [
+    { screen: 'Summary', label: 'summary', icon: ChartColumn },
+    { screen: 'Timesheet', label: 'timesheet', icon: Table2 },
+    { screen: 'Leave', label: 'leave', icon: CalendarOff },
+  ],
+  [
+    { screen: 'Leaderboard', label: 'leaderboard', icon: Trophy },
+    { screen: 'Game', label: 'game', icon: Puzzle },
+  ],
   [
     { screen: 'Notifications', label: 'notifications', icon: Bell },
     { screen: 'Settings', label: 'settings', icon: Settings },
@@ -32,11 +61,13 @@ const UNDER_MORE: Destination[][] = [
 ];
 
 const definitions = features.flatMap(({ screens = [] }) => screens);
-const isFor = (me: Me, { screen }: Destination) =>
-  definitions.find(({ name }) => name === screen)?.isFor?.(me) ?? true;
+
+function canOpenDestination(me: Me, { screen }: Destination): boolean {
+  return definitions.some(({ name, isFor }) => name === screen && (isFor?.(me) ?? true));
+}
 
 export function tabsFor(me: Me) {
-  const open = TABS.filter((destination) => isFor(me, destination));
+  const open = TABS.filter((destination) => canOpenDestination(me, destination));
   return open.filter(
     (destination) => open.find(({ tab }) => tab === destination.tab) === destination,
   );
@@ -46,6 +77,8 @@ export function tabsFor(me: Me) {
 export function moreFor(me: Me): Destination[][] {
   const inTabs = tabsFor(me).map(({ screen }) => screen);
   return UNDER_MORE.map((group) =>
-    group.filter((destination) => isFor(me, destination) && !inTabs.includes(destination.screen)),
+    group.filter(
+      (destination) => canOpenDestination(me, destination) && !inTabs.includes(destination.screen),
+    ),
   ).filter((group) => group.length > 0);
 }

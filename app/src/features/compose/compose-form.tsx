@@ -1,5 +1,6 @@
 import { updateForm } from '@standup/contract/updates';
-import { textOf, UPDATE_FIELDS } from '@standup/domain/update-text';
+import { withLines } from '@standup/domain/lines';
+import { textOf, UPDATE_FIELDS, type UpdateField } from '@standup/domain/update-text';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useSession } from '../../data/session.ts';
@@ -10,12 +11,13 @@ import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
 import { formatDate } from '../../ui/dates.ts';
 import { Screen } from '../../ui/screen.tsx';
-import { Column, Row } from '../../ui/stack.tsx';
+import { Column } from '../../ui/stack.tsx';
 import { Notice } from '../../ui/states.tsx';
 import { useToast } from '../../ui/toast.tsx';
 import { useShortcuts } from '../../ui/use-shortcuts';
 import type { Today } from '../home/today.ts';
 import { editUpdate, postUpdate } from '../home/writes.ts';
+import { VoiceBar } from '../voice/voice-bar.tsx';
 import { Audience } from './audience.tsx';
 import { Deadline } from './deadline.tsx';
 import type { Draft, Writing } from './drafts.ts';
@@ -79,11 +81,20 @@ export function ComposeForm({
     });
   }
 
+  function appendVoiceDraft(linesByField: Record<UpdateField, string[]>) {
+    form.set((current) => ({
+      finished: withLines(current.finished, linesByField.finished),
+      next: withLines(current.next, linesByField.next),
+      blockers: withLines(current.blockers, linesByField.blockers),
+      viaVoice: true,
+    }));
+  }
+
   const failure = kept.error ? messageFor(kept.error) : form.failure;
   const footer = (
     <>
       {failure !== undefined && <Notice tone="danger" message={failure} />}
-      <Row gap={12}>
+      <VoiceBar onDraft={appendVoiceDraft}>
         <Column grow>{!existing && <Deadline day={today.day} />}</Column>
         <Button
           kind="primary"
@@ -92,7 +103,7 @@ export function ComposeForm({
           onPress={form.submit}
           style={{ minWidth: 112 }}
         />
-      </Row>
+      </VoiceBar>
     </>
   );
 

@@ -1,0 +1,3 @@
+import type { Feature } from '../../navigation/feature.ts';
+
+export const reminders: Feature = {};

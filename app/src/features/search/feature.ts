@@ -1,0 +1,9 @@
+import type { Feature } from '../../navigation/feature.ts';
+
+declare global {
+  interface ScreenParams {
+    Search: undefined;
+  }
+}
+
+export const search: Feature = {};
