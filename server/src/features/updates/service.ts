@@ -2,10 +2,11 @@ import type { Update } from '@standup/contract/updates';
 import { leads, mayReadUpdate } from '@standup/domain/permissions';
 import type { ActorScope } from '../../http/context.ts';
 import { notFound, reachable } from '../../refusal.ts';
+import type { Scope } from '../../services.ts';
 import { loadSchedules } from '../schedules/service.ts';
 import { findUpdateDetail, type UpdateDetail } from './detail-store.ts';
 import { presentUpdate } from './present.ts';
-import { saveReading } from './store.ts';
+import { saveFullCredit, saveReading, type UserDay } from './store.ts';
 
 export async function readableUpdate({ db, actor }: ActorScope, id: string): Promise<UpdateDetail> {
   const [update] = await findUpdateDetail(db, { id });
@@ -35,4 +36,9 @@ export async function markRead(
     new Date(scope.now),
   );
   return getUpdate(scope, id);
+}
+
+/** Counts the submissions of `days` at their device time. The caller locks the users and settles the days. */
+export function grantFullCredit({ db }: Scope, days: UserDay[]): Promise<void> {
+  return saveFullCredit(db, days);
 }

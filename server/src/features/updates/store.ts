@@ -176,3 +176,19 @@ export async function saveReading(db: Db, id: string, revision: number, now: Dat
     .where('id', '=', id)
     .execute();
 }
+
+export interface UserDay {
+  userId: string;
+  date: CalendarDate;
+}
+
+export async function saveFullCredit(db: Db, days: UserDay[]): Promise<void> {
+  const rows = days.map(({ userId, date }) => ({ user_id: userId, work_date: date }));
+  await db
+    .updateTable('submissions')
+    .from(unpackRows('submissions', packRows('submissions', rows)))
+    .set({ credit: 'full' })
+    .whereRef('submissions.user_id', '=', 'given.user_id')
+    .whereRef('submissions.work_date', '=', 'given.work_date')
+    .execute();
+}
