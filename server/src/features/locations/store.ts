@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 
 export interface NewLocation {
@@ -23,4 +24,26 @@ export function insertLocation(
     })
     .returning('id')
     .executeTakeFirstOrThrow();
+}
+
+function selectLocations(db: Db, orgId: string) {
+  return db
+    .selectFrom('locations')
+    .select([
+      'id',
+      'name',
+      'timezone',
+      'holiday_country as holidayCountry',
+      'holiday_region as holidayRegion',
+      sql<number>`(select count(*) from users where location_id = locations.id and active)`.as(
+        'memberCount',
+      ),
+    ])
+    .where('org_id', '=', orgId);
+}
+
+export function findLocations(db: Db, orgId: string) {
+  return selectLocations(db, orgId)
+    .orderBy(sql`lower(name)`)
+    .execute();
 }

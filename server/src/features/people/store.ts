@@ -1,8 +1,9 @@
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import type { Role } from '@standup/domain/vocabulary';
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
-import { packRows, unpackRows } from '../../db/expressions.ts';
+import { anyOf, packRows, unpackRows } from '../../db/expressions.ts';
 
 export interface NewPerson {
   name: string;
@@ -65,5 +66,17 @@ export async function insertPeople(
     .insertInto('users')
     .columns(COLUMNS)
     .expression(db.selectFrom(unpackRows('users', packRows('users', rows))).select(COLUMNS))
+    .execute();
+}
+
+export async function updateRolesFromLeadership(db: Db, userIds: string[]): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({
+      role: sql`case when exists (select from teams where lead_id = users.id)
+        then 'lead'::role else 'member'::role end`,
+    })
+    .where('id', '=', anyOf(userIds))
+    .where('role', '<>', 'admin')
     .execute();
 }

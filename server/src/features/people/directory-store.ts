@@ -1,0 +1,60 @@
+import type { PeopleFilter } from '@standup/contract/people';
+import type { Viewer } from '@standup/domain/permissions';
+import { sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Db } from '../../db/database.ts';
+import { anyOf } from '../../db/expressions.ts';
+import { containsWords } from './text-search.ts';
+
+export const hasShift = sql<boolean>`exists (select from shifts where shifts.user_id = users.id)`;
+
+function selectSummaries(db: Db, orgId: string) {
+  return db
+    .selectFrom('users')
+    .select((eb) => [
+      'users.id',
+      'users.name',
+      'users.email',
+      'users.role',
+      'users.active',
+      hasShift.as('hasShift'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('teams')
+          .select(['teams.id', 'teams.name'])
+          .whereRef('teams.id', '=', 'users.team_id'),
+      ).as('team'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('locations')
+          .select(['locations.id', 'locations.name'])
+          .whereRef('locations.id', '=', 'users.location_id'),
+      ).as('location'),
+    ])
+    .where('users.org_id', '=', orgId);
+}
+
+export function findPeople(db: Db, viewer: Viewer, filter: PeopleFilter, limit: number) {
+  const { search, status, role, teamId, locationId, missing, after } = filter;
+  let query = selectSummaries(db, viewer.orgId).where('active', '=', status === 'active');
+  if (viewer.role !== 'admin') {
+    query = query.where((eb) =>
+      eb('id', '=', viewer.id).or('team_id', '=', anyOf(viewer.ledTeamIds)),
+    );
+  }
+  if (search) query = query.where(containsWords('users.search_text', search));
+  if (role) query = query.where('role', '=', role);
+  if (teamId) query = query.where('team_id', '=', teamId);
+  if (locationId) query = query.where('location_id', '=', locationId);
+  if (missing === 'team') query = query.where('team_id', 'is', null);
+  if (missing === 'shift') query = query.where((eb) => eb.not(hasShift));
+  if (after) {
+    const cursorKey = db
+      .selectFrom('users')
+      .select('sort_key')
+      .where('id', '=', after)
+      .where('org_id', '=', viewer.orgId);
+    query = query.where(sql<boolean>`(sort_key, id) > (${cursorKey}, ${after})`);
+  }
+  return query.orderBy('sort_key').orderBy('users.id').limit(limit).execute();
+}
