@@ -1,11 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRefreshControl } from './screen.tsx';
 import { themedStyles } from './theme.ts';
 import { radius } from './tokens.ts';
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem' | 'onRefresh'> {
+  ref?: Ref<FlashListRef<Item>>;
   items: readonly Item[];
   keyExtractor: (item: Item) => string;
   renderRow: (item: Item, index: number) => ReactElement;

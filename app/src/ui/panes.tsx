@@ -9,20 +9,23 @@ interface Props {
   list: ReactNode;
   detail: ReactNode;
   placeholder: ReactNode;
+  /** Gives the list the remaining width and the detail the fixed one, for a list that is a table. */
+  wideList?: boolean;
   onCloseDetail: () => void;
 }
 
-/** The detail keeps its place in the tree at every width, so folding or rotating loses nothing typed. */
-export function Panes({ list, detail, placeholder, onCloseDetail }: Props) {
+/** The detail stays mounted at every width, so folding or rotating keeps its input state. */
+export function Panes({ list, detail, placeholder, wideList, onCloseDetail }: Props) {
   const styles = useStyles();
   const { twoPanes, listWidth } = useLayout();
+  const fixedWidth = { width: listWidth };
+  const listStyle = twoPanes && !wideList ? fixedWidth : styles.fill;
+  const detailStyle = twoPanes && wideList ? fixedWidth : styles.fill;
   return (
     <View style={styles.panes}>
-      {(twoPanes || !detail) && (
-        <View style={twoPanes ? [styles.list, { width: listWidth }] : styles.fill}>{list}</View>
-      )}
+      {(twoPanes || !detail) && <View style={[listStyle, twoPanes && styles.list]}>{list}</View>}
       {(twoPanes || !!detail) && (
-        <View style={styles.fill}>
+        <View style={detailStyle}>
           <DetailContext value={{ back: twoPanes ? null : onCloseDetail }}>
             {detail || placeholder}
           </DetailContext>

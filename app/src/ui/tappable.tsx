@@ -1,9 +1,16 @@
-import { type KeyboardEvent, useState } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { type KeyboardEvent, type Ref, useState } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { useColors } from './theme.ts';
 import type { ColorName } from './tokens.ts';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  ref?: Ref<View>;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   ground?: ColorName;
