@@ -15,6 +15,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     // Differs from every organisation's zone, so that no screen can depend on the browser's.
     timezoneId: 'Pacific/Marquesas',
+    // Precaching every chunk is slow, so only the offline tests allow the service worker.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

@@ -18,7 +18,7 @@ const { values: options, positionals: paths } = parseArgs({
 const server = await startDemoServer();
 const browser = await chromium.launch({ executablePath: findChromium() });
 try {
-  const context = await browser.newContext();
+  const context = await browser.newContext({ serviceWorkers: 'block' });
   await signInContext(context, server.url, server.createClient(server.users[options.user].id));
   const page = await context.newPage();
   page.on('pageerror', (error) => console.error(error));
