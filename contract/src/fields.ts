@@ -15,17 +15,21 @@ export const wallTime = v.pipe(
 /** PostgreSQL stores neither NUL nor half of a surrogate pair. */
 const isStorable = (value: string) => !value.includes('\0') && !/\p{Surrogate}/u.test(value);
 
-/** Typed text: trimmed, then held to a limit in code points. */
-export function text(limit: number) {
+/** Text that keeps its outer whitespace. `limit` counts code points without that whitespace. */
+export function untrimmedText(limit: number) {
   return v.pipe(
     v.string(),
-    v.trim(),
     v.check(
       (value) => lengthOf(value) <= limit,
       `Use at most ${limit.toLocaleString('en')} characters`,
     ),
     v.check(isStorable, 'Remove the characters that are not text'),
   );
+}
+
+/** Trimmed text of at most `limit` code points. */
+export function text(limit: number) {
+  return v.pipe(untrimmedText(limit), v.trim());
 }
 
 export function requiredText(limit: number, whenEmpty: string) {

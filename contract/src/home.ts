@@ -40,6 +40,8 @@ const overview = v.object({
   update: v.nullable(
     v.object({ id: uuid, shared: v.boolean(), ...updateText.entries, ...posting.entries }),
   ),
+  /** When the user's latest update was first posted. */
+  lastPostedAt: v.nullable(instant),
   /** The seven days that end with the work date. */
   recentDays: v.array(
     v.object({ date, status: v.picklist(DAY_STATUSES), timing: v.nullable(v.picklist(TIMINGS)) }),

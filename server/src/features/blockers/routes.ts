@@ -1,33 +1,15 @@
-import type { OpenBlocker } from '@standup/contract/blockers';
 import { DONE } from '@standup/contract/replies';
-import { leads, mayReadUpdate, type Viewer } from '@standup/domain/permissions';
 import { signedIn } from '../../http/implement.ts';
-import { notFound } from '../../refusal.ts';
-import { setBlockerStatus } from './service.ts';
-import { findOpenOfPerson, findOpenOfTeam, type OpenBlockerRow } from './store.ts';
-
-function present(viewer: Viewer, rows: OpenBlockerRow[]): { items: OpenBlocker[] } {
-  return {
-    items: rows.map((row) => ({
-      id: row.id,
-      text: row.text,
-      status: 'open',
-      raisedAt: row.raisedAt.toISOString(),
-      person: { id: row.userId, name: row.name },
-      updateId: mayReadUpdate(viewer, row) ? row.updateId : null,
-    })),
-  };
-}
+import { listOwnOpenBlockers, listTeamOpenBlockers, setBlockerStatus } from './service.ts';
 
 export const blockers = {
-  mine: signedIn.blockers.mine.handler(async ({ context: { db, actor } }) =>
-    present(actor, await findOpenOfPerson(db, { userId: actor.id })),
-  ),
+  mine: signedIn.blockers.mine.handler(async ({ context }) => ({
+    items: await listOwnOpenBlockers(context),
+  })),
 
-  ofTeam: signedIn.blockers.ofTeam.handler(async ({ context: { db, actor }, input }) => {
-    if (!leads(actor, input.id)) throw notFound();
-    return present(actor, await findOpenOfTeam(db, { teamId: input.id }));
-  }),
+  ofTeam: signedIn.blockers.ofTeam.handler(async ({ context, input }) => ({
+    items: await listTeamOpenBlockers(context, input.id),
+  })),
 
   resolve: signedIn.blockers.resolve.handler(async ({ context, input }) => {
     await setBlockerStatus(context, input.id, 'resolved');

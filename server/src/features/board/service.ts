@@ -3,11 +3,11 @@ import { boardGroupOf } from '@standup/domain/board-group';
 import { addDays, type CalendarDate } from '@standup/domain/calendar-date';
 import { standingOf } from '@standup/domain/day-record';
 import { linesOf } from '@standup/domain/lines';
-import { leads, mayOverseeTeam, mayReadUpdate } from '@standup/domain/permissions';
+import { leads, mayOverseeTeam, mayReadUpdate, type Viewer } from '@standup/domain/permissions';
 import { workDayAt, workDayOn } from '@standup/domain/work-day';
 import { localDateAt } from '@standup/domain/zone';
-import type { ActorScope } from '../../http/context.ts';
 import { reachable } from '../../refusal.ts';
+import type { Scope } from '../../services.ts';
 import { presentDuty } from '../schedules/present.ts';
 import { datesAround, scheduleOf } from '../schedules/service.ts';
 import { presentPosting, readStateOf } from '../updates/present.ts';
@@ -15,7 +15,7 @@ import { findBoard } from './store.ts';
 
 /** Without a date, each person stands on their own current work date. */
 export async function getBoard(
-  { db, actor, now }: ActorScope,
+  { db, actor, now }: Scope & { actor: Viewer },
   teamId: string,
   date?: CalendarDate,
 ): Promise<Board> {

@@ -1,9 +1,19 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from '@standup/domain/calendar-date';
 import { type FocusRecord, type FocusSource, planFocus } from '@standup/domain/focus-plan';
+import { LOOKAHEAD_DAYS, nextWorkingDay } from '@standup/domain/schedule';
+import { workDayAt } from '@standup/domain/work-day';
 import type { ActorScope } from '../../http/context.ts';
 import { reachable, Refusal } from '../../refusal.ts';
-import { workDayOf } from '../schedules/service.ts';
-import { findOwnItem, saveFocusItems, saveTick } from './store.ts';
+import type { Scope } from '../../services.ts';
+import { datesAround, loadSchedules, workDayOf } from '../schedules/service.ts';
+import {
+  findOpenItemsFrom,
+  findOwnItem,
+  saveFocusItems,
+  saveItemDates,
+  saveTick,
+} from './store.ts';
 
 export function reviseFocus(
   { db, actor }: ActorScope,
@@ -25,4 +35,21 @@ export async function tickFocusItem(
     throw new Refusal(409, 'ALREADY_CARRIED', 'This item was carried over. Tick its copy instead.');
   const day = await workDayOf(scope, actor.id, now - queuedMs);
   await saveTick(db, id, state === 'done' ? day.date : null);
+}
+
+/** Moves the user's upcoming items to their next working day, after a change to their leave. */
+export async function rescheduleFocusItems(scope: Scope, userId: string): Promise<void> {
+  const { from, to } = datesAround(scope.now);
+  const schedules = await loadSchedules(scope, [userId], { from, to: addDays(to, LOOKAHEAD_DAYS) });
+  const schedule = reachable(schedules[0]);
+  const today = workDayAt(schedule, scope.now).date;
+  const firstDayFromToday = nextWorkingDay(schedule, addDays(today, -1));
+  const firstDayAfterToday = nextWorkingDay(schedule, today);
+
+  const items = await findOpenItemsFrom(scope.db, userId, today);
+  const movedItems = items.map(({ id, forDate, originDate }) => ({
+    id,
+    forDate: (originDate < today ? firstDayFromToday : firstDayAfterToday) ?? forDate,
+  }));
+  await saveItemDates(scope.db, movedItems);
 }

@@ -60,3 +60,27 @@ export async function saveTick(db: Db, id: string, doneOn: CalendarDate | null):
     .where('id', '=', id)
     .execute();
 }
+
+export function findOpenItemsFrom(db: Db, userId: string, fromDate: CalendarDate) {
+  return db
+    .selectFrom('focus_items as item')
+    .innerJoin('updates', 'updates.id', 'item.update_id')
+    .select(['item.id', 'item.for_date as forDate', 'updates.work_date as originDate'])
+    .where('item.user_id', '=', userId)
+    .where('item.settled_on', 'is', null)
+    .where('item.for_date', '>=', fromDate)
+    .execute();
+}
+
+export async function saveItemDates(
+  db: Db,
+  items: { id: string; forDate: CalendarDate }[],
+): Promise<void> {
+  const rows = items.map(({ id, forDate }) => ({ id, for_date: forDate }));
+  await db
+    .updateTable('focus_items')
+    .from(unpackRows('focus_items', packRows('focus_items', rows)))
+    .set((eb) => ({ for_date: eb.ref('given.for_date') }))
+    .whereRef('focus_items.id', '=', 'given.id')
+    .execute();
+}

@@ -63,6 +63,7 @@ export async function getHome({ db, actor, now }: ActorScope): Promise<Home> {
           ...presentPosting(person.recorded[today.date], today),
         }
       : null,
+    lastPostedAt: person.lastPostedAt?.toISOString() ?? null,
     recentDays: daysFrom(-DAYS_BACK, 0).map((day) => {
       const { date, status, timing } = standingOf(person, day, now);
       return { date, status, timing };

@@ -20,6 +20,14 @@ export const findHome = prepared((db, p: Params<DateRange & { userId: string }>)
       sql<number>`(select count(*) from notifications where user_id = users.id and not read)`.as(
         'unreadNotifications',
       ),
+      db
+        .selectFrom('submissions')
+        .select('posted_at')
+        .where('user_id', '=', p.userId)
+        .orderBy('work_date', 'desc')
+        .orderBy('posted_at')
+        .limit(sql.lit(1))
+        .as('lastPostedAt'),
       jsonArrayFrom(
         db
           .selectFrom('updates')

@@ -7,6 +7,7 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
 import { epochMs, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
+import { formatSearchVector } from '../search/vector.ts';
 
 export interface StoredUpdate extends UpdateText {
   id: string;
@@ -116,6 +117,7 @@ const REWRITTEN = [
   'written_at',
   'revision',
   'other_texts',
+  'search_vector',
 ] as const;
 const UPDATE = ['id', 'user_id', 'team_id', 'work_date', 'shared', ...REWRITTEN] as const;
 const SUBMISSION = ['id', 'user_id', 'work_date', 'posted_at', 'received_at', 'credit'] as const;
@@ -155,6 +157,7 @@ export async function saveUpdate(
     written_at: isoOf(update.writtenAt),
     revision: update.revision,
     other_texts: update.otherTexts,
+    search_vector: formatSearchVector(update),
   };
   const submissionRows = submissions.map(({ id, postedAt, receivedAt, credit }) => ({
     ...day,
