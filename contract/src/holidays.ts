@@ -1,1 +1,76 @@
-export const holidays = {};
+import * as v from 'valibot';
+import { calendarChange, year } from './calendar.ts';
+import { byId, calendarDate, id, name, noInput } from './fields.ts';
+import { date, listOf, named, uuid } from './replies.ts';
+import { route } from './route.ts';
+
+const ADMIN = { access: 'admin' } as const;
+
+const region = v.object({ code: v.string(), name: v.string() });
+
+const country = v.object({
+  ...region.entries,
+  regions: v.array(region),
+  /** The national list lacks holidays that most of the country has. */
+  needsRegion: v.boolean(),
+});
+export type HolidayCountry = v.InferOutput<typeof country>;
+
+const holiday = v.object({
+  id: uuid,
+  date,
+  name: v.string(),
+  source: v.picklist(['provider', 'manual']),
+  /** Set on a manual holiday that covers one location only. */
+  locationId: v.nullable(uuid),
+  observed: v.boolean(),
+});
+export type Holiday = v.InferOutput<typeof holiday>;
+
+const holidayYear = v.object({
+  year: v.number(),
+  today: date,
+  lockedThrough: v.nullable(date),
+  locations: v.array(named),
+  holidayCountry: v.nullable(v.string()),
+  holidayRegion: v.nullable(v.string()),
+  /** Such as "England, United Kingdom". */
+  calendarName: v.nullable(v.string()),
+  isRegionMissing: v.boolean(),
+  /** Those of the requested, the current and the next year that have no bundled holidays. */
+  yearsWithoutData: v.array(v.number()),
+  items: v.array(holiday),
+});
+export type HolidayYear = v.InferOutput<typeof holidayYear>;
+
+export const holidayForm = v.object({
+  name,
+  date: v.pipe(v.string('Choose a date'), calendarDate),
+  locationId: v.nullish(id, null),
+});
+export type NewHoliday = v.InferOutput<typeof holidayForm>;
+
+const holidayChange = v.object({
+  ...calendarChange.entries,
+  /** The number of recorded absences that became holidays. */
+  excusedCount: v.number(),
+});
+export type HolidayChange = v.InferOutput<typeof holidayChange>;
+
+export const holidays = {
+  countries: route('GET', '/api/holidays/countries', 'The bundled countries and regions', ADMIN)
+    .input(noInput)
+    .output(listOf(country)),
+  list: route('GET', '/api/holidays', "A year's holidays of the organisation or a location", ADMIN)
+    .input(v.object({ year: v.optional(year), locationId: v.optional(id) }))
+    .output(holidayYear),
+  add: route('POST', '/api/holidays', 'Add a manual holiday', ADMIN)
+    .input(holidayForm)
+    .output(v.object({ id: uuid, ...holidayChange.entries })),
+  setObserved: route('PUT', '/api/holidays/{id}/observed', 'Observe a holiday, or stop', ADMIN)
+    .input(v.object({ id, observed: v.boolean() }))
+    .output(holidayChange),
+  remove: route('DELETE', '/api/holidays/{id}', 'Remove a manual holiday', ADMIN)
+    .input(byId)
+    .output(calendarChange),
+};

@@ -1,0 +1,52 @@
+import { defineStrings } from '../../ui/define-strings.ts';
+
+export const useStrings = defineStrings('holidays', {
+  title: 'Holidays',
+  country: 'Holiday country',
+  region: 'Holiday region',
+  noCountry: 'No public holidays',
+  noRegion: 'National holidays only',
+  chooseRegion: 'Choose a region',
+  regionNeeded: 'Many holidays here depend on the region. Without one, they will be missing.',
+  countriesFailed: 'The list of countries could not be loaded.',
+  retry: 'Retry',
+
+  location: 'Location',
+  withoutLocation: 'People without a location',
+  publicHolidays: 'Public holidays',
+  chooseCountry: 'Choose a country',
+  save: 'Save',
+  calendarSaved: 'Public holidays saved.',
+  noData:
+    'There is no public holiday data for {{calendar}} in {{years}}. Add those holidays yourself.',
+  notLoadedYet: 'Public holidays for {{year}} will be added on 1 January {{loadYear}}.',
+  empty: 'No holidays in {{year}}',
+  upcoming: 'Upcoming',
+  past: 'Past',
+  publicHoliday: '{{weekday}} · Public holiday',
+  manualHoliday: '{{weekday}} · Added for {{audience}}',
+  audienceEveryone: 'everyone',
+  notObserved: 'Not observed',
+  locked: 'Locked',
+
+  add: 'Add holiday',
+  addShort: 'Add',
+  name: 'Name',
+  date: 'Date',
+  appliesTo: 'Applies to',
+  everyone: 'Everyone',
+  pastDateNotice:
+    'This date has passed. Its absences will become holidays, and the streaks they broke will be mended.',
+  saturdayNotice: 'Anyone with a working Saturday on this date is still expected to work.',
+  added: 'Holiday added.',
+
+  markNotObserved: 'Mark as not observed',
+  markObserved: 'Observe this holiday',
+  remove: 'Remove holiday',
+  becomesWorkingDay: '{{date}} will be an ordinary day for the people this holiday covers.',
+  becomesHoliday: 'Nobody this holiday covers will be expected to post on {{date}}.',
+  staysRecorded: '{{date}} has passed, so the attendance recorded for it stays as it is.',
+  markedNotObserved: 'Marked as not observed.',
+  markedObserved: 'Marked as observed.',
+  removed: 'Holiday removed.',
+});

@@ -1,0 +1,79 @@
+import type { CalendarChange } from '@standup/contract/calendar';
+import type { CalendarDate } from '@standup/domain/calendar-date';
+import { localDateAt } from '@standup/domain/zone';
+import { reachable } from '../../refusal.ts';
+import type { Scope } from '../../services.ts';
+import { changeSchedules, excuseAbsences, withPeopleLocked } from '../attendance/service.ts';
+import { datesAround } from '../schedules/service.ts';
+import {
+  type Coverage,
+  findAbsentUserIds,
+  findCalendarSettings,
+  findCoveredUsers,
+} from './store.ts';
+
+export type { Coverage };
+
+/** A location, or with a null `id` the organisation's defaults for users without one. */
+export interface Site {
+  id: string | null;
+  name: string;
+  timezone: string;
+  country: string | null;
+  region: string | null;
+}
+
+/** The organisation's sites. `site` and `today` are those of `locationId`, which must be one. */
+export async function getCalendarSettings(
+  { db, now }: Scope,
+  orgId: string,
+  locationId: string | null = null,
+) {
+  const { locations, lockedThrough, ...defaults } = await findCalendarSettings(db, orgId);
+  const sites: Site[] = [{ id: null, ...defaults }, ...locations];
+  const site = reachable(sites.find(({ id }) => id === locationId));
+  return { sites, locations, lockedThrough, site, today: localDateAt(site.timezone, now) };
+}
+
+export async function listTeamLocationIds({ db }: Scope, orgId: string, teamId: string) {
+  const users = await findCoveredUsers(db, { orgId, teamId });
+  return [...new Set(users.map(({ locationId }) => locationId))];
+}
+
+/**
+ * Runs a schedule edit that concerns only `dates`. Dates that are several days ahead cannot affect
+ * an open work day, so an edit of only such dates locks no user.
+ */
+export async function changeCalendarDates(
+  scope: Scope,
+  coverage: Coverage,
+  dates: CalendarDate[],
+  edit: (scope: Scope) => Promise<unknown>,
+): Promise<CalendarChange> {
+  const lastAffectingDate = datesAround(scope.now).to;
+  const affectsOpenDays = dates.some((date) => date <= lastAffectingDate);
+  const users = affectsOpenDays ? await findCoveredUsers(scope.db, coverage) : [];
+  const userIds = users.map(({ id }) => id);
+
+  const { appliesFrom } = await changeSchedules(scope, userIds, edit);
+  const unrecordedDates = dates.filter((date) => appliesFrom === null || date >= appliesFrom);
+  return { appliesFrom: unrecordedDates.sort()[0] ?? null };
+}
+
+/** Turns the covered absences on the holiday's date into holidays. Returns how many changed. */
+export async function excuseHolidayAbsences(
+  outer: Scope,
+  coverage: Coverage,
+  { date, name }: { date: CalendarDate; name: string },
+): Promise<number> {
+  if (date > datesAround(outer.now).to) return 0;
+  const userIds = await findAbsentUserIds(outer.db, coverage, date);
+
+  return withPeopleLocked(outer, userIds, async (scope) => {
+    const range = { from: date, to: date };
+    await excuseAbsences(scope, userIds, range, { kind: 'holiday', holidayName: name });
+    // A day that was corrected to absent keeps its correction.
+    const stillAbsentIds = await findAbsentUserIds(scope.db, coverage, date);
+    return userIds.length - stillAbsentIds.length;
+  });
+}

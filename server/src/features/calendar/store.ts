@@ -1,0 +1,71 @@
+import type { CalendarDate } from '@standup/domain/calendar-date';
+import { type Expression, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Db } from '../../db/database.ts';
+
+/** The users that a calendar record covers. An omitted filter matches every user. */
+export interface Coverage {
+  orgId: string;
+  /** A null element matches the users without a location. */
+  locationIds?: (string | null)[];
+  teamId?: string;
+}
+
+// Unlike `= any`, `array_position` treats null as equal to null.
+const isInLocations = (locationId: Expression<string | null>, { locationIds }: Coverage) =>
+  locationIds
+    ? sql<boolean>`array_position(${locationIds}::uuid[], ${locationId}) is not null`
+    : sql.lit(true);
+
+export function findCalendarSettings(db: Db, orgId: string) {
+  const columns = [
+    'name',
+    'timezone',
+    'holiday_country as country',
+    'holiday_region as region',
+  ] as const;
+  const locations = db
+    .selectFrom('locations')
+    .select(['id', ...columns])
+    .where('org_id', '=', orgId)
+    .orderBy('name');
+  return db
+    .selectFrom('organisations')
+    .select([
+      ...columns,
+      'locked_through as lockedThrough',
+      jsonArrayFrom(locations).as('locations'),
+    ])
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+}
+
+/** The covered users whose attendance is still being recorded. */
+export function findCoveredUsers(db: Db, coverage: Coverage) {
+  const users = db
+    .selectFrom('users')
+    .innerJoin('standings', 'standings.user_id', 'users.id')
+    .select(['id', 'location_id as locationId'])
+    .where('org_id', '=', coverage.orgId)
+    .where('next_close_at', 'is not', null)
+    .where((eb) => isInLocations(eb.ref('location_id'), coverage));
+  return (coverage.teamId ? users.where('team_id', '=', coverage.teamId) : users).execute();
+}
+
+/** Matches the location in the day record, so it includes users who have since moved or left. */
+export async function findAbsentUserIds(
+  db: Db,
+  coverage: Omit<Coverage, 'teamId'>,
+  date: CalendarDate,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('users')
+    .innerJoin('day_records', 'day_records.user_id', 'users.id')
+    .select('users.id')
+    .where('users.org_id', '=', coverage.orgId)
+    .where('day_records.date', '=', date)
+    .where('day_records.status', '=', 'absent')
+    .where((eb) => isInLocations(eb.ref('day_records.location_id'), coverage))
+    .execute();
+  return rows.map(({ id }) => id);
+}
