@@ -1,0 +1,35 @@
+import type { Leaderboard, LeaderboardEntry } from '@standup/contract/leaderboard';
+import { Card } from '../../ui/card.tsx';
+import { Column, Row } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useStrings } from './strings.ts';
+
+interface Props {
+  leaderboard: Leaderboard;
+  ownEntry: LeaderboardEntry;
+}
+
+export function OwnRankCard({ leaderboard: { team, entries }, ownEntry }: Props) {
+  const t = useStrings();
+  const nextEntry = entries.filter(({ xp }) => xp > ownEntry.xp).at(-1);
+  const isTied = entries.filter(({ xp }) => xp === ownEntry.xp).length > 1;
+
+  return (
+    <Card>
+      <Row gap={12} wrap>
+        <Text preset="display">{t('ownRank', { rank: ownEntry.rank })}</Text>
+        <Column grow>
+          <Text preset="label">{t('outOf', { count: entries.length, team: team.name })}</Text>
+          <Text preset="secondary" color="textMuted">
+            {nextEntry
+              ? t('behindNext', { xp: nextEntry.xp - ownEntry.xp, rank: nextEntry.rank })
+              : t(isTied ? 'inJointFirst' : 'inFirst')}
+          </Text>
+        </Column>
+        <Text preset="heading" color="streak" tabular>
+          {t('xp', { xp: ownEntry.xp })}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
