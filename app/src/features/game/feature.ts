@@ -1,4 +1,5 @@
-import type { Feature } from '../../navigation/feature.ts';
+import { type Feature, isOnPro } from '../../navigation/feature.ts';
+import { lazyScreen } from '../../navigation/lazy-screen.tsx';
 
 declare global {
   interface ScreenParams {
@@ -6,4 +7,14 @@ declare global {
   }
 }
 
-export const game: Feature = {};
+export const game: Feature = {
+  screens: [
+    {
+      name: 'Game',
+      path: 'game',
+      place: 'more',
+      isFor: isOnPro,
+      component: lazyScreen(async () => (await import('./game-screen.tsx')).GameScreen),
+    },
+  ],
+};

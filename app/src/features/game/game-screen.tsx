@@ -1,0 +1,50 @@
+import { MINUTE } from '@standup/domain/time';
+import { XP } from '@standup/domain/vocabulary';
+import { KEPT } from '../../data/cache.ts';
+import { Loaded } from '../../data/loaded.tsx';
+import { useSession } from '../../data/session.ts';
+import { useScreenQuery } from '../../data/use-screen-query.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { formatDate } from '../../ui/dates.ts';
+import { Screen } from '../../ui/screen.tsx';
+import { Bone } from '../../ui/states.tsx';
+import { ActiveGame } from './active-game.tsx';
+import { GameRules } from './game-rules.tsx';
+import { SolvedGame } from './solved-game.tsx';
+import { useStrings } from './strings.ts';
+
+const MAX_GRID_WIDTH = 420;
+
+export function GameScreen() {
+  const t = useStrings();
+  const { queries } = useSession();
+  const query = useScreenQuery({
+    ...queries.game.get.queryOptions(),
+    ...KEPT,
+    // Replaces the puzzle when the work date changes while the screen is open.
+    refetchInterval: MINUTE,
+  });
+  const isUnsolved = query.data?.solution === null;
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={query.data && formatDate(query.data.date, 'long')}
+      actions={isUnsolved && <Badge tone="streak" label={t('reward', { xp: XP.game })} />}
+      maxWidth={MAX_GRID_WIDTH}
+    >
+      <Loaded query={query} skeleton={<Bone height={340} />}>
+        {(game) =>
+          game.solution ? (
+            <SolvedGame puzzle={game.puzzle} solution={game.solution} />
+          ) : (
+            <>
+              <ActiveGame key={game.date} game={game} />
+              <GameRules />
+            </>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
