@@ -1,14 +1,26 @@
 import { DAY, HOUR } from '@standup/domain/time';
-import type { Actor } from '../../http/context.ts';
+import { parseUserAgent } from '@standup/domain/user-agent';
+import type { Actor, ActorScope } from '../../http/context.ts';
 import { isSameSecret, keyedHash } from '../../keys.ts';
 import { Refusal } from '../../refusal.ts';
 import type { Scope, Settings } from '../../services.ts';
-import { findSession, insertSession, touchSession } from './store.ts';
+import {
+  deleteSessionsCreatedBefore,
+  deleteUserSessions,
+  findActiveSessions,
+  findSession,
+  insertSession,
+  markSessionsDeactivated,
+  touchSession,
+} from './store.ts';
 
 export const SESSION_LIFETIME = 90 * DAY;
 const IDLE_LIFETIME = 30 * DAY;
 // Recording every request would turn each poll into a write.
 const LAST_SEEN_PRECISION = HOUR;
+// A device that reconnects within this time learns of the deactivation and clears its data.
+const DEACTIVATED_SESSION_RETENTION = 365 * DAY;
+const MAX_LISTED_SESSIONS = 100;
 
 export const signInRequired = () => new Refusal(401, 'SIGN_IN_REQUIRED', 'Sign in to continue');
 
@@ -38,4 +50,43 @@ export async function authenticate({ db, now, settings }: Scope, token: string):
     throw signInRequired();
   if (idle >= LAST_SEEN_PRECISION) await touchSession(db, sessionId, new Date(now));
   return { ...person, sessionId };
+}
+
+/** The unexpired sessions of `userId`, most recently used first after the actor's own. */
+export async function listSessions({ db, now, actor }: ActorScope, userId: string) {
+  const rows = await findActiveSessions(db, {
+    userId,
+    createdAfter: new Date(now - SESSION_LIFETIME),
+    lastSeenAfter: new Date(now - IDLE_LIFETIME),
+    firstSessionId: actor.sessionId,
+    limit: MAX_LISTED_SESSIONS,
+  });
+  const items = rows.map(({ id, userAgent, createdAt, lastSeenAt }) => ({
+    id,
+    ...parseUserAgent(userAgent),
+    isCurrent: id === actor.sessionId,
+    createdAt: createdAt.toISOString(),
+    lastSeenAt: lastSeenAt.toISOString(),
+  }));
+  return { items, totalCount: rows[0]?.totalCount ?? 0 };
+}
+
+export function endOtherSessions({ db, actor }: ActorScope): Promise<void> {
+  return deleteUserSessions(db, actor.id, actor.sessionId);
+}
+
+export function endAllSessions({ db }: Scope, userId: string): Promise<void> {
+  return deleteUserSessions(db, userId, null);
+}
+
+/** The sessions stay ended after a reactivation, and answer `ACCOUNT_DEACTIVATED`. */
+export function endSessionsOnDeactivation({ db }: Scope, userId: string): Promise<void> {
+  return markSessionsDeactivated(db, userId);
+}
+
+export async function pruneSessions({ db, now }: Scope): Promise<void> {
+  await deleteSessionsCreatedBefore(db, new Date(now - SESSION_LIFETIME), { deactivated: false });
+  await deleteSessionsCreatedBefore(db, new Date(now - DEACTIVATED_SESSION_RETENTION), {
+    deactivated: true,
+  });
 }

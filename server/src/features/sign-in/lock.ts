@@ -1,41 +1,46 @@
-import { isoOf, MINUTE } from '@standup/domain/time';
+import { addFailure, getLockEnd, UNLOCKED } from '@standup/domain/sign-in-limits';
 import { transact } from '../../db/transaction.ts';
 import { Refusal } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
-import { type Credentials, lockCredentials, saveFailures } from './store.ts';
+import { createLockedError } from './errors.ts';
+import { type Credentials, lockCredentials, saveLockState } from './store.ts';
 
-const FAILURES_TO_LOCK = 5;
-const LOCK_TIME = 15 * MINUTE;
-
-function locked(now: number, until: number): Refusal {
-  const minutes = Math.ceil((until - now) / MINUTE);
-  const message = `Too many failed attempts. Sign-in is locked for ${minutes} minute${minutes === 1 ? '' : 's'}.`;
-  return new Refusal(429, 'ACCOUNT_LOCKED', message, { until: isoOf(until) });
+interface Attempt<AttemptScope, Result> {
+  userId: string;
+  verifySecret(scope: AttemptScope, credentials: Credentials): Promise<boolean>;
+  createError(): Refusal;
+  /** Runs in the same transaction, if `verifySecret` returned true. */
+  onVerified(scope: AttemptScope): Promise<Result>;
 }
 
-/** Runs one check of a secret under the account's lock, and counts it if it fails. */
-export async function attempt(
-  outer: Scope,
-  userId: string,
-  check: (scope: Scope, credentials: Credentials) => Promise<boolean>,
-  whenWrong: () => Refusal,
-): Promise<void> {
-  // The refusal is returned and thrown afterwards, since a throw would roll the count back.
-  const refusal = await transact(outer, async (scope) => {
-    const { db, now } = scope;
-    const credentials = await lockCredentials(db, userId);
-    const lockedUntil = credentials.lockedUntil?.getTime();
-    if (lockedUntil && now < lockedUntil) return locked(now, lockedUntil);
-    if (await check(scope, credentials)) return null;
+/** Takes the credentials' row lock, and throws `ACCOUNT_LOCKED` during a sign-in lock. */
+export async function requireUnlockedCredentials({ db, now }: Scope, userId: string) {
+  const credentials = await lockCredentials(db, userId);
+  const lockEnd = getLockEnd(credentials, now);
+  if (lockEnd !== null) throw createLockedError(now, lockEnd);
+  return credentials;
+}
 
-    const failures = (lockedUntil ? 0 : credentials.failures) + 1;
-    const locks = failures >= FAILURES_TO_LOCK;
-    await saveFailures(db, userId, failures, locks ? new Date(now + LOCK_TIME) : null);
-    return locks ? locked(now, now + LOCK_TIME) : whenWrong();
+/** Verifies one secret. Every sign-in method calls this, so that they share one failure count. */
+export async function runAttempt<AttemptScope extends Scope, Result>(
+  outerScope: AttemptScope,
+  { userId, verifySecret, createError, onVerified }: Attempt<AttemptScope, Result>,
+): Promise<Result> {
+  const outcome = await transact(outerScope, async (scope) => {
+    const credentials = await requireUnlockedCredentials(scope, userId);
+    if (await verifySecret(scope, credentials)) return onVerified(scope);
+
+    const state = addFailure(credentials, scope.now);
+    await saveLockState(scope.db, userId, state);
+    // Returned, because a throw would roll back the failure count.
+    return state.lockedUntil === null
+      ? createError()
+      : createLockedError(scope.now, state.lockedUntil);
   });
-  if (refusal) throw refusal;
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
 }
 
 export function clearFailures({ db }: Scope, userId: string): Promise<void> {
-  return saveFailures(db, userId, 0, null);
+  return saveLockState(db, userId, UNLOCKED);
 }

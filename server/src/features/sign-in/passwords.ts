@@ -1,31 +1,34 @@
 import { hash, verify } from '@node-rs/argon2';
-import { lengthOf, LIMITS } from '@standup/domain/limits';
+import { newPassword } from '@standup/contract/sign-in';
+import * as v from 'valibot';
 import { invalidField } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
 import { savePasswordHash } from './store.ts';
 
 // Keyboards differ in how they compose accented letters.
-const normalised = (password: string) => password.normalize('NFKC');
+const normalisePassword = (password: string) => password.normalize('NFKC');
 
-async function isCommon(password: string): Promise<boolean> {
+async function isCommonPassword(password: string): Promise<boolean> {
   const { dictionary } = await import('@zxcvbn-ts/language-common');
-  return dictionary['passwords-common'].includes(password.toLowerCase());
+  return dictionary['passwords-common'].includes(normalisePassword(password).trim().toLowerCase());
 }
 
 export async function setPassword({ db }: Scope, userId: string, password: string): Promise<void> {
-  const { shortestPassword, longestPassword } = LIMITS;
-  if (lengthOf(password) < shortestPassword || lengthOf(password) > longestPassword) {
-    throw invalidField('password', `Use ${shortestPassword} to ${longestPassword} characters`);
-  }
-  if (await isCommon(password))
+  const { issues } = v.safeParse(newPassword, password);
+  if (issues) throw invalidField('password', issues[0].message);
+  if (await isCommonPassword(password)) {
     throw invalidField('password', 'That password is too common. Choose another.');
+  }
   // The library's defaults are Argon2id with 19 MiB and two passes.
-  await savePasswordHash(db, userId, await hash(normalised(password)));
+  await savePasswordHash(db, userId, await hash(normalisePassword(password)));
 }
 
-export async function isRightPassword(
+/** Costs one Argon2 computation even if `passwordHash` is null, so that timing reveals neither case. */
+export async function verifyPassword(
   passwordHash: string | null,
   password: string,
 ): Promise<boolean> {
-  return passwordHash !== null && verify(passwordHash, normalised(password));
+  if (passwordHash !== null) return verify(passwordHash, normalisePassword(password));
+  await hash(password);
+  return false;
 }

@@ -1,5 +1,7 @@
+import type { LockState } from '@standup/domain/sign-in-limits';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
+import { epochMs } from '../../db/expressions.ts';
 
 const activeUsers = (db: Db) =>
   db.selectFrom('users').select(['id', 'email', 'phone']).where('active', '=', true);
@@ -14,26 +16,57 @@ export function findByPhoneEnding(db: Db, digits: string) {
     .execute();
 }
 
-/** Holds the row until the transaction ends, so that parallel tries are counted one by one. */
+/** A user's addresses and sign-in methods. */
+export function findAccountDetails(db: Db, userId: string) {
+  return db
+    .selectFrom('users')
+    .innerJoin('organisations', 'organisations.id', 'users.org_id')
+    .leftJoin('credentials', 'credentials.user_id', 'users.id')
+    .leftJoin('two_step_secrets', 'two_step_secrets.user_id', 'users.id')
+    .select((eb) => [
+      'users.id',
+      'users.org_id as orgId',
+      'users.name',
+      'users.email',
+      'users.phone',
+      'users.role',
+      'users.active',
+      'organisations.name as organisationName',
+      epochMs(eb.ref('credentials.locked_until')).as('lockedUntil'),
+      sql<boolean>`credentials.password_hash is not null`.as('hasPassword'),
+      sql<boolean>`two_step_secrets.enabled is true`.as('hasTwoStep'),
+      sql<number>`coalesce(cardinality(recovery_code_hashes), 0)`.as('recoveryCodeCount'),
+    ])
+    .where('users.id', '=', userId)
+    .executeTakeFirst();
+}
+
+/** Locks the row until the transaction ends, which serialises the attempts on one account. */
 export function lockCredentials(db: Db, userId: string) {
   return db
     .insertInto('credentials')
     .values({ user_id: userId })
     .onConflict((conflict) => conflict.column('user_id').doUpdateSet({ user_id: userId }))
-    .returning(['password_hash as passwordHash', 'failures', 'locked_until as lockedUntil'])
+    .returning((eb) => [
+      'password_hash as passwordHash',
+      'failures as failureCount',
+      epochMs(eb.ref('locked_until')).as('lockedUntil'),
+    ])
     .executeTakeFirstOrThrow();
 }
 export type Credentials = Awaited<ReturnType<typeof lockCredentials>>;
 
-export async function saveFailures(
+export async function saveLockState(
   db: Db,
   userId: string,
-  failures: number,
-  lockedUntil: Date | null,
+  { failureCount, lockedUntil }: LockState,
 ): Promise<void> {
   await db
     .updateTable('credentials')
-    .set({ failures, locked_until: lockedUntil })
+    .set({
+      failures: failureCount,
+      locked_until: lockedUntil === null ? null : new Date(lockedUntil),
+    })
     .where('user_id', '=', userId)
     .execute();
 }

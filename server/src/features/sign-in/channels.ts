@@ -1,0 +1,47 @@
+import { type Channel, CHANNELS } from '@standup/contract/sign-in';
+import type { CodeSender } from '../../ports.ts';
+
+export interface Recipient {
+  id: string;
+  email: string | null;
+  phone: string | null;
+}
+
+export interface Message {
+  subject: string;
+  emailText: string;
+  smsText: string;
+}
+
+export function listConfiguredChannels(sender: CodeSender): Channel[] {
+  return CHANNELS.filter((channel) => (channel === 'email' ? sender.sendEmail : sender.sendSms));
+}
+
+export function getAddress(recipient: Recipient, channel: Channel): string | null {
+  return channel === 'email' ? recipient.email : recipient.phone;
+}
+
+/** The configured channels for which `recipient` has an address, e-mail first. */
+export function listRecipientChannels(sender: CodeSender, recipient: Recipient): Channel[] {
+  return listConfiguredChannels(sender).filter((channel) => getAddress(recipient, channel));
+}
+
+/** Picks `preferred` if it is `available`, else the other channel. Null if none is available. */
+export function selectChannel(available: Channel[], preferred: Channel) {
+  const channel = available.includes(preferred) ? preferred : available[0];
+  if (!channel) return null;
+  return { channel, otherChannel: available.find((other) => other !== channel) ?? null };
+}
+
+export async function sendMessage(
+  sender: CodeSender,
+  recipient: Recipient,
+  channel: Channel,
+  { subject, emailText, smsText }: Message,
+): Promise<void> {
+  const address = getAddress(recipient, channel);
+  if (address && channel === 'email' && sender.sendEmail)
+    return sender.sendEmail(address, emailText, subject);
+  if (address && channel === 'sms' && sender.sendSms) return sender.sendSms(address, smsText);
+  throw new Error(`Channel ${channel} is not available for user ${recipient.id}`);
+}

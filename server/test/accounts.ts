@@ -1,0 +1,80 @@
+import { TOTP } from 'otpauth';
+import type { TestServer } from './test-server.ts';
+import { createApiClient, PASSWORD } from './test-user.ts';
+
+export const TOTP_STEP = 30_000;
+
+let phoneCount = 0;
+
+/** A distinct, valid British mobile number on each call. */
+export function createPhoneNumber(): string {
+  return `+447400${String(123_000 + phoneCount++)}`;
+}
+
+/** Creates an organisation with an admin, and a member who has a password and a phone number. */
+export async function createAccounts(server: TestServer, memberFields = {}) {
+  const phone = createPhoneNumber();
+  const { member, admin, orgId } = await server.createOrganisation({
+    member: { password: PASSWORD, phone, ...memberFields },
+    admin: { role: 'admin' },
+  });
+  return { member: { ...member, phone }, admin, orgId };
+}
+
+/** Moves the stopped clock without running the sweeps. */
+export function advanceClock(server: TestServer, durationMs: number): void {
+  server.clock.stoppedAt = server.clock.now() + durationMs;
+}
+
+export function listMessages(server: TestServer, address: string) {
+  return server.inbox.messages.filter(({ to }) => to === address);
+}
+
+export function extractCode(text: string): string {
+  return /\b\d{6}\b/.exec(text)[0];
+}
+
+export function getLatestCode(server: TestServer, address: string): string {
+  return extractCode(listMessages(server, address).at(-1).text);
+}
+
+export function getDifferentCode(code: string): string {
+  return code === '000000' ? '000001' : '000000';
+}
+
+export function generateTotpCode(server: TestServer, key: string, stepOffset = 0): string {
+  return new TOTP({ secret: key }).generate({
+    timestamp: server.clock.now() + stepOffset * TOTP_STEP,
+  });
+}
+
+/** Confirms with the previous step's code, which leaves the current step's code unused. */
+export async function enableTwoStep(server: TestServer, user) {
+  const { api } = server.createClient(user.id);
+  const { key } = await api.twoStep.start();
+  const { recoveryCodes } = await api.twoStep.confirm({ code: generateTotpCode(server, key, -1) });
+  return { key, recoveryCodes };
+}
+
+/** Resolves to the error's `code`, or to `OK` if `request` succeeds. */
+export function getOutcome(request: Promise<unknown>): Promise<string> {
+  return request.then(
+    () => 'OK',
+    (error) => error.code,
+  );
+}
+
+/** Sends `requestCount` requests in parallel and counts each outcome. */
+export async function countOutcomes(requestCount: number, sendRequest: () => Promise<unknown>) {
+  const requests = Array.from({ length: requestCount }, () => getOutcome(sendRequest()));
+  const counts = {};
+  for (const outcome of await Promise.all(requests)) counts[outcome] = (counts[outcome] ?? 0) + 1;
+  return counts;
+}
+
+export function sendWrongPasswords(server: TestServer, user, attemptCount: number) {
+  const { signIn } = createApiClient(server.url);
+  return countOutcomes(attemptCount, () =>
+    signIn.password({ identifier: user.email, password: 'wrong' }),
+  );
+}
