@@ -1,7 +1,9 @@
 import { createContext, use, useSyncExternalStore } from 'react';
 import type { Device } from '../device/device.ts';
+import { createSerialQueue } from '../device/serial-queue.ts';
 import { connect } from './connection.ts';
 import { isRefusal } from './failures.ts';
+import { Observable } from './observable.ts';
 import type { QueuedWrite } from './queued-write.ts';
 import { type Account, openSession, type Session } from './session.ts';
 import { Shelf } from './shelf.ts';
@@ -15,15 +17,29 @@ interface AccountState {
   ended: 'expired' | 'deactivated' | null;
 }
 
+/** Broadcast to the other tabs on `ACCOUNT_CHANGED`. A sign-in has no message. */
+interface SessionEnd {
+  userId: string;
+  reason: AccountState['ended'];
+}
+
 const TOKEN = 'session-token';
 const ACCOUNT_CHANGED = 'account-changed';
 
 /** Who is signed in on this device, and to which server. */
 export class Accounts {
-  private state: AccountState = { ready: false, serverUrl: null, session: null, ended: null };
-  private readonly listeners = new Set<() => void>();
+  private readonly state = new Observable<AccountState>({
+    ready: false,
+    serverUrl: null,
+    session: null,
+    ended: null,
+  });
+  /** Sessions open and end one at a time, so that two can never be open together. */
+  private readonly enqueue = createSerialQueue();
   private readonly current: Shelf<Account>;
   private readonly server: Shelf<string | null>;
+  readonly snapshot = this.state.get;
+  readonly subscribe = this.state.subscribe;
 
   constructor(
     private readonly device: Device,
@@ -33,20 +49,16 @@ export class Accounts {
     this.server = new Shelf(device.storage, 'server/');
   }
 
-  snapshot = (): AccountState => this.state;
-
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
-
-  /** Picks up where the device left off, and follows other tabs. Returns how to stop. */
+  /** Restores the stored session and follows other tabs. Returns a function that stops both. */
   start(): () => void {
-    void this.restore();
-    const stopListening = this.device.tabs.listen(ACCOUNT_CHANGED, () => void this.restore());
+    void this.restoreSession();
+    const stopListening = this.device.tabs.listen(ACCOUNT_CHANGED, (message) => {
+      if (message) void this.enqueue(() => this.closeSession(message as SessionEnd));
+      else void this.restoreSession();
+    });
     return () => {
       stopListening();
-      void this.state.session?.close();
+      void this.enqueue(async () => this.snapshot().session?.close());
     };
   }
 
@@ -57,17 +69,17 @@ export class Accounts {
 
   /** For the calls that need no session. */
   get api() {
-    return connect({ serverUrl: this.state.serverUrl ?? '' }).api;
+    return connect({ serverUrl: this.snapshot().serverUrl ?? '' }).api;
   }
 
   async chooseServer(serverUrl: string | null): Promise<void> {
     await this.server.set('url', serverUrl);
-    this.show({ serverUrl });
+    this.updateState({ serverUrl });
   }
 
   /** Finishes any way of signing in, given the reply that ended it. */
   async signIn({ token }: { token?: string }): Promise<void> {
-    const serverUrl = this.state.serverUrl ?? '';
+    const serverUrl = this.snapshot().serverUrl ?? '';
     const me = await connect({
       serverUrl,
       headers: token ? { authorization: `Bearer ${token}` } : {},
@@ -75,51 +87,67 @@ export class Accounts {
     if (token) await this.device.secureStore?.set(TOKEN, token);
     await this.current.set('account', { serverUrl, me });
     this.device.tabs.tellOthers(ACCOUNT_CHANGED);
-    await this.restore();
+    await this.restoreSession();
   }
 
   /** Also clears the person's cache, drafts and unsent writes from the device. */
   async signOut(): Promise<void> {
-    const { session } = this.state;
+    const { session } = this.snapshot();
     if (!session) return;
     await session.api.sessions.signOut().catch((error: unknown) => {
       // A phone can forget its token, but only the server can end a browser's cookie.
       if (this.delivery.cookie && !isRefusal(error)) throw error;
     });
-    await this.end(session, null);
+    await this.endSession(session, null);
   }
 
-  private async end(session: Session, ended: AccountState['ended']): Promise<void> {
+  private endSession(session: Session, reason: AccountState['ended']): Promise<void> {
+    return this.enqueue(async () => {
+      // Several requests in flight can each report the same end.
+      if (this.snapshot().session !== session) return;
+      const userId = session.account.me.id;
+      // A suspended tab can learn of its end after another user has signed in.
+      if ((await this.current.get('account'))?.me.id === userId) {
+        await this.current.remove('account');
+        await this.device.secureStore?.remove(TOKEN);
+      }
+      this.device.tabs.tellOthers(ACCOUNT_CHANGED, { userId, reason });
+      await this.closeSession({ userId, reason });
+    });
+  }
+
+  private async closeSession({ userId, reason }: SessionEnd): Promise<void> {
+    const { session } = this.snapshot();
+    if (session?.account.me.id !== userId) return;
     await session.close();
-    await this.current.remove('account');
-    await this.device.secureStore?.remove(TOKEN);
-    // After expiry, unsent work waits for the same person to sign in again.
-    if (ended !== 'expired') await session.shelf.clear();
-    this.show({ session: null, ended });
-    this.device.tabs.tellOthers(ACCOUNT_CHANGED);
+    // After expiry, unsent writes stay until the same user signs in again.
+    if (reason !== 'expired') await session.erase();
+    this.updateState({ session: null, ended: reason });
   }
 
-  private async restore(): Promise<void> {
+  private restoreSession(): Promise<void> {
     const { device, writes } = this;
-    await this.state.session?.close();
-    const [account, chosenServer, token = null] = await Promise.all([
-      this.current.get('account'),
-      this.server.get('url'),
-      device.secureStore?.get(TOKEN),
-    ]);
+    return this.enqueue(async () => {
+      await this.snapshot().session?.close();
+      const [account, chosenServerUrl, token = null] = await Promise.all([
+        this.current.get('account'),
+        this.server.get('url'),
+        device.secureStore?.get(TOKEN),
+      ]);
 
-    const onEnded = (code: string) => {
-      if (session)
-        void this.end(session, code === 'ACCOUNT_DEACTIVATED' ? 'deactivated' : 'expired');
-    };
-    const session: Session | null =
-      account && (await openSession(account, { device, token, writes, onEnded }));
-    this.show({ ready: true, serverUrl: device.ownServer ?? chosenServer, session, ended: null });
+      const onEnded = (code: string) => {
+        const reason = code === 'ACCOUNT_DEACTIVATED' ? 'deactivated' : 'expired';
+        if (session) void this.endSession(session, reason);
+      };
+      const session: Session | null =
+        account && (await openSession(account, { device, token, writes, onEnded }));
+      const serverUrl = device.ownServer ?? chosenServerUrl;
+      this.updateState({ ready: true, serverUrl, session, ended: null });
+    });
   }
 
-  private show(change: Partial<AccountState>): void {
-    this.state = { ...this.state, ...change };
-    this.listeners.forEach((listener) => listener());
+  private updateState(change: Partial<AccountState>): void {
+    this.state.set({ ...this.snapshot(), ...change });
   }
 }
 

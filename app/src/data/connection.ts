@@ -1,7 +1,6 @@
 import { createORPCClient, createORPCErrorFromJson, isORPCErrorJson } from '@orpc/client';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
 import { type Api, contract } from '@standup/contract';
-import type { Instant } from '@standup/domain/time';
 
 /** Our server gave no answer, though something else may have. */
 export class Unreachable extends Error {}
@@ -9,7 +8,8 @@ export class Unreachable extends Error {}
 interface Options {
   serverUrl: string;
   headers?: Record<string, string>;
-  onAnswer?(serverTime: Instant): void;
+  /** `clockOffsetMs` is the server's time minus the device's. */
+  onResponse?(clockOffsetMs: number): void;
   onUnreachable?(): void;
   onSessionEnded?(code: string): void;
 }
@@ -20,37 +20,40 @@ const JSON_TIMEOUT_MS = 30_000;
 const FILE_TIMEOUT_MS = 10 * 60_000;
 
 export function connect({ serverUrl, headers = {}, ...on }: Options) {
-  /** Resolves only with a whole, successful reply from our own server. */
-  async function exchange<Body>(
+  /** Resolves only with a complete, successful response from our own server. */
+  async function sendRequest<Body>(
     url: string,
     init: RequestInit,
-    read: (response: Response) => Promise<Body>,
+    readBody: (response: Response) => Promise<Body>,
     timeoutMs: number,
   ): Promise<Body> {
-    const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), timeoutMs);
-    let refusal: unknown;
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    let body: unknown;
     try {
       const response = await fetch(url, {
         ...init,
         headers: { ...headers, ...init.headers },
-        signal: timeout.signal,
+        signal: controller.signal,
       });
       const serverTime = response.headers.get('x-server-time');
-      if (serverTime === null) throw new Error('A proxy or a Wi-Fi portal answered');
-      on.onAnswer?.(Number(serverTime));
-      if (response.ok) return await read(response);
-      refusal = await response.json();
-      if (!isORPCErrorJson(refusal)) throw new Error('The reply was changed on its way');
+      if (serverTime === null) throw new Error('The response has no x-server-time header');
+      const clockOffsetMs = Number(serverTime) - Date.now();
+
+      body = await (response.ok ? readBody(response) : response.json());
+      // Only after the body: going online triggers a send, which would bypass the backoff.
+      on.onResponse?.(clockOffsetMs);
+      if (response.ok) return body as Body;
+      if (!isORPCErrorJson(body)) throw new Error('The error response has an unknown format');
     } catch (cause) {
       on.onUnreachable?.();
-      throw new Unreachable('The server did not answer', { cause });
+      throw new Unreachable('The server did not respond', { cause });
     } finally {
       clearTimeout(timer);
     }
-    if (refusal.code === 'SIGN_IN_REQUIRED' || refusal.code === 'ACCOUNT_DEACTIVATED')
-      on.onSessionEnded?.(refusal.code);
-    throw createORPCErrorFromJson(refusal);
+    if (body.code === 'SIGN_IN_REQUIRED' || body.code === 'ACCOUNT_DEACTIVATED')
+      on.onSessionEnded?.(body.code);
+    throw createORPCErrorFromJson(body);
   }
 
   const link = new OpenAPILink(contract, {
@@ -61,7 +64,7 @@ export function connect({ serverUrl, headers = {}, ...on }: Options) {
         method: request.method,
         ...(body && { body, headers: { 'content-type': 'application/json' } }),
       };
-      const reply = await exchange(
+      const reply = await sendRequest(
         request.url,
         init,
         (response) => response.text(),
@@ -74,16 +77,16 @@ export function connect({ serverUrl, headers = {}, ...on }: Options) {
   return {
     api: createORPCClient<Api>(link),
     checkHealth: () =>
-      exchange(`${serverUrl}/health`, {}, (response) => response.json(), JSON_TIMEOUT_MS / 3),
+      sendRequest(`${serverUrl}/health`, {}, (response) => response.json(), JSON_TIMEOUT_MS / 3),
     download: (path: string) =>
-      exchange(
+      sendRequest(
         serverUrl + path,
         {},
         async (response) => new Uint8Array(await response.arrayBuffer()),
         FILE_TIMEOUT_MS,
       ),
     upload: <Reply>(path: string, bytes: Uint8Array<ArrayBuffer>) =>
-      exchange(
+      sendRequest(
         serverUrl + path,
         { method: 'POST', body: bytes, headers: { 'content-type': 'application/octet-stream' } },
         (response) => response.json() as Promise<Reply>,

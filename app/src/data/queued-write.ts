@@ -1,25 +1,45 @@
 import type { RouterUtils } from '@orpc/tanstack-query';
 import type { Api } from '@standup/contract';
+import type { Note } from '@standup/contract/notes';
+import type { Task } from '@standup/contract/tasks';
 import type { QueryClient } from '@tanstack/react-query';
+import type { Replica } from './replica.ts';
 
 export type Queries = RouterUtils<Api>;
+
+export interface Replicas {
+  tasks: Replica<Task>;
+  notes: Replica<Note>;
+}
 
 export interface WriteContext {
   api: Api;
   queries: Queries;
   cache: QueryClient;
+  replicas: Replicas;
 }
 
-/** A kind of write that can wait on the device. */
+/** The fields that the outbox adds to every request. */
+export interface WriteMetadata {
+  writeId: string;
+  deviceId: string;
+  queuedMs: number;
+}
+
+/** A kind of write that can be queued on the device. */
 export interface QueuedWrite<Input, Reply = unknown> {
-  /** Stored with each waiting write, as is its input, so later releases must still understand both. */
+  /** Stored with each queued write, as is its input, so later releases must still understand both. */
   kind: string;
-  /** Writes to one record are sent in order, and one that fails holds up only those behind it. */
+  /** Delays sending until this long after the write is queued, or until `Outbox.flush`. */
+  debounceMs?: number;
+  /** Writes to one record are sent in order, and one that fails blocks only those behind it. */
   recordOf(input: Input): string;
-  send(api: Api, input: Input & { writeId: string; queuedMs: number }): Promise<Reply>;
-  /** Puts the result in the cache. The write is laid over cached data until this has finished. */
+  /** Whether `input` makes `previous`, the record's last queued write, unnecessary. */
+  canReplace?(input: Input, previous: Input): boolean;
+  send(api: Api, input: Input & WriteMetadata): Promise<Reply>;
+  /** Puts the result in the cache. The write is applied on top of cached data until this resolves. */
   confirm(context: WriteContext, input: Input, reply: Reply): Promise<void>;
-  /** What the person wrote, to show them if the server refuses it. */
+  /** What the user wrote, which is displayed if the server rejects it. */
   textOf(input: Input): string;
 }
 
@@ -33,4 +53,11 @@ export interface WaitingWrite<Input = unknown> {
   position: number;
   /** A refusal waits for the person. A server error is also tried again by itself. */
   failure?: { refused: boolean; message: string };
+}
+
+export function isWriteOf<Input>(
+  { kind }: QueuedWrite<Input>,
+  write: WaitingWrite,
+): write is WaitingWrite<Input> {
+  return write.kind === kind;
 }

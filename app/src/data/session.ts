@@ -4,19 +4,20 @@ import { type Instant, SECOND } from '@standup/domain/time';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import type { Device } from '../device/device.ts';
+import { getOrCreateDeviceId, openAccountStorage } from './account-storage.ts';
 import { createCache, keepOnDevice } from './cache.ts';
 import { connect } from './connection.ts';
 import { Outbox } from './outbox.ts';
 import type { QueuedWrite } from './queued-write.ts';
 import { watchReachability } from './reachability.ts';
-import { Shelf } from './shelf.ts';
+import { Replica } from './replica.ts';
 
 export interface Account {
   serverUrl: string;
   me: Me;
 }
 
-interface Parts {
+interface SessionOptions {
   device: Pick<Device, 'storage' | 'tabs' | 'newId' | 'onNetworkChange'>;
   /** Null in a browser, which sends its cookie. */
   token: string | null;
@@ -26,69 +27,86 @@ interface Parts {
 
 export type Session = Awaited<ReturnType<typeof openSession>>;
 
-/** One person on one server: their connection, cache, outbox and corner of the device's storage. */
-export async function openSession(account: Account, { device, token, writes, onEnded }: Parts) {
+/** A smaller change of the clock offset is latency, and is not worth a storage write. */
+const CLOCK_OFFSET_PRECISION = 2 * SECOND;
+
+/** One user on one server: their connection, cache, replicas, outbox and storage prefix. */
+export async function openSession(
+  account: Account,
+  { device, token, writes, onEnded }: SessionOptions,
+) {
   const { serverUrl, me } = account;
-  const shelf = new Shelf(device.storage, `account/${serverUrl}/${me.id}/`);
-  const clock = shelf.within<number>('clock');
-  let offset = (await clock.get('offset')) ?? 0;
-  let open = true;
+  const { tabs, newId } = device;
+  const { shelf, erase } = openAccountStorage(device.storage, serverUrl, me.id);
+  const clockShelf = shelf.within<number>('clock');
+  const [deviceId, storedOffsetMs] = await Promise.all([
+    getOrCreateDeviceId(shelf, newId),
+    clockShelf.get('offset'),
+  ]);
+  let clockOffsetMs = storedOffsetMs ?? 0;
+  let isOpen = true;
 
   const connection = connect({
     serverUrl,
     headers: { 'x-user-id': me.id, ...(token && { authorization: `Bearer ${token}` }) },
-    onAnswer(serverTime) {
-      if (!open) return;
-      const latest = serverTime - Date.now();
-      if (Math.abs(latest - offset) > 2 * SECOND)
-        clock.set('offset', latest).catch(() => undefined);
-      offset = latest;
+    onResponse(offsetMs) {
+      if (!isOpen) return;
+      if (Math.abs(offsetMs - clockOffsetMs) > CLOCK_OFFSET_PRECISION)
+        clockShelf.set('offset', offsetMs).catch(() => undefined);
+      clockOffsetMs = offsetMs;
       onlineManager.setOnline(true);
     },
-    onUnreachable: () => open && onlineManager.setOnline(false),
-    onSessionEnded: (code) => open && onEnded(code),
+    onUnreachable: () => isOpen && onlineManager.setOnline(false),
+    onSessionEnded: (code) => isOpen && onEnded(code),
   });
 
+  const { api } = connection;
   const context = {
-    api: connection.api,
-    queries: createTanstackQueryUtils(connection.api),
+    api,
+    queries: createTanstackQueryUtils(api),
     cache: createCache(),
+    replicas: {
+      tasks: new Replica({ shelf: shelf.within('tasks'), tabs, fetchChanges: api.tasks.changes }),
+      notes: new Replica({ shelf: shelf.within('notes'), tabs, fetchChanges: api.notes.changes }),
+    },
   };
   const outbox = new Outbox({
     shelf: shelf.within('outbox'),
-    tabs: device.tabs,
+    tabs,
     kinds: writes,
     context,
-    newId: device.newId,
-    deviceNow: Date.now,
+    deviceId,
+    newId,
+    getDeviceTime: () => Date.now(),
   });
-  const [stopKeeping] = await Promise.all([
+  const [stopPersistingCache] = await Promise.all([
     keepOnDevice(context.cache, shelf.within('cache')),
     outbox.open(),
   ]);
-  const sendIf = (ready: boolean) => ready && void outbox.send();
-  const stops = [
-    stopKeeping,
+  const cleanups = [
+    stopPersistingCache,
+    onlineManager.subscribe((isOnline) => isOnline && void outbox.send()),
     watchReachability(device, connection.checkHealth),
-    onlineManager.subscribe(sendIf),
-    focusManager.subscribe(sendIf),
+    // Also on losing focus: a phone suspends the debounce timer in the background.
+    focusManager.subscribe(() => void outbox.flush()),
   ];
   void outbox.send();
 
   return {
     ...connection,
     ...context,
-    /** Tells it from an earlier session of the same person, whose screens must not be reused. */
-    key: device.newId(),
+    /** Distinguishes it from an earlier session of the same user, whose screens must not be reused. */
+    key: newId(),
     account,
     shelf,
     outbox,
+    erase,
     /** The device's time, corrected by the last known offset to the server's. */
-    now: (): Instant => Date.now() + offset,
-    /** Leaves what is stored as it is. */
+    now: (): Instant => Date.now() + clockOffsetMs,
+    /** Leaves the stored data unchanged. */
     async close(): Promise<void> {
-      open = false;
-      stops.forEach((stop) => stop());
+      if (isOpen) cleanups.forEach((cleanUp) => cleanUp());
+      isOpen = false;
       await outbox.close();
       context.cache.clear();
     },

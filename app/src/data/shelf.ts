@@ -2,6 +2,10 @@ import type { Storage } from '../device/storage.ts';
 
 export class StorageFull extends Error {}
 
+function throwStorageFull(cause: unknown): never {
+  throw new StorageFull('The device storage rejected a write', { cause });
+}
+
 /** JSON values under one prefix of the device's storage. */
 export class Shelf<Value = unknown> {
   constructor(
@@ -22,9 +26,14 @@ export class Shelf<Value = unknown> {
   }
 
   async set(key: string, value: Value): Promise<void> {
-    await this.storage.set(this.prefix + key, JSON.stringify(value)).catch((cause: unknown) => {
-      throw new StorageFull('The device refused a write', { cause });
-    });
+    await this.storage.set(this.prefix + key, JSON.stringify(value)).catch(throwStorageFull);
+  }
+
+  /** Stores all of `entries` or none. */
+  async setMany(entries: [key: string, value: Value][]): Promise<void> {
+    await this.storage
+      .setMany(entries.map(([key, value]) => [this.prefix + key, JSON.stringify(value)]))
+      .catch(throwStorageFull);
   }
 
   remove(key: string): Promise<void> {
