@@ -5,11 +5,13 @@ import { addDevControls } from './controls.ts';
 import { printDemoAccounts } from './demo/print-accounts.ts';
 import { seedDemo } from './demo/seed-demo.ts';
 import { openDevDatabase } from './dev-database.ts';
+import { selectDevTranscriber } from './dev-transcriber.ts';
 import { exitOnSetupProblem, PORT } from './environment.ts';
 import { Inbox } from './inbox.ts';
 import { MovableClock } from './movable-clock.ts';
 import { devSettings } from './settings.ts';
 
+const speech = selectDevTranscriber(process.env);
 const logger = pino({ level: 'warn' });
 const database = await openDevDatabase(logger).catch(exitOnSetupProblem);
 const clock = new MovableClock();
@@ -22,7 +24,7 @@ const server = createServer({
   database,
   clock,
   codeSender: inbox,
-  transcriber: null,
+  transcriber: speech.transcriber,
   logger,
   settings,
 });
@@ -33,4 +35,5 @@ await server.start({ host: 'localhost', port: PORT });
 
 console.log(`\nTeam Standup Tracker is at ${settings.publicUrl}`);
 console.log(`E-mail and SMS appear here and on the /dev page.`);
+console.log(speech.description);
 if (isDemoEnabled) printDemoAccounts();
