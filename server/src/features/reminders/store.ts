@@ -1,0 +1,112 @@
+import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
+import { type Instant, isoOf } from '@standup/domain/time';
+import { sql } from 'kysely';
+import type { Db } from '../../db/database.ts';
+import { anyOf, packRows, unpackRows } from '../../db/expressions.ts';
+import { type Params, prepared } from '../../db/prepared.ts';
+import { selectSchedules } from '../schedules/store.ts';
+
+export interface Reminder {
+  userId: string;
+  date: CalendarDate;
+}
+
+interface ReminderState {
+  userId: string;
+  nextCheckAt: Instant;
+  lastRemindedDate: CalendarDate | null;
+}
+
+function selectDueStates(db: Db, now: Instant) {
+  return db
+    .selectFrom('reminder_states')
+    .select('user_id')
+    .where('next_check_at', '<=', new Date(now));
+}
+
+export async function listDueUserIds(db: Db, now: Instant): Promise<string[]> {
+  const rows = await selectDueStates(db, now).execute();
+  return rows.map((row) => row.user_id);
+}
+
+/** Locks and returns those of `userIds` that another server has not checked in the meantime. */
+export async function lockDueUserIds(db: Db, userIds: string[], now: Instant): Promise<string[]> {
+  const rows = await selectDueStates(db, now)
+    .where('user_id', '=', anyOf(userIds))
+    .forUpdate()
+    .execute();
+  return rows.map((row) => row.user_id);
+}
+
+export const findRecipients = prepared((db, params: Params<DateRange & { userIds: string[] }>) =>
+  selectSchedules(db, params)
+    .innerJoin('reminder_states', 'reminder_states.user_id', 'users.id')
+    .select([
+      'users.email',
+      'users.active as isActive',
+      'users.reminder_time as reminderTime',
+      'users.remind_by_email as isEmailEnabled',
+      'reminder_states.last_reminded_date as lastRemindedDate',
+      sql<CalendarDate | null>`(select max(work_date) from updates where user_id = users.id)`.as(
+        'lastPostedDate',
+      ),
+    ])
+    .where('users.id', '=', anyOf(params.userIds)),
+);
+
+export async function saveReminderStates(db: Db, states: ReminderState[]): Promise<void> {
+  const rows = states.map(({ userId, nextCheckAt, lastRemindedDate }) => ({
+    user_id: userId,
+    next_check_at: isoOf(nextCheckAt),
+    last_reminded_date: lastRemindedDate,
+  }));
+  await db
+    .updateTable('reminder_states')
+    .from(unpackRows('reminder_states', packRows('reminder_states', rows)))
+    .set((eb) => ({
+      next_check_at: eb.ref('given.next_check_at'),
+      last_reminded_date: eb.ref('given.last_reminded_date'),
+    }))
+    .whereRef('reminder_states.user_id', '=', 'given.user_id')
+    .execute();
+}
+
+export async function insertPendingEmails(
+  db: Db,
+  reminders: Reminder[],
+  dueAt: Instant,
+): Promise<void> {
+  const table = 'pending_reminder_emails';
+  const columns = ['user_id', 'date', 'due_at'] as const;
+  const rows = reminders.map(({ userId, date }) => ({
+    user_id: userId,
+    date,
+    due_at: isoOf(dueAt),
+  }));
+  await db
+    .insertInto(table)
+    .columns(columns)
+    .expression(db.selectFrom(unpackRows(table, packRows(table, rows))).select(columns))
+    .execute();
+}
+
+/** Returns the deleted rows. Of two concurrent callers, only one gets each row. */
+export function deleteDueEmails(db: Db, now: Instant): Promise<Reminder[]> {
+  return db
+    .deleteFrom('pending_reminder_emails')
+    .where('due_at', '<=', new Date(now))
+    .returning(['user_id as userId', 'date'])
+    .execute();
+}
+
+export async function isReminderUnread(db: Db, { userId, date }: Reminder): Promise<boolean> {
+  const notification = await db
+    .selectFrom('notifications')
+    .select('id')
+    .where('user_id', '=', userId)
+    .where('read', '=', false)
+    .where('kind', '=', 'reminder')
+    .where('date', '=', date)
+    .executeTakeFirst();
+  return notification !== undefined;
+}
