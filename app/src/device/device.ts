@@ -1,5 +1,7 @@
 import { createContext, use } from 'react';
 import type { Files } from './files.ts';
+import type { LocalReminders } from './local-reminders.ts';
+import type { Recorder } from './recorder.ts';
 import type { SecureStore } from './secure-store.ts';
 import type { Storage } from './storage.ts';
 import type { Tabs } from './tabs.ts';
@@ -13,6 +15,10 @@ export interface Device {
   secureStore: SecureStore | null;
   tabs: Tabs;
   files: Files;
+  /** Null in a browser. */
+  localReminders: LocalReminders | null;
+  /** A React hook, because expo-audio ties a recorder's lifetime to a component. */
+  useRecorder: () => Recorder;
   newId(): string;
   onNetworkChange(listener: () => void): () => void;
   copyText(text: string): Promise<unknown>;
