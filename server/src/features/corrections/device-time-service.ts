@@ -1,0 +1,107 @@
+import type { DeviceTimeList } from '@standup/contract/corrections';
+import { getEditRestriction } from '@standup/domain/attendance-permissions';
+import { mayReadUpdate } from '@standup/domain/permissions';
+import { isLocked } from '@standup/domain/settlement';
+import { type Instant, isoOf } from '@standup/domain/time';
+import { localTimeAt } from '@standup/domain/zone';
+import type { ActorScope } from '../../http/context.ts';
+import { formatDate } from '../attendance/date-text.ts';
+import { assertUnrestricted, loadEditor } from '../attendance/editor.ts';
+import { settleDays, withPeopleLocked } from '../attendance/service.ts';
+import { audit } from '../audit/service.ts';
+import { deliverNotices } from '../notifications/service.ts';
+import { loadVisibleDay } from '../timesheets/day-detail.ts';
+import { getEditedDay, presentLocalDateTime } from '../timesheets/present.ts';
+import { grantFullCredit } from '../updates/service.ts';
+import { type DayInDoubt, findDaysInDoubt, insertAcceptances, type UserDay } from './store.ts';
+
+const PAGE_SIZE = 100;
+
+async function listAcceptableDays(scope: ActorScope): Promise<DayInDoubt[]> {
+  const editor = await loadEditor(scope);
+  const days = await findDaysInDoubt(scope.db, editor);
+  return days.filter(
+    (day) => !getEditRestriction(editor, { ...day, locked: isLocked(day, day.date) }),
+  );
+}
+
+export async function listDeviceTimes(scope: ActorScope): Promise<DeviceTimeList> {
+  const days = await listAcceptableDays(scope);
+  const latestArrival = days.reduce((latest, { receivedAt }) => Math.max(latest, receivedAt), 0);
+  return {
+    totalCount: days.length,
+    receivedThrough: days.length > 0 ? isoOf(latestArrival) : null,
+    items: days.slice(0, PAGE_SIZE).map((day) => ({
+      person: { id: day.userId, name: day.name },
+      date: day.date,
+      postedTime: localTimeAt(day.zone, day.postedAt),
+      received: presentLocalDateTime(day.zone, day.receivedAt),
+      updateId: mayReadUpdate(scope.actor, day) ? day.updateId : null,
+    })),
+  };
+}
+
+/** Accepts the device times that `users` have on `date`. The caller has locked the users. */
+async function acceptOnDate(
+  scope: ActorScope,
+  date: string,
+  users: { userId: string; name: string }[],
+): Promise<void> {
+  const { db, actor, now } = scope;
+  const userIds = users.map(({ userId }) => userId);
+  const days = userIds.map((userId) => ({ userId, date }));
+  await grantFullCredit(scope, days);
+  await insertAcceptances(db, days, actor.id, new Date(now));
+  await settleDays(scope, userIds, { from: date, to: date });
+
+  const onlyUser = users.length === 1 ? users[0] : undefined;
+  await audit(scope, {
+    action: 'attendance.device_time_accepted',
+    summary: `Accepted the device time of ${onlyUser?.name ?? `${users.length} people`} on ${formatDate(date)}`,
+    subjectId: onlyUser?.userId,
+  });
+  await deliverNotices(
+    scope,
+    days
+      .filter(({ userId }) => userId !== actor.id)
+      .map((day) => ({
+        ...day,
+        kind: 'day_corrected',
+        actorId: actor.id,
+        subjectId: day.userId,
+        excerpt: 'Your update now counts from when you submitted it',
+      })),
+  );
+}
+
+/** A device time that is not in doubt, as on a repeated request, is left unchanged. */
+export function acceptDeviceTime(outer: ActorScope, { userId, date }: UserDay) {
+  return withPeopleLocked(outer, [userId], async (scope) => {
+    const { user, entry } = await loadVisibleDay(scope, userId, date);
+    assertUnrestricted(getEditRestriction(await loadEditor(scope), getEditedDay(user, entry)));
+    if (!entry.record.deviceTimeInDoubt) return { acceptedCount: 0 };
+    await acceptOnDate(scope, date, [user]);
+    return { acceptedCount: 1 };
+  });
+}
+
+/** `receivedThrough` excludes posts that arrived after the actor loaded the list. */
+export async function acceptAllDeviceTimes(
+  outer: ActorScope,
+  receivedThrough: Instant = outer.now,
+) {
+  const lockedUserIds = new Set((await listAcceptableDays(outer)).map(({ userId }) => userId));
+  return withPeopleLocked(outer, [...lockedUserIds], async (scope) => {
+    const days = (await listAcceptableDays(scope)).filter(
+      ({ userId, receivedAt }) => lockedUserIds.has(userId) && receivedAt <= receivedThrough,
+    );
+    for (const date of new Set(days.map((day) => day.date))) {
+      await acceptOnDate(
+        scope,
+        date,
+        days.filter((day) => day.date === date),
+      );
+    }
+    return { acceptedCount: days.length };
+  });
+}

@@ -1,0 +1,148 @@
+import type { NewCorrection } from '@standup/contract/corrections';
+import type { CalendarDate } from '@standup/domain/calendar-date';
+import type { Viewer } from '@standup/domain/permissions';
+import type { Db } from '../../db/database.ts';
+import { anyOf, epochMs, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
+
+export interface UserDay {
+  userId: string;
+  date: CalendarDate;
+}
+
+export async function insertCorrection(
+  db: Db,
+  { id, userId, date, status, hours, reason }: NewCorrection,
+  correctedBy: string,
+  now: Date,
+): Promise<void> {
+  await db
+    .insertInto('corrections')
+    .values({
+      id,
+      user_id: userId,
+      date,
+      status,
+      hours,
+      reason,
+      corrected_by: correctedBy,
+      corrected_at: now,
+    })
+    .execute();
+}
+
+/** Oldest first: the days with a device time in doubt in the teams that `viewer` oversees. */
+export function findDaysInDoubt(db: Db, viewer: Viewer) {
+  return (
+    db
+      .selectFrom('day_records as day')
+      .innerJoin('users', 'users.id', 'day.user_id')
+      .innerJoin('organisations', 'organisations.id', 'users.org_id')
+      .innerJoin('updates', (join) =>
+        join
+          .onRef('updates.user_id', '=', 'day.user_id')
+          .onRef('updates.work_date', '=', 'day.date'),
+      )
+      // With posts from two devices, the day record holds the times of the one that counts so far.
+      .innerJoinLateral(
+        (eb) =>
+          eb
+            .selectFrom('submissions')
+            .select(['submissions.posted_at', 'submissions.received_at'])
+            .whereRef('submissions.user_id', '=', 'day.user_id')
+            .whereRef('submissions.work_date', '=', 'day.date')
+            .where('credit', '<>', 'full')
+            .orderBy('submissions.posted_at')
+            .limit(1)
+            .as('queued'),
+        (join) => join.onTrue(),
+      )
+      .select((eb) => [
+        'day.user_id as userId',
+        'day.team_id as teamId',
+        'day.date',
+        'day.zone',
+        epochMs(eb.ref('queued.posted_at')).as('postedAt'),
+        epochMs(eb.ref('queued.received_at')).as('receivedAt'),
+        'users.name',
+        'users.org_id as orgId',
+        'organisations.locked_through as lockedThrough',
+        'updates.id as updateId',
+        'updates.shared',
+      ])
+      .where((eb) => eb.ref('day.device_time_in_doubt'))
+      .where('users.org_id', '=', viewer.orgId)
+      .$if(viewer.role !== 'admin', (query) =>
+        query.where('day.team_id', '=', anyOf(viewer.ledTeamIds)),
+      )
+      .orderBy('day.date')
+      .orderBy('users.name')
+      .orderBy('users.id')
+      .execute()
+  );
+}
+export type DayInDoubt = Awaited<ReturnType<typeof findDaysInDoubt>>[number];
+
+export async function insertAcceptances(
+  db: Db,
+  days: UserDay[],
+  acceptedBy: string,
+  now: Date,
+): Promise<void> {
+  const columns = ['user_id', 'date', 'accepted_by', 'accepted_at'] as const;
+  const rows = packRows(
+    'accepted_device_times',
+    days.map(({ userId, date }) => ({
+      user_id: userId,
+      date,
+      accepted_by: acceptedBy,
+      accepted_at: now,
+    })),
+  );
+  await db
+    .insertInto('accepted_device_times')
+    .columns(columns)
+    .expression(db.selectFrom(unpackRows('accepted_device_times', rows)).select(columns))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['user_id', 'date'])
+        .doUpdateSet(fromExcluded(['accepted_by', 'accepted_at'])),
+    )
+    .execute();
+}
+
+export function findLock(db: Db, orgId: string) {
+  const earliestClosedThrough = db
+    .selectFrom('standings')
+    .innerJoin('users', 'users.id', 'standings.user_id')
+    .select('closed_through')
+    .where('users.org_id', '=', orgId)
+    .where('next_close_at', 'is not', null)
+    .orderBy('closed_through')
+    .limit(1);
+  return db
+    .selectFrom('organisations')
+    .select([
+      'locked_through as lockedThrough',
+      'timezone',
+      earliestClosedThrough.as('closedThrough'),
+    ])
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+}
+
+export async function saveLockDate(
+  db: Db,
+  orgId: string,
+  lockedThrough: CalendarDate | null,
+): Promise<void> {
+  await db
+    .updateTable('organisations')
+    .set({ locked_through: lockedThrough })
+    .where('id', '=', orgId)
+    .execute();
+}
+
+export async function findOrganisationUserIds(db: Db, orgId: string): Promise<string[]> {
+  const users = await db.selectFrom('users').select('id').where('org_id', '=', orgId).execute();
+  return users.map(({ id }) => id);
+}
