@@ -78,3 +78,12 @@ export function sendWrongPasswords(server: TestServer, user, attemptCount: numbe
     signIn.password({ identifier: user.email, password: 'wrong' }),
   );
 }
+
+export function listAuditEvents(server: TestServer, subject) {
+  return server.db
+    .selectFrom('audit_events')
+    .select(['action', 'actor_id as actorId'])
+    .where('subject_id', '=', subject.id)
+    .orderBy('id')
+    .execute();
+}
