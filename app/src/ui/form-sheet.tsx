@@ -1,0 +1,69 @@
+import { type ReactNode, useState } from 'react';
+import { Button } from './button.tsx';
+import { DialogFrame } from './dialog-frame.tsx';
+import { Screen } from './screen.tsx';
+import { Sheet } from './sheet.tsx';
+import { Notice } from './states.tsx';
+import { useUiStrings } from './strings.ts';
+import { DiscardSheet, UnsavedChangesGuard } from './unsaved-changes.tsx';
+
+interface FooterProps {
+  /** The result of `useForm`. */
+  form: { values: object; busy: boolean; failure: string | undefined; submit: () => void };
+  submitLabel?: string;
+}
+
+interface Props extends FooterProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function useIsDirty(values: object): boolean {
+  const [initialValues] = useState(values);
+  return JSON.stringify(values) !== JSON.stringify(initialValues);
+}
+
+export function FormFooter({ form, submitLabel }: FooterProps) {
+  const t = useUiStrings();
+  return (
+    <>
+      {form.failure !== undefined && <Notice tone="danger" message={form.failure} />}
+      <Button
+        kind="primary"
+        label={submitLabel ?? t('save')}
+        busy={form.busy}
+        onPress={form.submit}
+      />
+    </>
+  );
+}
+
+/** A short form in a sheet. Closing it with edited values asks for confirmation. */
+export function FormSheet({ title, onClose, children, ...footer }: Props) {
+  const isDirty = useIsDirty(footer.form.values);
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <Sheet
+      title={title}
+      footer={<FormFooter {...footer} />}
+      onClose={isDirty ? () => setIsConfirming(true) : onClose}
+    >
+      {children}
+      {isConfirming && <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirming(false)} />}
+    </Sheet>
+  );
+}
+
+/** A long form as a `dialog` screen. Leaving it with edited values asks for confirmation. */
+export function FormDialog({ title, onClose, children, ...footer }: Props) {
+  const isDirty = useIsDirty(footer.form.values);
+  return (
+    <DialogFrame label={title} onClose={onClose}>
+      <Screen title={title} footer={<FormFooter {...footer} />} onClose={onClose}>
+        {children}
+      </Screen>
+      <UnsavedChangesGuard isDirty={isDirty && !footer.form.busy} />
+    </DialogFrame>
+  );
+}
