@@ -4,8 +4,8 @@ import { mayReadUpdate } from '@standup/domain/permissions';
 import { isLocked } from '@standup/domain/settlement';
 import { type Instant, isoOf } from '@standup/domain/time';
 import { localTimeAt } from '@standup/domain/zone';
+import { formatDateText } from '@standup/domain/date-text';
 import type { ActorScope } from '../../http/context.ts';
-import { formatDate } from '../attendance/date-text.ts';
 import { assertUnrestricted, loadEditor } from '../attendance/editor.ts';
 import { settleDays, withPeopleLocked } from '../attendance/service.ts';
 import { audit } from '../audit/service.ts';
@@ -57,7 +57,7 @@ async function acceptOnDate(
   const onlyUser = users.length === 1 ? users[0] : undefined;
   await audit(scope, {
     action: 'attendance.device_time_accepted',
-    summary: `Accepted the device time of ${onlyUser?.name ?? `${users.length} people`} on ${formatDate(date)}`,
+    summary: `Accepted the device time of ${onlyUser?.name ?? `${users.length} people`} on ${formatDateText(date)}`,
     subjectId: onlyUser?.userId,
   });
   await deliverNotices(

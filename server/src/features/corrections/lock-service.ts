@@ -1,11 +1,12 @@
 import type { AttendanceLock } from '@standup/contract/corrections';
 import { addDays, type CalendarDate } from '@standup/domain/calendar-date';
 import { localDateAt } from '@standup/domain/zone';
+import { formatDateText } from '@standup/domain/date-text';
 import type { ActorScope } from '../../http/context.ts';
 import { invalidField } from '../../refusal.ts';
-import { formatDate } from '../attendance/date-text.ts';
 import { withPeopleLocked } from '../attendance/service.ts';
 import { audit } from '../audit/service.ts';
+import { withOrganisationLock } from '../organisation/lock.ts';
 import { findLock, findOrganisationUserIds, saveLockDate } from './store.ts';
 
 export async function getLock({ db, actor, now }: ActorScope): Promise<AttendanceLock> {
@@ -19,38 +20,41 @@ export async function getLock({ db, actor, now }: ActorScope): Promise<Attendanc
 
 function formatUnlockSummary(lockedThrough: CalendarDate | null): string {
   return lockedThrough
-    ? `Unlocked attendance after ${formatDate(lockedThrough)}`
+    ? `Unlocked attendance after ${formatDateText(lockedThrough)}`
     : 'Unlocked all attendance';
 }
 
+async function changeLockDate(
+  scope: ActorScope,
+  lockedThrough: CalendarDate | null,
+): Promise<AttendanceLock> {
+  const lock = await getLock(scope);
+  if (lockedThrough === lock.lockedThrough) return lock;
+
+  if (lockedThrough === null || (lock.lockedThrough && lockedThrough < lock.lockedThrough)) {
+    const summary = formatUnlockSummary(lockedThrough);
+    await audit(scope, { action: 'attendance.unlocked', summary });
+  } else if (lockedThrough <= lock.lockableThrough) {
+    const summary = `Locked attendance up to ${formatDateText(lockedThrough)}`;
+    await audit(scope, { action: 'attendance.locked', summary });
+  } else {
+    throw invalidField(
+      'lockedThrough',
+      `Choose ${formatDateText(lock.lockableThrough)} or earlier. Later days have not closed for everyone.`,
+    );
+  }
+  await saveLockDate(scope.db, scope.actor.orgId, lockedThrough);
+  return { ...lock, lockedThrough };
+}
+
 /** An earlier date than the current one, or null, unlocks. */
-export async function setLock(
+export function setLock(
   outer: ActorScope,
   lockedThrough: CalendarDate | null,
 ): Promise<AttendanceLock> {
-  const userIds = await findOrganisationUserIds(outer.db, outer.actor.orgId);
-  // Waits for changes in progress, which read the old lock date and would commit after the new one.
-  return withPeopleLocked(outer, userIds, async (scope) => {
-    const lock = await getLock(scope);
-    if (lockedThrough === lock.lockedThrough) return lock;
-
-    if (lockedThrough === null || lockedThrough < (lock.lockedThrough ?? lockedThrough)) {
-      await audit(scope, {
-        action: 'attendance.unlocked',
-        summary: formatUnlockSummary(lockedThrough),
-      });
-    } else if (lockedThrough <= lock.lockableThrough) {
-      await audit(scope, {
-        action: 'attendance.locked',
-        summary: `Locked attendance up to ${formatDate(lockedThrough)}`,
-      });
-    } else {
-      throw invalidField(
-        'lockedThrough',
-        `Choose ${formatDate(lock.lockableThrough)} or earlier. Later days have not closed for everyone.`,
-      );
-    }
-    await saveLockDate(scope.db, scope.actor.orgId, lockedThrough);
-    return { ...lock, lockedThrough };
+  return withOrganisationLock(outer, async (scope) => {
+    const userIds = await findOrganisationUserIds(scope.db, scope.actor.orgId);
+    // Waits for changes in progress, which read the old lock date and would commit after the new one.
+    return withPeopleLocked(scope, userIds, (locked) => changeLockDate(locked, lockedThrough));
   });
 }

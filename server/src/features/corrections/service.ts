@@ -1,9 +1,9 @@
 import type { NewCorrection } from '@standup/contract/corrections';
 import { DONE } from '@standup/contract/replies';
 import { getEditRestriction } from '@standup/domain/attendance-permissions';
+import { formatDateText } from '@standup/domain/date-text';
 import type { ActorScope } from '../../http/context.ts';
 import { invalidField } from '../../refusal.ts';
-import { formatDate } from '../attendance/date-text.ts';
 import { assertUnrestricted, loadEditor } from '../attendance/editor.ts';
 import { settleDays } from '../attendance/service.ts';
 import { audit } from '../audit/service.ts';
@@ -31,7 +31,7 @@ export function correctDay(outer: ActorScope, correction: NewCorrection) {
       const change = `from ${entry.status}, ${entry.hours} h to ${status}, ${hours} h`;
       await audit(scope, {
         action: 'attendance.corrected',
-        summary: `Corrected ${formatDate(date)} for ${user.name} ${change}: ${reason}`,
+        summary: `Corrected ${formatDateText(date)} for ${user.name} ${change}: ${reason}`,
         subjectId: userId,
       });
       await notify(scope, [userId], {

@@ -1,14 +1,15 @@
 import type { NewLeave } from '@standup/contract/leave';
 import { DONE } from '@standup/contract/replies';
 import { getLeaveRestriction } from '@standup/domain/attendance-permissions';
-import { addDays, type CalendarDate } from '@standup/domain/calendar-date';
+import { addDays, type CalendarDate, type DateRange } from '@standup/domain/calendar-date';
+import { formatDateText } from '@standup/domain/date-text';
 import { maySeeAttendance } from '@standup/domain/permissions';
 import type { ActorScope } from '../../http/context.ts';
 import { reachable, Refusal } from '../../refusal.ts';
-import { formatDateRange } from '../attendance/date-text.ts';
 import { assertUnrestricted, loadEditor } from '../attendance/editor.ts';
 import { settleDays } from '../attendance/service.ts';
 import { audit } from '../audit/service.ts';
+import { rescheduleFocusItems } from '../focus/service.ts';
 import { notify, notifyLead } from '../notifications/service.ts';
 import { once } from '../replays/service.ts';
 import { getEditedDay, type UserTimesheet } from '../timesheets/present.ts';
@@ -27,6 +28,10 @@ const KIND_LABELS = {
   unpaid: 'Unpaid leave',
   other: 'Other leave',
 };
+
+function formatDateRange({ from, to }: DateRange): string {
+  return from === to ? formatDateText(from) : `${formatDateText(from)} to ${formatDateText(to)}`;
+}
 
 function formatLeave(leave: NewLeave): string {
   const partSuffix = leave.part === 'full' ? '' : `, ${leave.part}`;
@@ -52,6 +57,7 @@ async function applyLeaveChange(
 ): Promise<void> {
   const { userId } = leave;
   await settleDays(scope, [userId], leave);
+  await rescheduleFocusItems(scope, userId);
 
   const excerpt = formatLeave(leave);
   await audit(scope, {

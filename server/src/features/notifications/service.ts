@@ -8,6 +8,7 @@ import {
   findViewers,
   insertNotifications,
   type Notice,
+  saveRemindersRead,
 } from './store.ts';
 
 /** For notices that the server raises by itself. */
@@ -54,4 +55,8 @@ export async function notifyLead(
       ? [leadId]
       : await findAdminIds(scope.db, scope.actor.orgId);
   await notify(scope, userIds, notice);
+}
+
+export function markRemindersRead({ db }: Scope, userIds: string[]): Promise<void> {
+  return saveRemindersRead(db, userIds);
 }

@@ -147,3 +147,13 @@ export async function markNotificationsRead(
     .where('read', '=', false);
   await (id ? unread.where('id', '=', id) : unread).execute();
 }
+
+export async function saveRemindersRead(db: Db, userIds: string[]): Promise<void> {
+  await db
+    .updateTable('notifications')
+    .set({ read: true })
+    .where('user_id', '=', anyOf(userIds))
+    .where('kind', '=', 'reminder')
+    .where('read', '=', false)
+    .execute();
+}
