@@ -1,0 +1,87 @@
+import type { SearchRequest } from '@standup/contract/search';
+import { leads, type Viewer } from '@standup/domain/permissions';
+import { sql } from 'kysely';
+import type { Db } from '../../db/database.ts';
+import { formatPrefixQuery } from './vector.ts';
+
+export interface UpdateFilter extends Omit<SearchRequest, 'q'> {
+  terms: string[];
+  limit: number;
+}
+
+/**
+ * The rows for which `mayReadUpdate` holds, as one query per index range. Unlike a single query
+ * with OR, each can be read in date order and stop at its limit.
+ */
+function selectReadableRanges(db: Db, viewer: Viewer) {
+  const updates = db.selectFrom('updates');
+  const teamRanges = viewer.ledTeamIds.map((teamId) => updates.where('team_id', '=', teamId));
+  if (viewer.teamId && !leads(viewer, viewer.teamId)) {
+    teamRanges.push(updates.where('team_id', '=', viewer.teamId).where('shared', '=', true));
+  }
+  return { ownRange: updates.where('user_id', '=', viewer.id), teamRanges };
+}
+
+type UpdateRange = ReturnType<typeof selectReadableRanges>['ownRange'];
+
+function selectMatches(
+  range: UpdateRange,
+  { terms, userId, from, to, cursor, limit }: UpdateFilter,
+) {
+  let query = range;
+  if (userId) query = query.where('user_id', '=', userId);
+  if (from) query = query.where('work_date', '>=', from);
+  if (to) query = query.where('work_date', '<=', to);
+  if (cursor) {
+    query = query
+      .where('work_date', '<=', cursor.workDate)
+      .where((eb) => eb('work_date', '<', cursor.workDate).or('user_id', '>', cursor.userId));
+  }
+  if (terms.length > 0) {
+    query = query.where(sql<boolean>`search_vector @@ ${formatPrefixQuery(terms)}::tsquery`);
+  }
+  return query
+    .select(['id', 'user_id', 'work_date', 'finished', 'next', 'blockers'])
+    .orderBy('work_date', 'desc')
+    .orderBy('user_id')
+    .limit(limit);
+}
+
+/** Within a date the order is by author id, which reveals nothing about posting times. */
+export function findReadableUpdates(db: Db, viewer: Viewer, filter: UpdateFilter) {
+  const { ownRange, teamRanges } = selectReadableRanges(db, viewer);
+  const selectPage = (range: UpdateRange) =>
+    db.selectFrom(selectMatches(range, filter).as('page')).selectAll();
+
+  return db
+    .selectFrom(selectPage(ownRange).union(teamRanges.map(selectPage)).as('matches'))
+    .innerJoin('users', 'users.id', 'matches.user_id')
+    .select([
+      'matches.id',
+      'matches.user_id as userId',
+      'users.name as authorName',
+      'matches.work_date as workDate',
+      'matches.finished',
+      'matches.next',
+      'matches.blockers',
+    ])
+    .orderBy('matches.work_date', 'desc')
+    .orderBy('matches.user_id')
+    .limit(filter.limit)
+    .execute();
+}
+
+export function findReadableAuthors(db: Db, viewer: Viewer) {
+  const { teamRanges } = selectReadableRanges(db, viewer);
+  const authorIds = db
+    .selectNoFrom(sql<string>`${viewer.id}::uuid`.as('user_id'))
+    .union(teamRanges.map((range) => range.select('user_id')));
+
+  // The array makes the planner look each author up by key, instead of scanning `users`.
+  return db
+    .selectFrom('users')
+    .select(['id', 'name'])
+    .where('id', '=', sql<string>`any(array${authorIds})`)
+    .orderBy('name')
+    .execute();
+}
