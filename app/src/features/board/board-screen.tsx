@@ -1,142 +1,89 @@
-import type { Board } from '@standup/contract/board';
-import { BOARD_GROUPS } from '@standup/domain/board-group';
-import { keepPreviousData } from '@tanstack/react-query';
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
-import { KEPT } from '../../data/cache.ts';
+import { findAdjacentId, findNextUnreadId } from '@standup/domain/reading-order';
+import Settings2 from 'lucide-react-native/icons/settings-2';
 import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';
 import { useMe } from '../../data/use-me.ts';
-import { POLLED, useScreenQuery } from '../../data/use-screen-query.ts';
-import { useParams, useSelection } from '../../navigation/hooks.ts';
+import { useNavigator, useParams, useSelection } from '../../navigation/hooks.ts';
 import { IconButton } from '../../ui/button.tsx';
-import { RowGroup, Section } from '../../ui/card.tsx';
-import { DateStepper } from '../../ui/date-pickers.tsx';
-import { Icon } from '../../ui/icon.tsx';
-import { PickerSheet } from '../../ui/picker.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { EmptyState } from '../../ui/states.tsx';
-import { tones } from '../../ui/tokens.ts';
+import { ShortcutHints, useHasKeyboard } from '../../ui/shortcut-hints.tsx';
+import { useShortcuts } from '../../ui/use-shortcuts';
+import { useStrings as useUpdateStrings } from '../updates/strings.ts';
 import { UpdatePanes } from '../updates/update-panes.tsx';
-import { BoardProgress, GROUP_LOOKS } from './board-progress.tsx';
-import { MemberRow } from './member-row.tsx';
+import { BoardGroups } from './board-groups.tsx';
+import { listReadingItems } from './reading-items.ts';
 import { useStrings } from './strings.ts';
+import { TeamSwitcher } from './team-switcher.tsx';
+import { useDatedQuery } from './use-dated-query.ts';
+import { WorkDateStepper } from './work-date-stepper.tsx';
 
-function Groups({
-  board,
-  selected,
-  onOpen,
-}: {
-  board: Board;
-  selected: string | undefined;
-  onOpen: (updateId: string) => void;
-}) {
-  const t = useStrings();
-  const rowProps = { boardDate: board.date, selected, onOpen };
-  const isEmpty = BOARD_GROUPS.every((group) => board[group].length === 0);
-
+function BoardShortcutHints() {
+  const t = useUpdateStrings();
   return (
-    <>
-      {isEmpty ? (
-        <EmptyState icon={Users} message={t('nobody')} />
-      ) : (
-        <BoardProgress board={board} />
-      )}
-      {!isEmpty &&
-        BOARD_GROUPS.map((group) => {
-          const { icon, tone } = GROUP_LOOKS[group];
-          return (
-            <Section
-              key={group}
-              title={t(group)}
-              count={board[group].length}
-              leading={<Icon glyph={icon} size={16} color={tones[tone].ink} />}
-            >
-              {board[group].length > 0 && (
-                <RowGroup>
-                  {board[group].map((row) => (
-                    <MemberRow key={row.userId} row={row} {...rowProps} />
-                  ))}
-                </RowGroup>
-              )}
-            </Section>
-          );
-        })}
-      {board.lead && (
-        <Section title={t('lead')}>
-          <RowGroup>
-            <MemberRow row={board.lead} isLead {...rowProps} />
-          </RowGroup>
-        </Section>
-      )}
-    </>
+    <ShortcutHints labelsByKey={{ j: t('nextUpdate'), k: t('previousUpdate'), e: t('markRead') }} />
   );
 }
 
 export function BoardScreen() {
   const t = useStrings();
+  const navigation = useNavigator();
   const { queries } = useSession();
   const { ledTeams } = useMe();
+  const hasKeyboard = useHasKeyboard();
   const [{ team: teamId = ledTeams[0]?.id ?? '', date }, setParams] = useParams('Board');
   const selection = useSelection('Board', 'update');
-  const [switching, setSwitching] = useState(false);
-  const query = useScreenQuery({
-    ...queries.board.get.queryOptions({ input: { id: teamId, date } }),
-    ...POLLED,
-    ...(!date && KEPT),
-    // Only to keep the date stepper in place: another day's rows are never shown.
-    placeholderData: keepPreviousData,
-  });
-  const today = query.data?.today;
+  const query = useDatedQuery(
+    queries.board.get.queryOptions({ input: { id: teamId, date } }),
+    date,
+  );
+
+  const readingItems = query.data ? listReadingItems(query.data) : [];
+  const nextUnreadId = findNextUnreadId(readingItems, selection.selected);
+
+  function selectAdjacent(step: 1 | -1) {
+    const updateId = findAdjacentId(readingItems, selection.selected, step);
+    if (updateId) selection.select(updateId);
+  }
+  useShortcuts({ j: () => selectAdjacent(1), k: () => selectAdjacent(-1) });
 
   return (
-    <UpdatePanes selection={selection} prompt={t('choose')}>
+    <UpdatePanes
+      selection={selection}
+      prompt={t('choose')}
+      onNextUnread={nextUnreadId ? () => selection.select(nextUnreadId) : undefined}
+    >
       <Screen
         title={ledTeams.find(({ id }) => id === teamId)?.name ?? t('title')}
         actions={
-          ledTeams.length > 1 && (
-            <IconButton
-              label={t('switchTeam')}
-              icon={ChevronsUpDown}
-              onPress={() => setSwitching(true)}
+          <>
+            <TeamSwitcher
+              teams={ledTeams}
+              teamId={teamId}
+              onChange={(team) => setParams({ team, update: undefined })}
             />
-          )
+            <IconButton
+              label={t('teamSettings')}
+              icon={Settings2}
+              onPress={() => navigation.navigate('TeamSettings', { team: teamId })}
+            />
+          </>
         }
         toolbar={
-          today !== undefined && (
-            <DateStepper
-              value={date ?? today}
-              today={today}
-              onChange={(chosen) =>
-                setParams({ date: chosen === today ? undefined : chosen, update: undefined })
-              }
-            />
-          )
+          <WorkDateStepper
+            date={date}
+            today={query.today}
+            onChange={(selectedDate) => setParams({ date: selectedDate, update: undefined })}
+          />
         }
+        footer={hasKeyboard && readingItems.length > 0 && <BoardShortcutHints />}
         onRefresh={query.refetch}
       >
-        <Loaded
-          query={{
-            data: query.isPlaceholderData ? undefined : query.data,
-            error: query.error,
-            refetch: query.refetch,
-          }}
-        >
+        <Loaded query={query}>
           {(board) => (
-            <Groups board={board} selected={selection.selected} onOpen={selection.select} />
+            <BoardGroups board={board} selected={selection.selected} onOpen={selection.select} />
           )}
         </Loaded>
       </Screen>
-      {switching && (
-        <PickerSheet
-          title={t('switchTeam')}
-          options={ledTeams.map(({ id, name }) => ({ value: id, label: name }))}
-          value={teamId}
-          onChange={(team) => setParams({ team, update: undefined })}
-          onClose={() => setSwitching(false)}
-        />
-      )}
     </UpdatePanes>
   );
 }

@@ -2,6 +2,7 @@ import type { BoardRow } from '@standup/contract/board';
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import type { ReactNode } from 'react';
 import { useNow } from '../../data/use-now.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Badge, UnreadDot } from '../../ui/badge.tsx';
@@ -37,9 +38,11 @@ interface Props {
   isLead?: boolean;
   selected: string | undefined;
   onOpen: (updateId: string) => void;
+  /** Shown at the end of a row that has no post. */
+  action?: ReactNode;
 }
 
-export function MemberRow({ row, boardDate, isLead, selected, onOpen }: Props) {
+export function MemberRow({ row, boardDate, isLead, selected, onOpen, action }: Props) {
   const t = useStrings();
   const summary = useSummary(row);
   const { name, update, postedTime, synced, workDate } = row;
@@ -86,7 +89,7 @@ export function MemberRow({ row, boardDate, isLead, selected, onOpen }: Props) {
       title={name}
       subtitle={summary}
       leading={<Avatar name={name} />}
-      trailing={trailing}
+      trailing={trailing || action}
       selected={update?.id === selected}
       onPress={update ? () => onOpen(update.id) : undefined}
     >

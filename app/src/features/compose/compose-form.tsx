@@ -1,57 +1,45 @@
 import { updateForm } from '@standup/contract/updates';
-import { withLines } from '@standup/domain/lines';
-import { textOf, UPDATE_FIELDS, type UpdateField } from '@standup/domain/update-text';
-import Check from 'lucide-react-native/icons/check';
+import { textOf } from '@standup/domain/update-text';
 import { useState } from 'react';
 import { useSession } from '../../data/session.ts';
-import { useFailureMessage } from '../../data/strings.ts';
 import { useForm } from '../../data/use-form.ts';
 import { useDevice } from '../../device/device.ts';
-import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
 import { formatDate } from '../../ui/dates.ts';
-import { Screen } from '../../ui/screen.tsx';
-import { Column } from '../../ui/stack.tsx';
 import { Notice } from '../../ui/states.tsx';
 import { useToast } from '../../ui/toast.tsx';
-import { useShortcuts } from '../../ui/use-shortcuts';
 import type { Today } from '../home/today.ts';
 import { editUpdate, postUpdate } from '../home/writes.ts';
-import { VoiceBar } from '../voice/voice-bar.tsx';
 import { Audience } from './audience.tsx';
+import { ComposeLayout } from './compose-layout.tsx';
 import { Deadline } from './deadline.tsx';
-import type { Draft, Writing } from './drafts.ts';
-import { FocusMarks } from './focus-marks.tsx';
+import { type Draft, EMPTY_WRITING } from './drafts.ts';
 import { useStrings } from './strings.ts';
-import { UpdateFieldInput } from './update-field-input.tsx';
+import { type UpdateForm, UpdateFields } from './update-fields.tsx';
 import { useSavedDraft } from './use-saved-draft.ts';
 
-const EMPTY: Writing = { finished: '', next: '', blockers: '', focus: [], viaVoice: false };
-
-export function ComposeForm({
-  today,
-  draft,
-  onClose,
-}: {
+interface Props {
   today: Today;
   draft: Draft | null;
   onClose: () => void;
-}) {
+}
+
+export function ComposeForm({ today, draft, onClose }: Props) {
   const t = useStrings();
   const { outbox } = useSession();
   const { newId } = useDevice();
   const toast = useToast();
-  const messageFor = useFailureMessage();
   const { workDate } = today;
-  // Fixed on opening. If another device posts meanwhile, this is a second post, and both texts are kept.
+  // Captured on mount. If another device posts meanwhile, this is a second post and both texts survive.
   const [existing] = useState(today.unsent?.input ?? today.update);
-  const blank = { ...EMPTY, ...(existing && textOf(existing)) };
-  // Yesterday's unsent words can start today's update, but must not replace one that is posted.
-  const restored = existing && draft?.workDate !== workDate ? null : draft;
+  const defaultValues = { ...EMPTY_WRITING, ...(existing && textOf(existing)) };
+  // An earlier date's draft can prefill a new update, but must not replace a posted one.
+  const restoredDraft = existing && draft?.workDate !== workDate ? null : draft;
+  const initialValues = { ...(restoredDraft ?? defaultValues), id: existing?.id ?? newId() };
 
-  const form = useForm({
+  const form: UpdateForm = useForm({
     schema: updateForm,
-    initial: { ...(restored ?? blank), id: existing?.id ?? newId() },
+    initial: initialValues,
     async onSubmit({ id, focus, viaVoice, ...text }) {
       await outbox.add(existing ? editUpdate : postUpdate, {
         ...textOf(text),
@@ -60,76 +48,47 @@ export function ComposeForm({
         viaVoice,
         workDate,
       });
-      await kept.discard();
+      await savedDraft.discard();
       onClose();
     },
   });
-  const kept = useSavedDraft({
+  const savedDraft = useSavedDraft({
     workDate,
-    restoredFrom: restored?.workDate,
-    blank,
+    restoredFrom: restoredDraft?.workDate,
+    blank: defaultValues,
     writing: form.values,
   });
-  useShortcuts({ 'Mod+Enter': form.submit });
 
-  function startAfresh() {
-    const before = form.values;
-    form.set(EMPTY);
+  function clearDraft() {
+    const previousValues = form.values;
+    form.set(EMPTY_WRITING);
     toast({
       message: t('draftCleared'),
-      action: { label: t('undo'), onPress: () => form.set(before) },
+      action: { label: t('undo'), onPress: () => form.set(previousValues) },
     });
   }
 
-  function appendVoiceDraft(linesByField: Record<UpdateField, string[]>) {
-    form.set((current) => ({
-      finished: withLines(current.finished, linesByField.finished),
-      next: withLines(current.next, linesByField.next),
-      blockers: withLines(current.blockers, linesByField.blockers),
-      viaVoice: true,
-    }));
-  }
-
-  const failure = kept.error ? messageFor(kept.error) : form.failure;
-  const footer = (
-    <>
-      {failure !== undefined && <Notice tone="danger" message={failure} />}
-      <VoiceBar onDraft={appendVoiceDraft}>
-        <Column grow>{!existing && <Deadline day={today.day} />}</Column>
-        <Button
-          kind="primary"
-          label={t(existing ? 'save' : 'post')}
-          busy={form.busy}
-          onPress={form.submit}
-          style={{ minWidth: 112 }}
-        />
-      </VoiceBar>
-    </>
-  );
-
   return (
-    <Screen
+    <ComposeLayout
       title={t(existing ? 'editTitle' : 'title')}
-      subtitle={formatDate(workDate, 'long')}
-      actions={kept.saved && <Badge icon={Check} label={t('draftSaved')} />}
-      footer={footer}
+      submitLabel={t(existing ? 'save' : 'post')}
+      workDate={workDate}
+      form={form}
+      savedDraft={savedDraft}
+      deadline={!existing && <Deadline day={today.day} />}
       onClose={onClose}
     >
-      {kept.saved && restored && restored.workDate !== workDate && (
-        <Notice message={t('earlierDraft', { date: formatDate(restored.workDate, 'long') })}>
-          <Button small ground="surface" label={t('startAfresh')} onPress={startAfresh} />
+      {savedDraft.saved && restoredDraft && restoredDraft.workDate !== workDate && (
+        <Notice message={t('earlierDraft', { date: formatDate(restoredDraft.workDate, 'long') })}>
+          <Button small ground="surface" label={t('startAfresh')} onPress={clearDraft} />
         </Notice>
       )}
-      <FocusMarks
-        items={today.focus.filter(({ updateId }) => updateId !== today.update?.id)}
-        {...form.field('focus')}
+      <UpdateFields
+        form={form}
+        focusItems={today.focus.filter(({ updateId }) => updateId !== today.update?.id)}
+        lastPostedAt={today.lastPostedAt}
       />
-      <Column gap={16}>
-        {UPDATE_FIELDS.map((name) => (
-          <UpdateFieldInput key={name} name={name} {...form.textField(name)} />
-        ))}
-        <Audience shared={existing ? today.update?.shared : undefined} />
-      </Column>
-    </Screen>
+      <Audience shared={existing ? today.update?.shared : undefined} />
+    </ComposeLayout>
   );
 }

@@ -1,35 +1,59 @@
+import type { CalendarDate } from '@standup/domain/calendar-date';
 import { useEffect, useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';
-import { useNavigator } from '../../navigation/hooks.ts';
+import { useNavigator, useParams } from '../../navigation/hooks.ts';
 import { DialogFrame } from '../../ui/dialog-frame.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import type { Today } from '../home/today.ts';
 import { useToday } from '../home/use-today.ts';
 import { ComposeForm } from './compose-form.tsx';
-import { type Draft, draftFor } from './drafts.ts';
+import { type Draft, findLatestDraft } from './drafts.ts';
+import { NextDraftForm } from './next-draft-form.tsx';
 import { useStrings } from './strings.ts';
 
-function FormWithDraft({ today, onClose }: { today: Today; onClose: () => void }) {
+interface FormProps {
+  today: Today;
+  workDate: CalendarDate;
+  onClose: () => void;
+}
+
+function FormWithDraft({ today, workDate, onClose }: FormProps) {
   const session = useSession();
   const [draft, setDraft] = useState<Draft | null>();
   useEffect(() => {
-    void draftFor(session, today.workDate).then(setDraft);
-  }, [session, today.workDate]);
-  return draft !== undefined && <ComposeForm today={today} draft={draft} onClose={onClose} />;
+    void findLatestDraft(session, workDate).then(setDraft);
+  }, [session, workDate]);
+
+  if (draft === undefined) return null;
+  return workDate === today.workDate ? (
+    <ComposeForm today={today} draft={draft} onClose={onClose} />
+  ) : (
+    <NextDraftForm today={today} workDate={workDate} draft={draft} onClose={onClose} />
+  );
+}
+
+/** Falls back to the current work date unless `requestedDate` is a later date of the schedule. */
+function resolveWorkDate({ schedule, workDate }: Today, requestedDate: string | undefined) {
+  return schedule.find(({ date }) => date === requestedDate && date > workDate)?.date ?? workDate;
 }
 
 export function ComposeScreen() {
   const t = useStrings();
   const { goBack } = useNavigator();
-  const today = useToday();
+  const [{ date: requestedDate }] = useParams('Compose');
+  const query = useToday();
+  const today = query.data;
+  const workDate = today && resolveWorkDate(today, requestedDate);
+  const title = t(workDate === today?.workDate ? 'title' : 'nextDraftTitle');
+
   return (
-    <DialogFrame label={t('title')} onClose={goBack}>
-      {today.data ? (
-        <FormWithDraft key={today.data.workDate} today={today.data} onClose={goBack} />
+    <DialogFrame label={title} onClose={goBack}>
+      {today && workDate ? (
+        <FormWithDraft key={workDate} today={today} workDate={workDate} onClose={goBack} />
       ) : (
-        <Screen title={t('title')} onClose={goBack}>
-          <Loaded query={today}>{() => null}</Loaded>
+        <Screen title={title} onClose={goBack}>
+          <Loaded query={query}>{() => null}</Loaded>
         </Screen>
       )}
     </DialogFrame>

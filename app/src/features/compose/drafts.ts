@@ -8,6 +8,14 @@ export interface Writing extends UpdateText {
   viaVoice: boolean;
 }
 
+export const EMPTY_WRITING: Writing = {
+  finished: '',
+  next: '',
+  blockers: '',
+  focus: [],
+  viaVoice: false,
+};
+
 /** Stored under its work date. */
 export interface Draft extends Writing {
   workDate: CalendarDate;
@@ -15,8 +23,11 @@ export interface Draft extends Writing {
 
 export const draftsOf = ({ shelf }: Pick<Session, 'shelf'>) => shelf.within<Draft>('drafts');
 
-/** The date's own draft, or else the latest one that an earlier day left unsent. */
-export async function draftFor(session: Session, workDate: CalendarDate): Promise<Draft | null> {
+/** The draft for `workDate`, or else the latest unsent draft of an earlier date. */
+export async function findLatestDraft(
+  session: Session,
+  workDate: CalendarDate,
+): Promise<Draft | null> {
   const drafts = (await draftsOf(session).all()).filter((draft) => draft.workDate <= workDate);
   return (
     drafts.sort((first, second) => first.workDate.localeCompare(second.workDate)).at(-1) ?? null

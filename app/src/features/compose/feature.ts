@@ -3,7 +3,8 @@ import { lazyScreen } from '../../navigation/lazy-screen.tsx';
 
 declare global {
   interface ScreenParams {
-    Compose: undefined;
+    /** A `date` after the current work date opens that date's draft, which cannot be posted yet. */
+    Compose: { date?: string } | undefined;
   }
 }
 

@@ -3,6 +3,11 @@ import { defineStrings } from '../../ui/define-strings.ts';
 export const useStrings = defineStrings('compose', {
   title: "Today's update",
   editTitle: 'Edit update',
+  nextDraftTitle: 'Next update',
+  startNextDraft: 'Draft your next update',
+  draftOnly: 'This draft stays on this device and never posts by itself. Post it on {{weekday}}.',
+  keepDraft: 'Keep draft',
+  addLine: 'Add to {{field}}: {{line}}',
   draftSaved: 'Draft saved',
   earlierDraft: 'This is your unsent draft from {{date}}.',
   startAfresh: 'Start afresh',

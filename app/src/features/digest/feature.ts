@@ -1,9 +1,22 @@
-import type { Feature } from '../../navigation/feature.ts';
+import { type Feature, isLead } from '../../navigation/feature.ts';
+import { lazyScreen } from '../../navigation/lazy-screen.tsx';
 
 declare global {
   interface ScreenParams {
-    TeamSettings: undefined;
+    TeamSettings: { team?: string } | undefined;
   }
 }
 
-export const digest: Feature = {};
+export const digest: Feature = {
+  screens: [
+    {
+      name: 'TeamSettings',
+      path: 'team/settings',
+      place: 'team',
+      isFor: isLead,
+      component: lazyScreen(
+        async () => (await import('./team-settings-screen.tsx')).TeamSettingsScreen,
+      ),
+    },
+  ],
+};

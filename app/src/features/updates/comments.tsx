@@ -17,26 +17,32 @@ import { Text } from '../../ui/text.tsx';
 import { useShortcuts } from '../../ui/use-shortcuts';
 import { useStrings } from './strings.ts';
 
+export function CommentRow({ comment: { author, body, createdAt } }: { comment: Comment }) {
+  const dateWords = useDateWords();
+  const now = useNow();
+  return (
+    <Row gap={12} align="flex-start">
+      <Avatar name={author.name} size={32} />
+      <Column grow>
+        <Row wrap align="baseline" style={{ rowGap: 0 }}>
+          <Text preset="label">{author.name}</Text>
+          <Text preset="caption" color="textFaint">
+            {dateWords.ago(createdAt, now)}
+          </Text>
+        </Row>
+        <Text selectable>{body}</Text>
+      </Column>
+    </Row>
+  );
+}
+
 export function Comments({ comments }: { comments: Comment[] }) {
   const t = useStrings();
-  const words = useDateWords();
-  const now = useNow();
   return (
     <Section title={t('comments')} count={comments.length || undefined}>
       <Column gap={16} padding={4}>
-        {comments.map(({ id, author, body, createdAt }) => (
-          <Row key={id} gap={12} align="flex-start">
-            <Avatar name={author.name} size={32} />
-            <Column grow>
-              <Row wrap align="baseline" style={{ rowGap: 0 }}>
-                <Text preset="label">{author.name}</Text>
-                <Text preset="caption" color="textFaint">
-                  {words.ago(createdAt, now)}
-                </Text>
-              </Row>
-              <Text selectable>{body}</Text>
-            </Column>
-          </Row>
+        {comments.map((comment) => (
+          <CommentRow key={comment.id} comment={comment} />
         ))}
         {comments.length === 0 && (
           <Text preset="secondary" color="textFaint">

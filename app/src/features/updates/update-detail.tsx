@@ -1,68 +1,26 @@
 import type { Update } from '@standup/contract/updates';
 import { UPDATE_FIELDS } from '@standup/domain/update-text';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Mic from 'lucide-react-native/icons/mic';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { Loaded } from '../../data/loaded.tsx';
-import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
-import { useAction } from '../../data/use-action.ts';
 import { useMe } from '../../data/use-me.ts';
 import { POLLED, useScreenQuery } from '../../data/use-screen-query.ts';
 import { useNavigator } from '../../navigation/hooks.ts';
-import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
-import { Card, Section } from '../../ui/card.tsx';
+import { Card, RowGroup, Section } from '../../ui/card.tsx';
 import { formatDate } from '../../ui/dates.ts';
 import { Screen } from '../../ui/screen.tsx';
-import { Column, Row } from '../../ui/stack.tsx';
+import { Column } from '../../ui/stack.tsx';
 import { Notice } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
-import { PostingLine } from '../attendance/posting-line.tsx';
+import { NextDraftButton } from '../compose/next-draft-button.tsx';
 import { FailedWrites } from '../home/failed-writes.tsx';
 import { useToday } from '../home/use-today.ts';
 import { CommentField, Comments } from './comments.tsx';
 import { useStrings } from './strings.ts';
-import { UpdateSections } from './update-sections.tsx';
-
-const READ_LOOKS = {
-  unread: {},
-  read: { icon: CheckCheck },
-  edited_since_read: { icon: PenLine, tone: 'accent' },
-} as const;
-
-function Standing({ update }: { update: Update }) {
-  const t = useStrings();
-  const { api, queries } = useSession();
-  const online = useOnline();
-  const { id, revision, readState } = update;
-  const markRead = useAction(() => api.updates.markRead({ id, revision }), {
-    refreshes: [queries.updates.key(), queries.board.key()],
-  });
-
-  return (
-    <Column gap={12}>
-      <Row wrap justify="space-between">
-        <PostingLine posting={update} workDate={update.workDate} />
-        <Row wrap>
-          {update.viaVoice && <Badge icon={Mic} label={t('viaVoice')} />}
-          {readState && <Badge {...READ_LOOKS[readState]} label={t(readState)} />}
-        </Row>
-      </Row>
-      {update.can.markRead && readState !== 'read' && (
-        <Button
-          kind="primary"
-          icon={CheckCheck}
-          label={t('markRead')}
-          disabled={!online}
-          busy={markRead.busy}
-          onPress={markRead.run}
-        />
-      )}
-    </Column>
-  );
-}
+import { BlockersSection, FinishedSection, NextSection } from './update-sections.tsx';
+import { UpdateStatus } from './update-status.tsx';
 
 function OtherTexts({ texts }: { texts: Update['otherTexts'] }) {
   const t = useStrings();
@@ -82,8 +40,13 @@ function OtherTexts({ texts }: { texts: Update['otherTexts'] }) {
   ));
 }
 
+interface Props {
+  id: string;
+  onNextUnread?: () => void;
+}
+
 /** An update with its comments, as a screen of its own or as the detail beside a list. */
-export function UpdateDetail({ id }: { id: string }) {
+export function UpdateDetail({ id, onNextUnread }: Props) {
   const t = useStrings();
   const me = useMe();
   const navigation = useNavigator();
@@ -123,8 +86,13 @@ export function UpdateDetail({ id }: { id: string }) {
         {(loaded) => (
           <>
             <Column gap={12}>
-              <Standing update={loaded} />
-              <UpdateSections update={loaded} />
+              <UpdateStatus update={loaded} onNextUnread={onNextUnread} />
+              <RowGroup>
+                <FinishedSection update={loaded} />
+                <NextSection update={loaded} />
+                <BlockersSection update={loaded} />
+              </RowGroup>
+              {isTodays && <NextDraftButton today={today} />}
             </Column>
             <OtherTexts texts={loaded.otherTexts} />
             <Comments comments={loaded.comments} />

@@ -1,13 +1,12 @@
 import type { Blocker } from '@standup/contract/blockers';
 import type { Update } from '@standup/contract/updates';
-import { lineKey, linesOf, withLines } from '@standup/domain/lines';
+import { listFinishedLines, listNextLines } from '@standup/domain/update-lines';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
-import { Children, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RowGroup } from '../../ui/card.tsx';
 import { type Glyph, Icon } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -16,13 +15,27 @@ import { BlockerAge, ResolveButton } from '../blockers/blocker-controls.tsx';
 import { CarriedBadge } from '../home/focus-list.tsx';
 import { useStrings } from './strings.ts';
 
-function Part({ title, empty, children }: { title: string; empty: string; children: ReactNode }) {
+interface SectionProps {
+  update: Update;
+  /** For a feed card: no padding, and nothing at all when the section has no lines. */
+  compact?: boolean;
+}
+
+interface LineGroupProps {
+  title: string;
+  emptyMessage: string;
+  compact?: boolean;
+  children: ReactNode[];
+}
+
+function LineGroup({ title, emptyMessage, compact, children: lines }: LineGroupProps) {
+  if (compact && lines.length === 0) return null;
   return (
-    <Column gap={8} padding={16} role="group" aria-label={title}>
+    <Column gap={compact ? 4 : 8} padding={compact ? 0 : 16} role="group" aria-label={title}>
       <Text preset="label" color="textMuted">
         {title}
       </Text>
-      {Children.count(children) > 0 ? children : <Text color="textFaint">{empty}</Text>}
+      {lines.length > 0 ? lines : <Text color="textFaint">{emptyMessage}</Text>}
     </Column>
   );
 }
@@ -50,63 +63,53 @@ function Line({ icon, color, text, note, action }: LineProps) {
   );
 }
 
-const BLOCKER_LOOKS: Record<Blocker['status'], Pick<LineProps, 'icon' | 'color'>> = {
+export function FinishedSection({ update, compact }: SectionProps) {
+  const t = useStrings();
+  return (
+    <LineGroup title={t('finished')} emptyMessage={t('nothing')} compact={compact}>
+      {listFinishedLines(update).map((text) => (
+        <Line key={text} icon={Check} color="success" text={text} />
+      ))}
+    </LineGroup>
+  );
+}
+
+export function NextSection({ update, compact }: SectionProps) {
+  const t = useStrings();
+  return (
+    <LineGroup title={t('next')} emptyMessage={t('nothing')} compact={compact}>
+      {listNextLines(update).map(({ text, timesCarried }) => (
+        <Line
+          key={text}
+          icon={ArrowRight}
+          color="accent"
+          text={text}
+          note={timesCarried > 0 && <CarriedBadge times={timesCarried} />}
+        />
+      ))}
+    </LineGroup>
+  );
+}
+
+const BLOCKER_ICONS: Record<Blocker['status'], Pick<LineProps, 'icon' | 'color'>> = {
   open: { icon: OctagonAlert, color: 'danger' },
   resolved: { icon: CircleCheck, color: 'success' },
 };
 
-/** Finished, Next and Blockers. Focus items marked done or carried over count as lines of the first two. */
-export function UpdateSections({ update }: { update: Update }) {
+export function BlockersSection({ update, compact }: SectionProps) {
   const t = useStrings();
-  const finished = linesOf(
-    withLines(
-      update.finished,
-      update.focusDone.map(({ text }) => text),
-    ),
-  );
-  const next = linesOf(
-    withLines(
-      update.next,
-      update.focusCarried.map(({ text }) => text),
-    ),
-  );
-  const timesCarried = new Map(
-    update.focusCarried.map((item) => [lineKey(item.text), item.timesCarried]),
-  );
-
   return (
-    <RowGroup>
-      <Part title={t('finished')} empty={t('nothing')}>
-        {finished.map((text) => (
-          <Line key={text} icon={Check} color="success" text={text} />
-        ))}
-      </Part>
-      <Part title={t('next')} empty={t('nothing')}>
-        {next.map((text) => {
-          const times = timesCarried.get(lineKey(text));
-          return (
-            <Line
-              key={text}
-              icon={ArrowRight}
-              color="accent"
-              text={text}
-              note={times !== undefined && <CarriedBadge times={times} />}
-            />
-          );
-        })}
-      </Part>
-      <Part title={t('blockers')} empty={t('noBlockers')}>
-        {update.blockerItems.map((blocker) => (
-          <Line
-            key={blocker.id}
-            {...BLOCKER_LOOKS[blocker.status]}
-            text={blocker.text}
-            note={<BlockerAge blocker={blocker} />}
-            action={update.can.resolveBlockers && <ResolveButton blocker={blocker} />}
-          />
-        ))}
-      </Part>
-    </RowGroup>
+    <LineGroup title={t('blockers')} emptyMessage={t('noBlockers')} compact={compact}>
+      {update.blockerItems.map((blocker) => (
+        <Line
+          key={blocker.id}
+          {...BLOCKER_ICONS[blocker.status]}
+          text={blocker.text}
+          note={<BlockerAge blocker={blocker} />}
+          action={update.can.resolveBlockers && <ResolveButton blocker={blocker} />}
+        />
+      ))}
+    </LineGroup>
   );
 }
 

@@ -1,0 +1,80 @@
+import type { FocusItem } from '@standup/contract/focus';
+import { listLineSuggestions } from '@standup/domain/line-suggestions';
+import { withLines } from '@standup/domain/lines';
+import { UPDATE_FIELDS, type UpdateField } from '@standup/domain/update-text';
+import Plus from 'lucide-react-native/icons/plus';
+import type { useForm } from '../../data/use-form.ts';
+import { Chip } from '../../ui/chip.tsx';
+import { Column, Row } from '../../ui/stack.tsx';
+import { useTasks } from '../tasks/use-tasks.ts';
+import type { Writing } from './drafts.ts';
+import { FocusMarks } from './focus-marks.tsx';
+import { useStrings } from './strings.ts';
+import { UpdateFieldInput } from './update-field-input.tsx';
+
+export type UpdateForm = ReturnType<typeof useForm<Writing, unknown>>;
+
+/** Further suggestions appear as these are added. */
+const MAX_VISIBLE_SUGGESTIONS = 8;
+
+interface SuggestionsProps {
+  field: UpdateField;
+  lines: string[];
+  onAdd: (line: string) => void;
+}
+
+function LineSuggestions({ field, lines, onAdd }: SuggestionsProps) {
+  const t = useStrings();
+  if (lines.length === 0) return null;
+  return (
+    <Row wrap style={{ rowGap: 0 }}>
+      {lines.slice(0, MAX_VISIBLE_SUGGESTIONS).map((line) => (
+        <Chip
+          key={line}
+          icon={Plus}
+          label={line}
+          aria-label={t('addLine', { field: t(field), line })}
+          onPress={() => onAdd(line)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+interface Props {
+  form: UpdateForm;
+  focusItems: FocusItem[];
+  lastPostedAt: string | null;
+}
+
+/** The focus items and the three text fields, each with the lines that one tap can add. */
+export function UpdateFields({ form, focusItems, lastPostedAt }: Props) {
+  const tasks = useTasks().data ?? [];
+  const markedStates = new Map(form.values.focus.map(({ id, state }) => [id, state]));
+  const doneFocusTexts = focusItems
+    .filter(({ id, state }) => (markedStates.get(id) ?? state) === 'done')
+    .map(({ text }) => text);
+  const suggestions = listLineSuggestions(form.values, { doneFocusTexts, tasks, lastPostedAt });
+
+  function addLine(field: UpdateField, line: string) {
+    form.set((current) => ({ [field]: withLines(current[field], [line]) }));
+  }
+
+  return (
+    <>
+      <FocusMarks items={focusItems} {...form.field('focus')} />
+      <Column gap={16}>
+        {UPDATE_FIELDS.map((field) => (
+          <Column key={field} gap={2}>
+            <UpdateFieldInput name={field} {...form.textField(field)} />
+            <LineSuggestions
+              field={field}
+              lines={suggestions[field]}
+              onAdd={(line) => addLine(field, line)}
+            />
+          </Column>
+        ))}
+      </Column>
+    </>
+  );
+}

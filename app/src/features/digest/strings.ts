@@ -1,0 +1,35 @@
+import { defineStrings } from '../../ui/define-strings.ts';
+
+export const useStrings = defineStrings('digest', {
+  title: 'Team settings',
+  needsConnection: 'Changing these settings needs a connection.',
+  sharing: 'Sharing',
+  share: 'Share updates with the team',
+  shareHint:
+    'Members read and comment on updates posted while this is on. They never see who was late.',
+  digest: 'Daily digest',
+  sendTime: 'Send at',
+  sendTimeHint: 'Once each working day, in your time zone ({{timezone}})',
+  email: 'E-mail me the digest',
+  emailHint: 'Every update, and who has not posted, to {{recipient}}',
+  emailUnavailable: 'Needs an e-mail address on your account and mail set up on the server',
+  chat: 'Post the digest to chat',
+  chatHint: 'Shared updates only, to Slack, Mattermost or Rocket.Chat',
+  chatNeedsSharing: 'Turn on sharing first',
+  webhook: 'Webhook address',
+  webhookHint:
+    'Create an incoming webhook in your chat service and paste its address. It is kept secret and not shown again.',
+  allowedHosts: 'Allowed hosts: {{hosts}}',
+  noAllowedHosts: "The server's operator has not allowed any chat host.",
+  save: 'Save',
+  remove: 'Remove webhook',
+  removeTitle: 'Remove the webhook?',
+  removeMessage: 'The digest will stop going to chat, and the address will be deleted.',
+  emailTest: 'Send a test e-mail',
+  chatTest: 'Send a test message',
+  testSent: 'Test sent',
+  queued: 'Sending the digest for {{date}}',
+  sent: 'Last sent on {{date}}',
+  retrying: 'The digest for {{date}} has not been delivered yet and will be retried. {{error}}',
+  failed: 'The digest for {{date}} could not be delivered. {{error}}',
+});

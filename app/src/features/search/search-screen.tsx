@@ -1,0 +1,116 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import SearchIcon from 'lucide-react-native/icons/search';
+import { useEffect, useState } from 'react';
+import { Loaded } from '../../data/loaded.tsx';
+import { useOnline } from '../../data/reachability.ts';
+import { useSession } from '../../data/session.ts';
+import { useParams, useSelection } from '../../navigation/hooks.ts';
+import { Button } from '../../ui/button.tsx';
+import { LongList } from '../../ui/long-list.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { EmptyState } from '../../ui/states.tsx';
+import { SearchField } from '../../ui/text-field.tsx';
+import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
+import { UpdatePanes } from '../updates/update-panes.tsx';
+import { SearchFilters } from './search-filters.tsx';
+import { SearchResultRow } from './search-result-row.tsx';
+import { useStrings } from './strings.ts';
+
+interface ResultsProps {
+  selectedId: string | undefined;
+  onSelect: (updateId: string) => void;
+  onClear: () => void;
+}
+
+function SearchResults({ selectedId, onSelect, onClear }: ResultsProps) {
+  const t = useStrings();
+  const { queries } = useSession();
+  const [{ q, person, from, to }] = useParams('Search');
+  const query = useInfiniteQuery(
+    queries.search.updates.infiniteOptions({
+      input: (cursor: string | undefined) => ({ q, userId: person, from, to, cursor }),
+      initialPageParam: undefined,
+      getNextPageParam: ({ nextCursor }) => nextCursor,
+      // Offline, the previous results would stay on screen as if they matched the new query.
+      placeholderData: useOnline() ? keepPreviousData : undefined,
+      enabled: useIsFocused(),
+    }),
+  );
+
+  function fetchNextPage() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  const isFiltered = [q, person, from, to].some(Boolean);
+  const emptyState = (
+    <EmptyState
+      icon={SearchIcon}
+      message={t(isFiltered ? 'noMatches' : 'noUpdates')}
+      action={isFiltered && <Button small label={t('clearFilters')} onPress={onClear} />}
+    />
+  );
+
+  return (
+    <Loaded query={query}>
+      {({ pages }) => {
+        const results = pages.flatMap(({ items }) => items);
+        if (results.length === 0) return emptyState;
+        return (
+          <LongList
+            // A new key resets the scroll position for a new search.
+            key={[q, person, from, to].join()}
+            items={results}
+            keyExtractor={({ updateId }) => updateId}
+            keyboardDismissMode="on-drag"
+            onEndReached={fetchNextPage}
+            onRefresh={query.refetch}
+            renderRow={(result) => (
+              <SearchResultRow
+                result={result}
+                isSelected={result.updateId === selectedId}
+                onPress={() => onSelect(result.updateId)}
+              />
+            )}
+          />
+        );
+      }}
+    </Loaded>
+  );
+}
+
+export function SearchScreen() {
+  const t = useStrings();
+  const [params, setParams] = useParams('Search');
+  const selection = useSelection('Search', 'update');
+  const [text, setText] = useState(params.q ?? '');
+  const debouncedText = useDebouncedValue(text.trim());
+
+  useEffect(() => {
+    setParams({ q: debouncedText || undefined });
+  }, [debouncedText, setParams]);
+
+  function clearSearch() {
+    setText('');
+    setParams({ q: undefined, person: undefined, from: undefined, to: undefined });
+  }
+
+  const toolbar = (
+    <>
+      <SearchField label={t('searchUpdates')} value={text} onChange={setText} />
+      <SearchFilters />
+    </>
+  );
+
+  return (
+    <UpdatePanes selection={selection} prompt={t('choose')}>
+      <Screen title={t('title')} toolbar={toolbar} scroll={false}>
+        <SearchResults
+          selectedId={selection.selected}
+          onSelect={selection.select}
+          onClear={clearSearch}
+        />
+      </Screen>
+    </UpdatePanes>
+  );
+}
