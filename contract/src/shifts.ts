@@ -1,6 +1,8 @@
 import { isAllowedShift, LATEST_OVERNIGHT_END } from '@standup/domain/shift';
 import * as v from 'valibot';
-import { wallTime } from './fields.ts';
+import { id, wallTime } from './fields.ts';
+import { ADMIN_ONLY, scheduleChange } from './organisation.ts';
+import { route } from './route.ts';
 
 const weeklyShift = v.object({
   weekday: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(7)),
@@ -20,4 +22,30 @@ export const weeklyShifts = v.pipe(
   ),
 );
 
-export const shifts = {};
+export const selectedUserIds = v.pipe(
+  v.array(id),
+  v.nonEmpty('Select at least one person'),
+  v.maxLength(1000, 'Select at most 1,000 people at a time'),
+  v.transform((userIds) => [...new Set(userIds)]),
+);
+
+/** The active people whose shifts are replaced. */
+const shiftTarget = v.variant(
+  'kind',
+  [
+    v.object({ kind: v.literal('people'), userIds: selectedUserIds }),
+    v.object({ kind: v.literal('team'), teamId: id }),
+    v.object({ kind: v.literal('location'), locationId: id }),
+    v.object({ kind: v.literal('organisation') }),
+  ],
+  'Choose whose shift to set',
+);
+export type ShiftTarget = v.InferOutput<typeof shiftTarget>;
+
+export const shiftsForm = v.object({ target: shiftTarget, shifts: weeklyShifts });
+
+export const shifts = {
+  set: route('PUT', '/api/shifts', 'Replace the weekly shifts of one person or many', ADMIN_ONLY)
+    .input(shiftsForm)
+    .output(v.object({ ...scheduleChange.entries, peopleCount: v.number() })),
+};

@@ -1,1 +1,6 @@
-export const audit = {};
+import { signedIn } from '../../http/implement.ts';
+import { listAuditEntries } from './service.ts';
+
+export const audit = {
+  list: signedIn.audit.list.handler(({ context, input }) => listAuditEntries(context, input)),
+};

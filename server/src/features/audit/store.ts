@@ -1,4 +1,7 @@
+import type { AuditFilter } from '@standup/contract/audit';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
+import { containsWords } from '../people/text-search.ts';
 
 export interface AuditEvent {
   /** A stable name, such as `person.deactivated`. */
@@ -8,21 +11,51 @@ export interface AuditEvent {
   subjectId?: string;
 }
 
-export async function insertAuditEvent(
+export async function insertAuditEvents(
   db: Db,
   actor: { id: string | null; orgId: string },
-  { action, summary, subjectId }: AuditEvent,
+  events: AuditEvent[],
   now: Date,
 ): Promise<void> {
-  await db
-    .insertInto('audit_events')
-    .values({
-      org_id: actor.orgId,
-      actor_id: actor.id,
-      subject_id: subjectId,
-      action,
-      summary,
-      created_at: now,
-    })
-    .execute();
+  const rows = events.map(({ action, summary, subjectId }) => ({
+    org_id: actor.orgId,
+    actor_id: actor.id,
+    subject_id: subjectId,
+    action,
+    summary,
+    created_at: now,
+  }));
+  await db.insertInto('audit_events').values(rows).execute();
+}
+
+export function findAuditEvents(db: Db, orgId: string, filter: AuditFilter, limit: number) {
+  const { search, actorId, subjectId, before } = filter;
+  let query = db
+    .selectFrom('audit_events')
+    .select((eb) => [
+      'id',
+      'action',
+      'summary',
+      'created_at as createdAt',
+      jsonObjectFrom(
+        eb
+          .selectFrom('users')
+          .select(['users.id', 'users.name'])
+          .whereRef('users.id', '=', 'audit_events.actor_id'),
+      ).as('actor'),
+    ])
+    .where('org_id', '=', orgId);
+  if (search) query = query.where(containsWords('audit_events.search_text', search));
+  if (actorId) query = query.where('actor_id', '=', actorId);
+  if (subjectId) query = query.where('subject_id', '=', subjectId);
+  if (before) query = query.where('id', '<', Number(before));
+  return query.orderBy('id', 'desc').limit(limit).execute();
+}
+
+export function findOrganisationZone(db: Db, orgId: string) {
+  return db
+    .selectFrom('organisations')
+    .select('timezone')
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
 }

@@ -1,12 +1,86 @@
+import type { Location, LocationFields } from '@standup/contract/locations';
+import type { ScheduleChange } from '@standup/contract/organisation';
+import { getChangedFields } from '@standup/domain/changed-fields';
+import type { ActorScope } from '../../http/context.ts';
+import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
-import { requireTimeZone } from '../schedules/service.ts';
-import { insertLocation, type NewLocation } from './store.ts';
+import { changeSchedules } from '../attendance/service.ts';
+import { describeFieldChanges } from '../audit/field-changes.ts';
+import { audit } from '../audit/service.ts';
+import { loadProviderHolidays } from '../holidays/service.ts';
+import { rethrowDuplicateError, rethrowInUseError } from '../organisation/constraint-errors.ts';
+import { withOrganisationLock } from '../organisation/lock.ts';
+import {
+  assertRegionalSettings,
+  hasRegionalChange,
+  REGIONAL_LABELS,
+} from '../organisation/regional-settings.ts';
+import { listActivePeople } from '../people/directory-service.ts';
+import {
+  deleteLocation,
+  findLocation,
+  insertLocation,
+  type NewLocation,
+  saveLocation,
+} from './store.ts';
 
+const AUDIT_LABELS = { name: 'name', ...REGIONAL_LABELS };
+
+export async function getLocation(
+  { db, actor }: ActorScope,
+  locationId: string,
+): Promise<Location> {
+  return reachable(await findLocation(db, actor.orgId, locationId));
+}
+
+/** Inserts a location and loads its holidays. The caller records any audit event. */
 export async function createLocation(
-  { db }: Scope,
+  scope: Scope,
   orgId: string,
   location: NewLocation,
 ): Promise<string> {
-  requireTimeZone(location.timezone);
-  return (await insertLocation(db, orgId, location)).id;
+  await assertRegionalSettings(location);
+  const { id } = await insertLocation(scope.db, orgId, location).catch(rethrowDuplicateError);
+  if (location.holidayCountry) await loadProviderHolidays(scope, orgId);
+  return id;
+}
+
+export function createLocationAsAdmin(outer: ActorScope, fields: LocationFields) {
+  return withOrganisationLock(outer, async (scope) => {
+    const id = await createLocation(scope, scope.actor.orgId, fields);
+    const summary = `Added the location ${fields.name} in ${fields.timezone}`;
+    await audit(scope, { action: 'location.created', summary });
+    return { id, name: fields.name };
+  });
+}
+
+export function updateLocation(
+  outer: ActorScope,
+  locationId: string,
+  input: Partial<LocationFields>,
+): Promise<ScheduleChange> {
+  return withOrganisationLock(outer, async (scope) => {
+    const location = await getLocation(scope, locationId);
+    const changes = getChangedFields<LocationFields>(location, input);
+    const updatedLocation = { ...location, ...changes };
+    await assertRegionalSettings(updatedLocation);
+
+    for (const summary of describeFieldChanges(location.name, AUDIT_LABELS, location, changes)) {
+      await audit(scope, { action: 'location.updated', summary });
+    }
+    const people = hasRegionalChange(changes) ? await listActivePeople(scope, { locationId }) : [];
+    const userIds = people.map(({ id }) => id);
+    return changeSchedules(scope, userIds, async () => {
+      await saveLocation(scope.db, locationId, updatedLocation).catch(rethrowDuplicateError);
+      if (hasRegionalChange(changes)) await loadProviderHolidays(scope, scope.actor.orgId);
+    });
+  });
+}
+
+export function removeLocation(outer: ActorScope, locationId: string): Promise<void> {
+  return withOrganisationLock(outer, async (scope) => {
+    const { name } = await getLocation(scope, locationId);
+    await deleteLocation(scope.db, locationId).catch((error) => rethrowInUseError(error, name));
+    await audit(scope, { action: 'location.deleted', summary: `Deleted the location ${name}` });
+  });
 }

@@ -47,3 +47,23 @@ export function findLocations(db: Db, orgId: string) {
     .orderBy(sql`lower(name)`)
     .execute();
 }
+
+export function findLocation(db: Db, orgId: string, locationId: string) {
+  return selectLocations(db, orgId).where('id', '=', locationId).executeTakeFirst();
+}
+
+export async function saveLocation(
+  db: Db,
+  locationId: string,
+  { name, timezone, holidayCountry, holidayRegion }: NewLocation,
+): Promise<void> {
+  await db
+    .updateTable('locations')
+    .set({ name, timezone, holiday_country: holidayCountry, holiday_region: holidayRegion })
+    .where('id', '=', locationId)
+    .execute();
+}
+
+export async function deleteLocation(db: Db, locationId: string): Promise<void> {
+  await db.deleteFrom('locations').where('id', '=', locationId).execute();
+}

@@ -1,11 +1,84 @@
+import type {
+  OrganisationSettings,
+  Overview,
+  ScheduleChange,
+} from '@standup/contract/organisation';
+import { getChangedFields } from '@standup/domain/changed-fields';
+import { transact } from '../../db/transaction.ts';
+import type { ActorScope } from '../../http/context.ts';
+import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
-import { requireTimeZone } from '../schedules/service.ts';
-import { insertOrganisation, type NewOrganisation } from './store.ts';
+import { changeSchedules } from '../attendance/service.ts';
+import { describeFieldChanges } from '../audit/field-changes.ts';
+import { audit } from '../audit/service.ts';
+import { loadProviderHolidays } from '../holidays/service.ts';
+import { listActivePeople } from '../people/directory-service.ts';
+import { withOrganisationLock } from './lock.ts';
+import { assertRegionalSettings, hasRegionalChange, REGIONAL_LABELS } from './regional-settings.ts';
+import {
+  findOverview,
+  findSettings,
+  insertOrganisation,
+  type NewOrganisation,
+  saveSettings,
+} from './store.ts';
 
-export async function createOrganisation(
-  { db, now }: Scope,
-  organisation: NewOrganisation,
-): Promise<string> {
-  requireTimeZone(organisation.timezone);
-  return (await insertOrganisation(db, organisation, new Date(now))).id;
+const AUDIT_LABELS = {
+  name: 'name',
+  ...REGIONAL_LABELS,
+  cutoffMinutes: 'cutoff in minutes',
+  offlineAllowanceMinutes: 'offline allowance in minutes',
+  plan: 'plan',
+};
+
+export function createOrganisation(outer: Scope, organisation: NewOrganisation): Promise<string> {
+  return transact(outer, async (scope) => {
+    await assertRegionalSettings(organisation);
+    const { id } = await insertOrganisation(scope.db, organisation, new Date(scope.now));
+    if (organisation.holidayCountry) await loadProviderHolidays(scope, id);
+    return id;
+  });
+}
+
+async function listAffectedPeople(scope: ActorScope, changes: Partial<OrganisationSettings>) {
+  if ('cutoffMinutes' in changes) return listActivePeople(scope, {});
+  // People with a location use its time zone and holiday calendar.
+  if (hasRegionalChange(changes)) return listActivePeople(scope, { locationId: null });
+  return [];
+}
+
+export function updateOrganisation(
+  outer: ActorScope,
+  input: Partial<OrganisationSettings>,
+): Promise<ScheduleChange> {
+  return withOrganisationLock(outer, async (scope) => {
+    const { orgId } = scope.actor;
+    const settings = await findSettings(scope.db, orgId);
+    const changes = getChangedFields(settings, input);
+    await assertRegionalSettings({ ...settings, ...changes });
+
+    for (const summary of describeFieldChanges(settings.name, AUDIT_LABELS, settings, changes)) {
+      await audit(scope, { action: 'organisation.updated', summary });
+    }
+    const userIds = (await listAffectedPeople(scope, changes)).map(({ id }) => id);
+    return changeSchedules(scope, userIds, async () => {
+      await saveSettings(scope.db, orgId, changes);
+      if (hasRegionalChange(changes)) await loadProviderHolidays(scope, orgId);
+    });
+  });
+}
+
+export async function getOverview({ db, actor }: ActorScope): Promise<Overview> {
+  const [row] = await findOverview(db, { orgId: actor.orgId });
+  const { settingsSaved, people, teams, locations, ledTeams, ...flags } = reachable(row);
+  return {
+    checklist: {
+      settings: settingsSaved,
+      teams: teams > 0,
+      people: people > 1,
+      leads: ledTeams > 0,
+    },
+    flags,
+    counts: { people, teams, locations },
+  };
 }

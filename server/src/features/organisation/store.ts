@@ -1,5 +1,9 @@
+import type { OrganisationSettings } from '@standup/contract/organisation';
 import type { Plan } from '@standup/domain/vocabulary';
+import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
+import { type Params, prepared } from '../../db/prepared.ts';
+import { hasShift } from '../people/directory-store.ts';
 
 export interface NewOrganisation {
   name: string;
@@ -25,3 +29,59 @@ export function insertOrganisation(db: Db, organisation: NewOrganisation, now: D
     .returning('id')
     .executeTakeFirstOrThrow();
 }
+
+export function findSettings(db: Db, orgId: string): Promise<OrganisationSettings> {
+  return db
+    .selectFrom('organisations')
+    .select([
+      'name',
+      'plan',
+      'timezone',
+      'holiday_country as holidayCountry',
+      'holiday_region as holidayRegion',
+      'cutoff_minutes as cutoffMinutes',
+      'offline_allowance_minutes as offlineAllowanceMinutes',
+    ])
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+}
+
+export async function saveSettings(
+  db: Db,
+  orgId: string,
+  changes: Partial<OrganisationSettings>,
+): Promise<void> {
+  await db
+    .updateTable('organisations')
+    .set({
+      name: changes.name,
+      plan: changes.plan,
+      timezone: changes.timezone,
+      holiday_country: changes.holidayCountry,
+      holiday_region: changes.holidayRegion,
+      cutoff_minutes: changes.cutoffMinutes,
+      offline_allowance_minutes: changes.offlineAllowanceMinutes,
+      settings_saved: true,
+    })
+    .where('id', '=', orgId)
+    .execute();
+}
+
+export const findOverview = prepared((db, p: Params<{ orgId: string }>) => {
+  const countPeople = sql`select count(*) from users where org_id = ${p.orgId} and active`;
+  const countTeams = sql`select count(*) from teams where org_id = ${p.orgId}`;
+  const hasMembers = sql`exists (select from users where team_id = teams.id and active)`;
+  return db
+    .selectFrom('organisations')
+    .select([
+      'settings_saved as settingsSaved',
+      sql<number>`(${countPeople})`.as('people'),
+      sql<number>`(${countPeople} and team_id is null)`.as('noTeam'),
+      sql<number>`(${countPeople} and not ${hasShift})`.as('noShift'),
+      sql<number>`(${countTeams})`.as('teams'),
+      sql<number>`(${countTeams} and lead_id is not null)`.as('ledTeams'),
+      sql<number>`(${countTeams} and lead_id is null and ${hasMembers})`.as('noLead'),
+      sql<number>`(select count(*) from locations where org_id = ${p.orgId})`.as('locations'),
+    ])
+    .where('id', '=', p.orgId);
+});

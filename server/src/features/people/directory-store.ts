@@ -1,7 +1,7 @@
 import type { PeopleFilter } from '@standup/contract/people';
 import type { Viewer } from '@standup/domain/permissions';
 import { sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
 import { anyOf } from '../../db/expressions.ts';
 import { containsWords } from './text-search.ts';
@@ -57,4 +57,39 @@ export function findPeople(db: Db, viewer: Viewer, filter: PeopleFilter, limit: 
     query = query.where(sql<boolean>`(sort_key, id) > (${cursorKey}, ${after})`);
   }
   return query.orderBy('sort_key').orderBy('users.id').limit(limit).execute();
+}
+
+export function findPerson(db: Db, orgId: string, userId: string) {
+  return selectSummaries(db, orgId)
+    .select([
+      'phone',
+      'employee_id as employeeId',
+      jsonArrayFrom(
+        db.selectFrom('teams').select(['id', 'name']).where('lead_id', '=', userId).orderBy('name'),
+      ).as('ledTeams'),
+    ])
+    .where('id', '=', userId)
+    .executeTakeFirst();
+}
+
+/** An omitted property matches everybody. */
+export interface PeopleSelector {
+  userIds?: string[];
+  teamId?: string;
+  /** Null matches the people without a location. */
+  locationId?: string | null;
+}
+
+export function findActivePeople(db: Db, orgId: string, selector: PeopleSelector) {
+  const { userIds, teamId, locationId } = selector;
+  let query = db
+    .selectFrom('users')
+    .select(['id', 'name'])
+    .where('org_id', '=', orgId)
+    .where('active', '=', true);
+  if (userIds) query = query.where('id', '=', anyOf(userIds));
+  if (teamId) query = query.where('team_id', '=', teamId);
+  if (locationId) query = query.where('location_id', '=', locationId);
+  if (locationId === null) query = query.where('location_id', 'is', null);
+  return query.execute();
 }

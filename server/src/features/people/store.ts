@@ -1,3 +1,4 @@
+import type { PersonFields } from '@standup/contract/people';
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import type { Role } from '@standup/domain/vocabulary';
 import { sql } from 'kysely';
@@ -79,4 +80,47 @@ export async function updateRolesFromLeadership(db: Db, userIds: string[]): Prom
     .where('id', '=', anyOf(userIds))
     .where('role', '<>', 'admin')
     .execute();
+}
+
+export async function updatePeople(
+  db: Db,
+  userIds: string[],
+  changes: Partial<PersonFields> & { active?: boolean },
+): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({
+      name: changes.name,
+      email: changes.email,
+      phone: changes.phone,
+      role: changes.role,
+      active: changes.active,
+      team_id: changes.teamId,
+      location_id: changes.locationId,
+      employee_id: changes.employeeId,
+      start_date: changes.startDate,
+      last_day: changes.lastDay,
+    })
+    .where('id', '=', anyOf(userIds))
+    .execute();
+}
+
+export function findOtherAdmin(db: Db, orgId: string, userId: string) {
+  return db
+    .selectFrom('users')
+    .select('id')
+    .where('org_id', '=', orgId)
+    .where('role', '=', 'admin')
+    .where('active', '=', true)
+    .where('id', '<>', userId)
+    .limit(1)
+    .executeTakeFirst();
+}
+
+/** The holiday country of `locationId`, or of the organisation when `locationId` is null. */
+export async function findCountry(db: Db, orgId: string, locationId: string | null) {
+  const query = locationId
+    ? db.selectFrom('locations').select('holiday_country').where('id', '=', locationId)
+    : db.selectFrom('organisations').select('holiday_country').where('id', '=', orgId);
+  return (await query.executeTakeFirstOrThrow()).holiday_country;
 }

@@ -3,7 +3,14 @@ import type { ActorScope } from '../../http/context.ts';
 import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
 import { syncRoles } from '../people/roles.ts';
-import { findTeam, findTeams, insertTeam, saveLead, saveSharing } from './store.ts';
+import {
+  findTeam,
+  findTeams,
+  insertTeams,
+  saveLeads,
+  saveSharing,
+  type TeamLead,
+} from './store.ts';
 
 export function listTeams({ db, actor }: ActorScope): Promise<Team[]> {
   return findTeams(db, actor.orgId, actor.role === 'admin' ? undefined : actor.id);
@@ -13,19 +20,26 @@ export async function getTeam({ db, actor }: ActorScope, teamId: string): Promis
   return reachable(await findTeam(db, actor.orgId, teamId));
 }
 
-export async function createTeam({ db }: Scope, orgId: string, name: string): Promise<string> {
-  return (await insertTeam(db, orgId, name)).id;
+export function createTeams({ db }: Scope, orgId: string, names: string[]) {
+  return insertTeams(db, orgId, names);
 }
 
-/** Sets or clears a team's lead, and updates the roles of the new and the previous lead. */
-export async function appointLead(
-  scope: Scope,
-  teamId: string,
-  leadId: string | null,
-): Promise<void> {
-  const { previousLeadId } = await saveLead(scope.db, teamId, leadId);
-  const userIds = [leadId, previousLeadId].filter((userId) => userId !== null);
+export async function createTeam(scope: Scope, orgId: string, name: string): Promise<string> {
+  const [team] = await createTeams(scope, orgId, [name]);
+  return reachable(team).id;
+}
+
+/** Sets or clears each team's lead, and updates the roles of the new and the previous leads. */
+export async function appointLeads(scope: Scope, leads: TeamLead[]): Promise<void> {
+  const teams = await saveLeads(scope.db, leads);
+  const userIds = teams
+    .flatMap(({ leadId, previousLeadId }) => [leadId, previousLeadId])
+    .filter((userId) => userId !== null);
   await syncRoles(scope, userIds);
+}
+
+export function appointLead(scope: Scope, teamId: string, leadId: string | null): Promise<void> {
+  return appointLeads(scope, [{ teamId, leadId }]);
 }
 
 export function setSharing({ db }: Scope, teamId: string, shares: boolean): Promise<void> {

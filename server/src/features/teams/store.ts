@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
+import { packRows, unpackRows } from '../../db/expressions.ts';
 
 function selectTeams(db: Db, orgId: string) {
   return db
@@ -30,27 +31,36 @@ export function findTeam(db: Db, orgId: string, teamId: string) {
   return selectTeams(db, orgId).where('id', '=', teamId).executeTakeFirst();
 }
 
-export function insertTeam(db: Db, orgId: string, name: string) {
+export function insertTeams(db: Db, orgId: string, names: string[]) {
+  const rows = names.map((name) => ({ org_id: orgId, name }));
+  const columns = ['org_id', 'name'] as const;
   return db
     .insertInto('teams')
-    .values({ org_id: orgId, name })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+    .columns(columns)
+    .expression(db.selectFrom(unpackRows('teams', packRows('teams', rows))).select(columns))
+    .returning(['id', 'name'])
+    .execute();
 }
 
 export async function saveTeamName(db: Db, teamId: string, name: string): Promise<void> {
   await db.updateTable('teams').set({ name }).where('id', '=', teamId).execute();
 }
 
-export function saveLead(db: Db, teamId: string, leadId: string | null) {
+export interface TeamLead {
+  teamId: string;
+  leadId: string | null;
+}
+
+export function saveLeads(db: Db, leads: TeamLead[]) {
+  const rows = leads.map(({ teamId, leadId }) => ({ id: teamId, lead_id: leadId }));
   return db
     .updateTable('teams')
-    .from('teams as previous')
-    .set({ lead_id: leadId })
-    .where('teams.id', '=', teamId)
-    .whereRef('previous.id', '=', 'teams.id')
-    .returning('previous.lead_id as previousLeadId')
-    .executeTakeFirstOrThrow();
+    .from([unpackRows('teams', packRows('teams', rows)), 'teams as previous'])
+    .set((eb) => ({ lead_id: eb.ref('given.lead_id') }))
+    .whereRef('teams.id', '=', 'given.id')
+    .whereRef('previous.id', '=', 'given.id')
+    .returning(['teams.lead_id as leadId', 'previous.lead_id as previousLeadId'])
+    .execute();
 }
 
 export async function saveSharing(db: Db, teamId: string, shares: boolean): Promise<void> {
