@@ -1,9 +1,28 @@
-import type { Feature } from '../../navigation/feature.ts';
+import { type Feature, isAdmin } from '../../navigation/feature.ts';
+import { lazyScreen } from '../../navigation/lazy-screen.tsx';
 
 declare global {
   interface ScreenParams {
     Admin: undefined;
+    Shifts: undefined;
   }
 }
 
-export const admin: Feature = {};
+export const admin: Feature = {
+  screens: [
+    {
+      name: 'Admin',
+      path: 'admin',
+      place: 'admin',
+      isFor: isAdmin,
+      component: lazyScreen(async () => (await import('./admin-screen.tsx')).AdminScreen),
+    },
+    {
+      name: 'Shifts',
+      path: 'admin/shifts',
+      place: 'admin',
+      isFor: isAdmin,
+      component: lazyScreen(async () => (await import('../shifts/shifts-screen.tsx')).ShiftsScreen),
+    },
+  ],
+};

@@ -1,9 +1,20 @@
-import type { Feature } from '../../navigation/feature.ts';
+import { type Feature, isAdmin } from '../../navigation/feature.ts';
+import { lazyScreen } from '../../navigation/lazy-screen.tsx';
 
 declare global {
   interface ScreenParams {
-    Audit: undefined;
+    Audit: { actor?: string; subject?: string } | undefined;
   }
 }
 
-export const audit: Feature = {};
+export const audit: Feature = {
+  screens: [
+    {
+      name: 'Audit',
+      path: 'admin/audit',
+      place: 'admin',
+      isFor: isAdmin,
+      component: lazyScreen(async () => (await import('./audit-screen.tsx')).AuditScreen),
+    },
+  ],
+};

@@ -1,4 +1,5 @@
-import type { Feature } from '../../navigation/feature.ts';
+import { type Feature, isAdmin } from '../../navigation/feature.ts';
+import { lazyScreen } from '../../navigation/lazy-screen.tsx';
 
 declare global {
   interface ScreenParams {
@@ -6,4 +7,16 @@ declare global {
   }
 }
 
-export const organisation: Feature = {};
+export const organisation: Feature = {
+  screens: [
+    {
+      name: 'Organisation',
+      path: 'admin/organisation',
+      place: 'admin',
+      isFor: isAdmin,
+      component: lazyScreen(
+        async () => (await import('./organisation-screen.tsx')).OrganisationScreen,
+      ),
+    },
+  ],
+};

@@ -1,9 +1,40 @@
-import type { Feature } from '../../navigation/feature.ts';
+import { type Feature, isAdmin } from '../../navigation/feature.ts';
+import { lazyScreen } from '../../navigation/lazy-screen.tsx';
 
 declare global {
   interface ScreenParams {
-    People: undefined;
+    People: { person?: string; team?: string; location?: string; show?: string } | undefined;
+    InvitePerson: { team?: string; location?: string } | undefined;
+    EditPerson: { id: string };
   }
 }
 
-export const people: Feature = {};
+export const people: Feature = {
+  screens: [
+    {
+      name: 'People',
+      path: 'admin/people',
+      place: 'admin',
+      isFor: isAdmin,
+      component: lazyScreen(async () => (await import('./people-screen.tsx')).PeopleScreen),
+    },
+    {
+      name: 'InvitePerson',
+      path: 'admin/people/invite',
+      place: 'dialog',
+      isFor: isAdmin,
+      component: lazyScreen(
+        async () => (await import('./invite-person-screen.tsx')).InvitePersonScreen,
+      ),
+    },
+    {
+      name: 'EditPerson',
+      path: 'admin/people/:id/edit',
+      place: 'dialog',
+      isFor: isAdmin,
+      component: lazyScreen(
+        async () => (await import('./edit-person-screen.tsx')).EditPersonScreen,
+      ),
+    },
+  ],
+};

@@ -1,6 +1,7 @@
 import { defineStrings } from '../../ui/define-strings.ts';
 
 export const useShiftStrings = defineStrings('shifts', {
+  title: 'Shifts',
   workingDays: 'Working days',
   noWorkingDays: 'With no working days, no update is ever expected.',
   start: 'Start',
@@ -10,10 +11,22 @@ export const useShiftStrings = defineStrings('shifts', {
   endsNextDay: 'Ends the next day',
   differentHours: 'Different hours each day',
   weeklyShift: 'Weekly shift',
+  noShift: 'No shift, so no update is expected and no hours count.',
   setShift: 'Set shift',
+  setForAll: 'Set shift for all',
+  change: 'Change shift',
   shiftFor: 'Shift for {{name}}',
-  replacesShifts: 'This replaces the current weekly shift of each of them.',
-  saved_zero: 'Nobody to set a shift for.',
+  replacesShifts: 'This replaces the weekly shift of {{count, number}} people.',
+  saved_zero: 'Nobody is there, so no shift changed.',
   saved_one: 'Shift saved.',
   saved_other: 'Shift saved for {{count, number}} people.',
+  target: 'Set the shift of',
+  people: 'Person',
+  team: 'Team',
+  location: 'Location',
+  organisation: 'Everyone',
+  confirmTitle: 'Replace their shifts?',
+  confirmMessage:
+    'Each of them gets this weekly shift in place of their own. Past days stay as they are.',
+  replace: 'Replace shifts',
 });

@@ -44,7 +44,7 @@ interface ShiftTimesProps {
   onChange: (times: Partial<Shift>) => void;
 }
 
-function ShiftTimes({ shift, day, onChange }: ShiftTimesProps) {
+export function ShiftTimes({ shift, day, onChange }: ShiftTimesProps) {
   const t = useShiftStrings();
   return (
     <Row gap={12} align="flex-start">

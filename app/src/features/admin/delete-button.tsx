@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useAction } from '../../data/use-action.ts';
+import { Button } from '../../ui/button.tsx';
+import { ConfirmSheet } from '../../ui/sheet.tsx';
+import { useAdminStrings } from './strings.ts';
+import { useConfirmChange } from './use-confirm-change.ts';
+
+interface Props {
+  /** The name of the team or location. */
+  name: string;
+  sendRequest: () => Promise<unknown>;
+  onDeleted: () => void;
+}
+
+export function DeleteButton({ name, sendRequest, onDeleted }: Props) {
+  const t = useAdminStrings();
+  const confirmChange = useConfirmChange();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useAction(async () => {
+    setIsConfirming(false);
+    await sendRequest();
+    onDeleted();
+    await confirmChange(t('deleted', { name }));
+  });
+
+  return (
+    <>
+      <Button
+        kind="danger"
+        label={t('delete')}
+        busy={deletion.busy}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          destructive
+          title={t('deleteName', { name })}
+          message={t('deleteMessage', { name })}
+          confirmLabel={t('delete')}
+          onConfirm={deletion.run}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

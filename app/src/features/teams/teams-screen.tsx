@@ -1,0 +1,88 @@
+import type { Team } from '@standup/contract/teams';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useSession } from '../../data/session.ts';
+import { useScreenQuery } from '../../data/use-screen-query.ts';
+import { useParams, useSelection } from '../../navigation/hooks.ts';
+import { Chip } from '../../ui/chip.tsx';
+import { IconTile } from '../../ui/icon.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Panes } from '../../ui/panes.tsx';
+import { Row } from '../../ui/stack.tsx';
+import { EmptyState } from '../../ui/states.tsx';
+import { GroupList } from '../admin/group-list.tsx';
+import { useAdminStrings } from '../admin/strings.ts';
+import { useStrings } from './strings.ts';
+import { TeamDetail } from './team-detail.tsx';
+import { TeamSheet } from './team-sheet.tsx';
+
+function isMissingLead(team: Team): boolean {
+  return team.lead === null && team.memberCount > 0;
+}
+
+export function TeamsScreen() {
+  const t = useStrings();
+  const adminText = useAdminStrings();
+  const [{ show }, setParams] = useParams('Teams');
+  const { selected, select, close } = useSelection('Teams', 'team');
+  const [isCreating, setIsCreating] = useState(false);
+  const query = useScreenQuery(useSession().queries.teams.list.queryOptions());
+  const selectedTeam = query.data?.items.find(({ id }) => id === selected);
+  const isFiltered = show === 'no-lead';
+
+  function renderRow(team: Team) {
+    const memberCount = adminText('memberCount', { count: team.memberCount });
+    return (
+      <ListRow
+        oneLine
+        title={team.name}
+        subtitle={`${team.lead?.name ?? t('noLead')} · ${memberCount}`}
+        leading={
+          isMissingLead(team) ? (
+            <IconTile glyph={TriangleAlert} tone="warning" />
+          ) : (
+            <IconTile glyph={Users} />
+          )
+        }
+        selected={team.id === selected}
+        onPress={() => select(team.id)}
+      />
+    );
+  }
+
+  const filterChip = (isFiltered || query.data?.items.some(isMissingLead)) && (
+    <Row>
+      <Chip
+        label={t('noLead')}
+        icon={TriangleAlert}
+        checked={isFiltered}
+        onPress={() => setParams({ show: isFiltered ? undefined : 'no-lead' })}
+      />
+    </Row>
+  );
+
+  return (
+    <>
+      <Panes
+        list={
+          <GroupList
+            title={t('title')}
+            addLabel={t('add')}
+            emptyIcon={Users}
+            emptyMessage={t('empty')}
+            query={query}
+            toolbar={filterChip}
+            isIncluded={isFiltered ? isMissingLead : undefined}
+            renderRow={renderRow}
+            onAdd={() => setIsCreating(true)}
+          />
+        }
+        detail={selectedTeam && <TeamDetail key={selected} team={selectedTeam} onDeleted={close} />}
+        placeholder={<EmptyState icon={Users} message={t('choose')} />}
+        onCloseDetail={close}
+      />
+      {isCreating && <TeamSheet onClose={() => setIsCreating(false)} />}
+    </>
+  );
+}
