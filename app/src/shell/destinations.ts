@@ -18,7 +18,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import type { ScreenName, TabName } from '../navigation/feature.ts';
 import type { Glyph } from '../ui/icon.tsx';
-import { features } from './features.ts';
+import { screensFor } from './screens.ts';
 import type { useStrings } from './strings.ts';
 
 export interface Destination {
@@ -60,10 +60,8 @@ const UNDER_MORE: Destination[][] = [
   ],
 ];
 
-const definitions = features.flatMap(({ screens = [] }) => screens);
-
 function canOpenDestination(me: Me, { screen }: Destination): boolean {
-  return definitions.some(({ name, isFor }) => name === screen && (isFor?.(me) ?? true));
+  return screensFor(me).some(({ name }) => name === screen);
 }
 
 export function tabsFor(me: Me) {

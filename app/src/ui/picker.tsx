@@ -1,6 +1,8 @@
+import { searchKey } from '@standup/domain/search-key';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
+import { Button } from './button.tsx';
 import { type FieldProps, OpenerField } from './field.tsx';
 import { Icon } from './icon.tsx';
 import { ListRow } from './list-row.tsx';
@@ -9,7 +11,6 @@ import { Column } from './stack.tsx';
 import { useUiStrings } from './strings.ts';
 import { SearchField } from './text-field.tsx';
 import { Text } from './text.tsx';
-import { searchKey } from '@standup/domain/search-key';
 
 export interface Option<Value> {
   value: Value;
@@ -24,6 +25,7 @@ interface PickerProps<Value> {
 }
 
 const SEARCHABLE_FROM = 9;
+const PAGE_SIZE = 40;
 
 export function PickerSheet<Value>({
   title,
@@ -34,10 +36,14 @@ export function PickerSheet<Value>({
 }: PickerProps<Value> & { title: string; onClose: () => void }) {
   const t = useUiStrings();
   const [search, setSearch] = useState('');
-  const wanted = searchKey(search.trim());
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const query = searchKey(search.trim());
   const matches = options.filter(({ label, detail = '' }) =>
-    searchKey(`${label} ${detail}`).includes(wanted),
+    searchKey(`${label} ${detail}`).includes(query),
   );
+  // In a list of more than one page, the selected option comes first so that it is always visible.
+  if (matches.length > PAGE_SIZE)
+    matches.sort((first, second) => Number(second.value === value) - Number(first.value === value));
   const header = options.length >= SEARCHABLE_FROM && (
     <SearchField label={t('search')} value={search} onChange={setSearch} autoFocus />
   );
@@ -45,7 +51,7 @@ export function PickerSheet<Value>({
   return (
     <Sheet title={title} onClose={onClose} header={header} flush>
       <Column role="radiogroup" aria-label={title}>
-        {matches.map((option) => (
+        {matches.slice(0, visibleCount).map((option) => (
           <ListRow
             key={String(option.value)}
             role="radio"
@@ -60,6 +66,13 @@ export function PickerSheet<Value>({
           />
         ))}
       </Column>
+      {matches.length > visibleCount && (
+        <Button
+          kind="quiet"
+          label={t('showMore')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
       {matches.length === 0 && (
         <Column padding={24}>
           <Text color="textMuted" center>

@@ -12,6 +12,7 @@ export const useUiStrings = defineStrings('ui', {
   search: 'Search',
   choose: 'Choose',
   loading: 'Loading',
+  showMore: 'Show more',
   noMatches: 'Nothing matches',
   today: 'Today',
   yesterday: 'Yesterday',
