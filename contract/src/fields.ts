@@ -44,6 +44,7 @@ export const noInput = v.optional(v.object({}));
 /** Accepted by every write that a device may queue. */
 export const queuedWrite = {
   writeId: v.optional(id),
+  deviceId: v.optional(id),
   queuedMs: v.optional(
     v.pipe(
       v.number(),

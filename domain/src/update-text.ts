@@ -1,3 +1,4 @@
+import { isLaterEdit } from './edit-order.ts';
 import type { Instant } from './time.ts';
 
 export const UPDATE_FIELDS = ['finished', 'next', 'blockers'] as const;
@@ -7,6 +8,7 @@ export type UpdateText = Record<UpdateField, string>;
 interface Written extends UpdateText {
   viaVoice: boolean;
   writtenAt: Instant;
+  deviceId: string | null;
 }
 
 interface Revised extends Written {
@@ -24,23 +26,31 @@ export const textOf = ({ finished, next, blockers }: UpdateText): UpdateText => 
 export const isSameText = (first: UpdateText, second: UpdateText) =>
   UPDATE_FIELDS.every((field) => first[field] === second[field]);
 
-function keeping<Update extends Revised>(update: Update, loser: UpdateText): Update {
-  const isKept = [update, ...update.otherTexts].some((text) => isSameText(text, loser));
-  return isKept ? update : { ...update, otherTexts: [...update.otherTexts, textOf(loser)] };
+function addOtherText<Update extends Revised>(update: Update, otherText: UpdateText): Update {
+  const isStored = [update, ...update.otherTexts].some((text) => isSameText(text, otherText));
+  return isStored ? update : { ...update, otherTexts: [...update.otherTexts, textOf(otherText)] };
 }
 
-/** The text that was written last stands, whichever arrived last. */
-export function afterEdit<Update extends Revised>(update: Update, edit: Written): Update {
-  if (edit.writtenAt < update.writtenAt) return keeping(update, edit);
+/** Applies `edit` if it was written after the stored text, and otherwise adds it to `otherTexts`. */
+export function applyEdit<Update extends Revised>(update: Update, edit: Written): Update {
+  const incoming = { editedAt: edit.writtenAt, deviceId: edit.deviceId };
+  const stored = { editedAt: update.writtenAt, deviceId: update.deviceId };
+  if (!isLaterEdit(incoming, stored)) return addOtherText(update, edit);
   const revision = update.revision + (isSameText(update, edit) ? 0 : 1);
-  return { ...update, ...edit, viaVoice: update.viaVoice || edit.viaVoice, revision };
+  return {
+    ...update,
+    ...edit,
+    writtenAt: Math.max(update.writtenAt, edit.writtenAt),
+    viaVoice: update.viaVoice || edit.viaVoice,
+    revision,
+  };
 }
 
-/** A second device never saw the first one's text, so the text that loses is kept. */
-export function afterSecondPost<Update extends Revised>(
+/** Like `applyEdit`, but also keeps the replaced text, which the second device never loaded. */
+export function applySecondPost<Update extends Revised>(
   update: Update,
   post: Written,
   { editable }: { editable: boolean },
 ): Update {
-  return editable ? keeping(afterEdit(update, post), update) : keeping(update, post);
+  return editable ? addOtherText(applyEdit(update, post), update) : addOtherText(update, post);
 }

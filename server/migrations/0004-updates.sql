@@ -30,6 +30,7 @@ create table updates (
   via_voice boolean not null,
   shared boolean not null,
   written_at timestamptz not null,
+  device_id uuid,
   revision integer not null default 1,
   read_revision integer,
   read_by_lead_at timestamptz,

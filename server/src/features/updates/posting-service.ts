@@ -7,7 +7,7 @@ import { nextWorkingDay, type Schedule } from '@standup/domain/schedule';
 import { isLocked } from '@standup/domain/settlement';
 import { creditFor } from '@standup/domain/submission';
 import { DAY } from '@standup/domain/time';
-import { afterEdit, afterSecondPost, textOf } from '@standup/domain/update-text';
+import { applyEdit, applySecondPost, textOf } from '@standup/domain/update-text';
 import { workDayAt } from '@standup/domain/work-day';
 import type { ActorScope } from '../../http/context.ts';
 import { notFound, reachable, Refusal } from '../../refusal.ts';
@@ -77,9 +77,14 @@ export function postUpdate(outer: ActorScope, input: UpdateWriting): Promise<Pos
     const submission = { ...times, credit, id: input.id, date: day.date };
 
     const state = await writingState(scope, day.date);
-    const written = { ...textOf(input), viaVoice: input.viaVoice, writtenAt: times.postedAt };
+    const written = {
+      ...textOf(input),
+      viaVoice: input.viaVoice,
+      writtenAt: times.postedAt,
+      deviceId: input.deviceId ?? null,
+    };
     const update: StoredUpdate = state.update
-      ? afterSecondPost(state.update, written, { editable: now < day.closesAt })
+      ? applySecondPost(state.update, written, { editable: now < day.closesAt })
       : {
           ...written,
           id: input.id,
@@ -133,10 +138,11 @@ export function editUpdate(outer: ActorScope, input: UpdateWriting): Promise<Upd
     }
 
     const state = await writingState(scope, workDate);
-    const update = afterEdit(reachable(state.update), {
+    const update = applyEdit(reachable(state.update), {
       ...textOf(input),
       viaVoice: input.viaVoice,
       writtenAt: now - input.queuedMs,
+      deviceId: input.deviceId ?? null,
     });
     await write(scope, update, { state, schedule: ledger, marks: input.focus, submissions: [] });
     return getUpdate(scope, update.id);

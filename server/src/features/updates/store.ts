@@ -18,6 +18,7 @@ export interface StoredUpdate extends UpdateText {
   blockerIds: string[];
   viaVoice: boolean;
   writtenAt: Instant;
+  deviceId: string | null;
   revision: number;
   otherTexts: UpdateText[];
 }
@@ -55,6 +56,7 @@ export const findWritingState = prepared(
             'blockers',
             'blocker_ids as blockerIds',
             'via_voice as viaVoice',
+            'device_id as deviceId',
             'revision',
             epochMs(eb.ref('written_at')).as('writtenAt'),
             otherTexts,
@@ -115,6 +117,7 @@ const REWRITTEN = [
   'blocker_ids',
   'via_voice',
   'written_at',
+  'device_id',
   'revision',
   'other_texts',
   'search_vector',
@@ -155,6 +158,7 @@ export async function saveUpdate(
     blocker_ids: update.blockerIds,
     via_voice: update.viaVoice,
     written_at: isoOf(update.writtenAt),
+    device_id: update.deviceId,
     revision: update.revision,
     other_texts: update.otherTexts,
     search_vector: formatSearchVector(update),
