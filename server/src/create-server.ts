@@ -19,10 +19,12 @@ export function createServer({ database, ...parts }: ServerParts) {
     /** Catches up on whatever fell due while no server ran, then serves and works the job queue. */
     async start(address: { host: string; port: number }): Promise<string> {
       await runSweeps(services);
-      jobs = await startJobs(services, database);
+      jobs = startJobs(services, database);
       return http.listen(address);
     },
     async stop(): Promise<void> {
+      // Otherwise a connection with a request in flight stays open for 72 s after its response.
+      http.server.keepAliveTimeout = 1;
       await Promise.all([http.close(), jobs?.stop()]);
     },
   };

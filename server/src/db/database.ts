@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { statementNames } from './statement-names.ts';
+import { acquireConnection } from './connection.ts';
 import type { DB } from './tables.ts';
 
 export type Db = Kysely<DB>;
@@ -19,33 +19,46 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-/** Kysely sends every statement unnamed, and PostgreSQL keeps the plan of a named one only. */
-function withNamedStatements(pool: pg.Pool): PostgresPool {
-  return {
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]) =>
-        client.query({ name: statementNames.get(text), text, values });
-      return { query, release: () => client.release() } as unknown as PostgresPoolClient;
-    },
-    end: () => pool.end(),
-  };
+// JIT compilation costs more than it saves on short statements. The idle timeout releases the
+// locks of a server process that lost its network in the middle of a transaction.
+const SESSION_OPTIONS = '-c jit=off -c idle_in_transaction_session_timeout=120s';
+
+interface DatabaseOptions {
+  maxConnections?: number;
+  /** Limits the wait for a connection, and for each statement's result. By default there is no limit. */
+  timeoutMs?: number;
 }
 
-export function openDatabase(url: string, logger: FastifyBaseLogger, connections = 10): Database {
-  const openPool = (options: pg.PoolConfig) => {
-    // Without listeners, a connection that drops would end the process.
-    const onError = (error: Error) =>
-      logger.warn({ reason: error.message }, 'Lost a database connection');
-    return new pg.Pool({ connectionString: url, ...options })
-      .on('error', onError)
-      .on('connect', (client) => client.on('error', onError));
+function createPool(config: pg.PoolConfig, logger: FastifyBaseLogger): pg.Pool {
+  // An `error` event without a listener would terminate the process.
+  const logError = (error: Error) =>
+    logger.warn({ reason: error.message }, 'Database connection lost');
+  return new pg.Pool({ ...config, keepAlive: true, keepAliveInitialDelayMillis: 30_000 })
+    .on('error', logError)
+    .on('connect', (client) => client.on('error', logError));
+}
+
+export function openDatabase(
+  url: string,
+  logger: FastifyBaseLogger,
+  { maxConnections = 10, timeoutMs }: DatabaseOptions = {},
+): Database {
+  const config = {
+    connectionString: url,
+    connectionTimeoutMillis: timeoutMs,
+    query_timeout: timeoutMs,
   };
-  const pool = openPool({ max: connections, types, options: '-c jit=off' });
-  const jobPool = openPool({ max: 4 });
+  const pool = createPool(
+    { ...config, max: maxConnections, types, options: SESSION_OPTIONS },
+    logger,
+  );
+  const jobPool = createPool({ ...config, max: 4 }, logger);
+  const dialect = new PostgresDialect({
+    pool: { connect: () => acquireConnection(pool), end: () => pool.end() },
+  });
 
   return {
-    db: new Kysely<DB>({ dialect: new PostgresDialect({ pool: withNamedStatements(pool) }) }),
+    db: new Kysely<DB>({ dialect }),
     jobPool,
     async close() {
       await Promise.all([pool.end(), jobPool.end()]);

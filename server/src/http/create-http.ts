@@ -1,3 +1,5 @@
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
+import { MINUTE } from '@standup/domain/time';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { sql } from 'kysely';
 import { notFound } from '../refusal.ts';
@@ -5,6 +7,13 @@ import type { Services } from '../services.ts';
 import { sendError } from './errors.ts';
 import { mountRoutes } from './mount-routes.ts';
 import { describeApi } from './openapi.ts';
+
+const COMPRESSION_OPTIONS: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  zlibOptions: { level: 1 },
+  syncThreshold: 65_536,
+  globalDecompression: false,
+};
 
 export function createHttp(services: Services): FastifyInstance {
   const { logger, settings, db, clock } = services;
@@ -14,12 +23,14 @@ export function createHttp(services: Services): FastifyInstance {
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: sendError,
     exposeHeadRoutes: false,
+    // Long enough for a 10 MB recording on a slow connection.
+    requestTimeout: 10 * MINUTE,
   });
   // Another site's form can send plain text without asking, but not JSON.
   http.removeContentTypeParser('text/plain');
   // The app sets its clock by this, and knows from it that we answered and not a Wi-Fi portal.
   http.addHook('onRequest', (_request, reply, next) => {
-    reply.header('x-server-time', clock.now());
+    reply.header('x-server-time', clock.now()).header('x-content-type-options', 'nosniff');
     next();
   });
   http.setErrorHandler(sendError);
@@ -31,6 +42,10 @@ export function createHttp(services: Services): FastifyInstance {
     await sql`select 1`.execute(db);
     return { ok: true };
   });
-  mountRoutes(http, services);
+  http.get('/health/live', () => ({ ok: true }));
+  void http.register(async (api) => {
+    await api.register(compress, COMPRESSION_OPTIONS);
+    mountRoutes(api, services);
+  });
   return http;
 }

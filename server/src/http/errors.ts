@@ -1,6 +1,7 @@
 import { ORPCError, ValidationError } from '@orpc/server';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
+import { DatabaseUnavailableError } from '../db/connection.ts';
 import { Refusal } from '../refusal.ts';
 
 const UNIQUE_VIOLATION = '23505';
@@ -14,7 +15,7 @@ function invalidInput({ issues }: ValidationError): Refusal {
   return new Refusal(400, 'INVALID_INPUT', issues[0]?.message ?? 'Check the request', { fields });
 }
 
-function refusalFor(error: Error, request: FastifyRequest): Refusal | undefined {
+function convertToRefusal(error: Error, request: FastifyRequest): Refusal | undefined {
   if (error instanceof Refusal) return error;
   if (
     error instanceof ORPCError &&
@@ -26,6 +27,10 @@ function refusalFor(error: Error, request: FastifyRequest): Refusal | undefined 
   if (error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION) {
     return new Refusal(409, 'ALREADY_EXISTS', 'This already exists');
   }
+  if (error instanceof DatabaseUnavailableError) {
+    request.log.warn(error.message);
+    return new Refusal(503, 'DATABASE_UNAVAILABLE', 'The server is unavailable for a moment');
+  }
   const { statusCode = 500 } = error as FastifyError;
   if (statusCode === 413) {
     const megabytes = request.routeOptions.bodyLimit / 1024 ** 2;
@@ -35,7 +40,7 @@ function refusalFor(error: Error, request: FastifyRequest): Refusal | undefined 
 }
 
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
-  let refusal = refusalFor(error, request);
+  let refusal = convertToRefusal(error, request);
   if (!refusal) {
     // The stack alone: an error's other fields can quote what people wrote.
     request.log.error({ route: request.routeOptions.url, stack: error.stack }, 'A request failed');

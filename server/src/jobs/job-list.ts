@@ -2,6 +2,7 @@ import { attendanceJobs } from '../features/attendance/jobs.ts';
 import { digestJobs } from '../features/digest/jobs.ts';
 import { holidayJobs } from '../features/holidays/jobs.ts';
 import { invitationJobs } from '../features/invitations/jobs.ts';
+import { peopleJobs } from '../features/people/jobs.ts';
 import { reminderJobs } from '../features/reminders/jobs.ts';
 import { replayJobs } from '../features/replays/jobs.ts';
 import { signInJobs } from '../features/sign-in/jobs.ts';
@@ -14,6 +15,7 @@ const all: (Sweep | Job<unknown>)[] = [
   ...reminderJobs,
   ...digestJobs,
   ...invitationJobs,
+  ...peopleJobs,
   ...signInJobs,
   ...replayJobs,
 ];

@@ -20,7 +20,14 @@ export async function enqueue<Payload>(
   job: Job<Payload>,
   payloads: Payload[],
 ): Promise<void> {
+  if (payloads.length === 0) return;
+  const specs = payloads.map((payload) => ({
+    identifier: job.name,
+    payload,
+    max_attempts: job.maxAttempts,
+  }));
   await sql`
-    select graphile_worker.add_job(${job.name}, payload, max_attempts => ${job.maxAttempts})
-    from json_array_elements(${JSON.stringify(payloads)}) as payload`.execute(db);
+    select count(*) from graphile_worker.add_jobs(array(
+      select spec from json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)}) as spec
+    ))`.execute(db);
 }

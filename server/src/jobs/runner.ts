@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run, type TaskList } from 'graphile-worker';
 import type { Database } from '../db/database.ts';
 import { beginScope, type Services } from '../services.ts';
@@ -5,6 +7,10 @@ import type { Sweep } from './job.ts';
 import { jobs, sweeps } from './job-list.ts';
 
 const CRON = { minute: '* * * * *', hour: '7 * * * *' };
+// Lower runs first, so that 10,000 queued invitations do not delay a sweep.
+const SWEEP_PRIORITY = -1;
+const CONCURRENT_JOBS = 4;
+const RESTART_DELAY_MS = 2000;
 
 /** A sweep that fails is not retried, since its next run finds the same work. */
 async function runSweep(services: Services, sweep: Sweep): Promise<void> {
@@ -32,13 +38,45 @@ export function workerOptions(services: Services, { jobPool }: Database) {
   return { pgPool: jobPool, taskList, logger, noHandleSignals: true };
 }
 
-export function startJobs(services: Services, database: Database) {
+async function runQueueUntilAborted(
+  services: Services,
+  database: Database,
+  signal: AbortSignal,
+): Promise<void> {
   const parsedCronItems = parseCronItems(
     sweeps.map(({ name, every }) => ({
       task: name,
       match: CRON[every],
-      options: { maxAttempts: 1, jobKey: name },
+      options: { maxAttempts: 1, jobKey: name, priority: SWEEP_PRIORITY },
     })),
   );
-  return run({ ...workerOptions(services, database), parsedCronItems, concurrency: 4 });
+  const aborted = once(signal, 'abort');
+
+  // graphile-worker stops when a job finishes during a database outage, so it is started again.
+  while (!signal.aborted) {
+    try {
+      const runner = await run({
+        ...workerOptions(services, database),
+        parsedCronItems,
+        concurrency: CONCURRENT_JOBS,
+      });
+      await Promise.race([runner.promise, aborted]);
+      if (signal.aborted) await runner.stop();
+    } catch (error) {
+      services.logger.warn({ reason: (error as Error).message }, 'The job runner failed');
+    }
+    await Promise.race([sleep(RESTART_DELAY_MS, undefined, { ref: false }), aborted]);
+  }
+}
+
+export function startJobs(services: Services, database: Database) {
+  const controller = new AbortController();
+  const completion = runQueueUntilAborted(services, database, controller.signal);
+  return {
+    /** Resolves when the running jobs have finished. */
+    stop(): Promise<void> {
+      controller.abort();
+      return completion;
+    },
+  };
 }
