@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { calendarDate, id, noInput, requiredText } from './fields.ts';
-import { date, done, instant, localTime, named, uuid } from './replies.ts';
+import { date, done, instant, localTime, named } from './replies.ts';
 import { route } from './route.ts';
 
 const MAX_REASON_LENGTH = 500;
@@ -10,7 +10,7 @@ export const CORRECTION_STATUSES = ['present', 'absent', 'leave', 'holiday', 'of
 
 export const correctionForm = v.pipe(
   v.object({
-    id,
+    writeId: v.optional(id),
     userId: id,
     date: calendarDate,
     status: v.picklist(CORRECTION_STATUSES, 'Choose a status'),
@@ -37,8 +37,6 @@ const deviceTime = v.object({
   date,
   postedTime: localTime,
   received: v.object({ date, time: localTime }),
-  /** Null for an admin who cannot read the update. */
-  updateId: v.nullable(uuid),
 });
 export type DeviceTime = v.InferOutput<typeof deviceTime>;
 

@@ -7,7 +7,8 @@ import { createRangeSchema } from './timesheets.ts';
 
 export const leaveForm = v.pipe(
   createRangeSchema({
-    id,
+    /** Given, it also marks a replay. */
+    id: v.optional(id),
     userId: v.pipe(v.string('Choose a person'), id),
     kind: v.picklist(LEAVE_KINDS, 'Choose annual, sick, unpaid or other'),
     part: v.optional(v.picklist(LEAVE_PARTS), 'full'),
@@ -19,6 +20,8 @@ export const leaveForm = v.pipe(
   ),
 );
 export type NewLeave = Omit<v.InferOutput<typeof leaveForm>, keyof typeof queuedWrite>;
+
+export const cancellationForm = v.object({ id, from: v.optional(calendarDate), ...queuedWrite });
 
 const leaveEntry = v.object({
   id: uuid,
@@ -51,7 +54,7 @@ export const leave = {
     .input(leaveForm)
     .output(v.object({ id: uuid })),
   cancel: route('POST', '/api/leave/{id}/cancel', 'Cancel leave, or its dates from one on')
-    .input(v.object({ id, from: v.optional(calendarDate), ...queuedWrite }))
+    .input(cancellationForm)
     .output(done),
   listOwn: route('GET', '/api/leave', "One's own leave").input(v.object(paging)).output(leavePage),
   listTeam: route('GET', '/api/teams/{id}/leave', "A team's leave")

@@ -1,3 +1,4 @@
+import { hoursOf, type Shift } from './shift.ts';
 import type { DayStatus, LeaveKind, LeavePart, Timing } from './vocabulary.ts';
 
 export interface AttendanceDay {
@@ -25,6 +26,11 @@ export type DisplayStatus = DayStatus | Timing;
 /** The status, with `present` replaced by the timing where the day has a timed post. */
 export function getDisplayStatus(day: Pick<AttendanceDay, 'status' | 'timing'>): DisplayStatus {
   return day.status === 'present' && day.timing ? day.timing : day.status;
+}
+
+/** The hours of a present day: the shift's length, halved by a half day of leave. */
+export function getScheduledHours(shift: Shift, leave: AttendanceDay['leave']): number {
+  return hoursOf(shift, leave && leave.part !== 'full' ? 0.5 : 1);
 }
 
 /** The fraction of the day that counts as leave: 0, 0.5 or 1. */
@@ -69,8 +75,12 @@ export function sumDecimals(values: number[]): number {
   return values.reduce((sum, value) => sum + Math.round(value * 100), 0) / 100;
 }
 
+export function countExpectedPosts({ onTime, late, missed }: PostCounts): number {
+  return onTime + late + missed;
+}
+
 /** A whole percentage, or null when no update was expected. */
-export function getOnTimePercentage({ onTime, late, missed }: PostCounts): number | null {
-  const expectedCount = onTime + late + missed;
-  return expectedCount === 0 ? null : Math.round((100 * onTime) / expectedCount);
+export function getOnTimePercentage(counts: PostCounts): number | null {
+  const expectedCount = countExpectedPosts(counts);
+  return expectedCount === 0 ? null : Math.round((100 * counts.onTime) / expectedCount);
 }

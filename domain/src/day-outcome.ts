@@ -1,5 +1,5 @@
+import { getScheduledHours } from './attendance-totals.ts';
 import type { Leave } from './schedule.ts';
-import { hoursOf } from './shift.ts';
 import type { StreakEffect } from './streak.ts';
 import type { Submission } from './submission.ts';
 import type { Instant } from './time.ts';
@@ -56,22 +56,22 @@ function precedes(submission: Submission, leave: Leave): boolean {
   return (submission.postedAt - leave.enteredAt || submission.arrival - leave.arrival) < 0;
 }
 
-function withPost(facts: DayFacts, submission: Submission): DayOutcome {
+function getSubmissionOutcome(facts: DayFacts, submission: Submission): DayOutcome {
   const { plan, leave } = facts.day;
   const { postedAt, receivedAt, credit } = submission;
   const deadline = facts.day.deadline ?? plan.deadline;
-  const onlyFiled = { ...withoutPost(facts), postedAt, receivedAt };
-  if (!plan.shift || deadline === null) return onlyFiled;
+  const uncreditedOutcome = { ...withoutPost(facts), postedAt, receivedAt };
+  if (!plan.shift || deadline === null) return uncreditedOutcome;
   if (leave?.part === 'full' && (credit === 'text_only' || !precedes(submission, leave))) {
-    return onlyFiled;
+    return uncreditedOutcome;
   }
-  if (credit === 'text_only') return { ...onlyFiled, timing: 'late' };
+  if (credit === 'text_only') return { ...uncreditedOutcome, timing: 'late' };
 
   const timing = credit === 'full' && postedAt <= deadline ? 'on_time' : 'late';
   return {
-    ...onlyFiled,
+    ...uncreditedOutcome,
     status: 'present',
-    hours: hoursOf(plan.shift, leave && leave.part !== 'full' ? 0.5 : 1),
+    hours: getScheduledHours(plan.shift, leave),
     timing,
     xp: XP[timing],
     streakEffect: timing === 'on_time' ? 'extend' : 'reset',
@@ -81,7 +81,7 @@ function withPost(facts: DayFacts, submission: Submission): DayOutcome {
 function bestOf(facts: DayFacts, submissions: Submission[]): DayOutcome {
   const [best] = [...submissions]
     .sort((first, second) => first.postedAt - second.postedAt)
-    .map((submission) => withPost(facts, submission))
+    .map((submission) => getSubmissionOutcome(facts, submission))
     .sort((first, second) => second.xp - first.xp);
   return best ?? withoutPost(facts);
 }
@@ -98,7 +98,7 @@ export function outcomeOf(facts: DayFacts): DayOutcome {
   const deviceTimeInDoubt = facts.submissions.some(
     (submission) =>
       submission.credit !== 'full' &&
-      withPost(facts, { ...submission, credit: 'full' }).xp > standing.xp,
+      getSubmissionOutcome(facts, { ...submission, credit: 'full' }).xp > standing.xp,
   );
   const outcome = { ...standing, deviceTimeInDoubt };
   return facts.correction ? corrected(outcome, facts.correction) : outcome;

@@ -13,3 +13,5 @@ create index leave_by_end on leave (to_date, id) where cancelled_at is null;
 
 -- Timesheets page through leavers as well as active users.
 create index users_in_timesheet_order on users (org_id, name, id);
+
+create index submissions_text_only on submissions (work_date) where credit = 'text_only';

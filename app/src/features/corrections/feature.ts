@@ -1,4 +1,5 @@
-import type { Feature } from '../../navigation/feature.ts';
+import { type Feature, isAdmin, isLead } from '../../navigation/feature.ts';
+import { lazyScreen } from '../../navigation/lazy-screen.tsx';
 
 declare global {
   interface ScreenParams {
@@ -7,4 +8,23 @@ declare global {
   }
 }
 
-export const corrections: Feature = {};
+export const corrections: Feature = {
+  screens: [
+    {
+      name: 'DeviceTimes',
+      path: 'device-times',
+      place: 'more',
+      isFor: (me) => isLead(me) || isAdmin(me),
+      component: lazyScreen(
+        async () => (await import('./device-times-screen.tsx')).DeviceTimesScreen,
+      ),
+    },
+    {
+      name: 'AttendanceLock',
+      path: 'admin/lock',
+      place: 'admin',
+      isFor: isAdmin,
+      component: lazyScreen(async () => (await import('./lock-screen.tsx')).LockScreen),
+    },
+  ],
+};

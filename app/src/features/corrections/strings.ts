@@ -38,7 +38,6 @@ export const useStrings = defineStrings('corrections', {
   lockIntro: 'Locked statuses and hours cannot change, so an export stays true to what was paid.',
   beforeLocking: 'Before you lock',
   reviewTimesheets: 'Review and export the timesheets',
-  lockSection: 'Lock',
   lockDate: 'Lock up to and including',
   lockDateHint: 'Days have closed for everyone up to {{date}}.',
   lock: 'Lock attendance',

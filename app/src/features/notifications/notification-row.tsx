@@ -10,9 +10,15 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useStrings } from './strings.ts';
 
-function wordingOf({ kind, actor, subject }: Notification, myId: string) {
-  if (kind !== 'comment' || subject?.id === myId) return kind;
-  return subject?.id === actor?.id ? 'commentByAuthor' : 'commentElsewhere';
+function getTitleKey({ kind, actor, subject }: Notification, viewerId: string) {
+  const isAboutViewer = subject?.id === viewerId;
+  const isAboutActor = subject?.id === actor?.id;
+  if (kind === 'comment' && !isAboutViewer)
+    return isAboutActor ? 'commentByAuthor' : 'commentElsewhere';
+  if ((kind === 'leave_entered' || kind === 'leave_cancelled') && !isAboutActor) {
+    return isAboutViewer ? (`${kind}_for_you` as const) : (`${kind}_for_subject` as const);
+  }
+  return kind;
 }
 
 export function NotificationRow({
@@ -29,7 +35,7 @@ export function NotificationRow({
   const me = useMe();
   const now = useNow();
   const { actor, subject, date, excerpt, read, createdAt } = notification;
-  const title = t(wordingOf(notification, me.id), {
+  const title = t(getTitleKey(notification, me.id), {
     actor: actor?.name ?? t('server'),
     subject: subject?.name,
     date: date && formatDate(date),

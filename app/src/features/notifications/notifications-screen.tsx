@@ -7,7 +7,7 @@ import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { POLLED } from '../../data/use-screen-query.ts';
-import { useNavigator, useSelection } from '../../navigation/hooks.ts';
+import { useSelection } from '../../navigation/hooks.ts';
 import { Button } from '../../ui/button.tsx';
 import { RowGroup, Section } from '../../ui/card.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -15,13 +15,14 @@ import { EmptyState } from '../../ui/states.tsx';
 import { UpdatePanes } from '../updates/update-panes.tsx';
 import { NotificationRow } from './notification-row.tsx';
 import { useStrings } from './strings.ts';
+import { useOpenNotification } from './use-open-notification.ts';
 
 export function NotificationsScreen() {
   const t = useStrings();
   const { api, queries } = useSession();
   const online = useOnline();
-  const navigation = useNavigator();
   const selection = useSelection('Notifications', 'update');
+  const openNotification = useOpenNotification(selection.select);
   const query = useInfiniteQuery(
     queries.notifications.list.infiniteOptions({
       input: (before: string | undefined) => ({ before }),
@@ -35,10 +36,9 @@ export function NotificationsScreen() {
     refreshes: [queries.notifications.key(), queries.home.key()],
   });
 
-  function open({ id, kind, read, updateId }: Notification) {
-    if (!read && online) markRead.run(id);
-    if (updateId) selection.select(updateId);
-    else if (kind === 'reminder' || kind === 'nudge') navigation.navigate('Compose');
+  function handlePress(notification: Notification) {
+    if (!notification.read && online) markRead.run(notification.id);
+    openNotification(notification);
   }
 
   return (
@@ -68,7 +68,7 @@ export function NotificationsScreen() {
                       key={item.id}
                       notification={item}
                       selected={item.updateId === selection.selected}
-                      onPress={() => open(item)}
+                      onPress={() => handlePress(item)}
                     />
                   ))}
                 </RowGroup>

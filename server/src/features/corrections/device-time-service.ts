@@ -1,6 +1,5 @@
 import type { DeviceTimeList } from '@standup/contract/corrections';
 import { getEditRestriction } from '@standup/domain/attendance-permissions';
-import { mayReadUpdate } from '@standup/domain/permissions';
 import { isLocked } from '@standup/domain/settlement';
 import { type Instant, isoOf } from '@standup/domain/time';
 import { localTimeAt } from '@standup/domain/zone';
@@ -36,7 +35,6 @@ export async function listDeviceTimes(scope: ActorScope): Promise<DeviceTimeList
       date: day.date,
       postedTime: localTimeAt(day.zone, day.postedAt),
       received: presentLocalDateTime(day.zone, day.receivedAt),
-      updateId: mayReadUpdate(scope.actor, day) ? day.updateId : null,
     })),
   };
 }

@@ -18,10 +18,24 @@ export async function getLock({ db, actor, now }: ActorScope): Promise<Attendanc
   };
 }
 
-function formatUnlockSummary(lockedThrough: CalendarDate | null): string {
-  return lockedThrough
+async function lockDates(scope: ActorScope, lockedThrough: CalendarDate): Promise<void> {
+  await saveLockDate(scope.db, scope.actor.orgId, lockedThrough);
+  const summary = `Locked attendance up to ${formatDateText(lockedThrough)}`;
+  await audit(scope, { action: 'attendance.locked', summary });
+}
+
+async function unlockDates(scope: ActorScope, lockedThrough: CalendarDate | null): Promise<void> {
+  const { db, actor } = scope;
+  await saveLockDate(db, actor.orgId, lockedThrough);
+  const summary = lockedThrough
     ? `Unlocked attendance after ${formatDateText(lockedThrough)}`
     : 'Unlocked all attendance';
+  await audit(scope, { action: 'attendance.unlocked', summary });
+
+  // A post that arrived during the lock is not in its day record yet, so it could not be accepted.
+  for (const { date, userIds } of await findTextOnlyPosts(db, actor.orgId, lockedThrough)) {
+    await settleDays(scope, userIds, { from: date, to: date });
+  }
 }
 
 async function changeLockDate(
@@ -32,18 +46,15 @@ async function changeLockDate(
   if (lockedThrough === lock.lockedThrough) return lock;
 
   if (lockedThrough === null || (lock.lockedThrough && lockedThrough < lock.lockedThrough)) {
-    const summary = formatUnlockSummary(lockedThrough);
-    await audit(scope, { action: 'attendance.unlocked', summary });
+    await unlockDates(scope, lockedThrough);
   } else if (lockedThrough <= lock.lockableThrough) {
-    const summary = `Locked attendance up to ${formatDateText(lockedThrough)}`;
-    await audit(scope, { action: 'attendance.locked', summary });
+    await lockDates(scope, lockedThrough);
   } else {
     throw invalidField(
       'lockedThrough',
       `Choose ${formatDateText(lock.lockableThrough)} or earlier. Later days have not closed for everyone.`,
     );
   }
-  await saveLockDate(scope.db, scope.actor.orgId, lockedThrough);
   return { ...lock, lockedThrough };
 }
 

@@ -14,10 +14,10 @@ import { getEditedDay } from '../timesheets/present.ts';
 import { insertCorrection } from './store.ts';
 
 export function correctDay(outer: ActorScope, correction: NewCorrection) {
-  const { id, userId, date, status, hours, reason } = correction;
+  const { writeId, userId, date, status, hours, reason } = correction;
   return once(
     outer,
-    { action: 'corrections.correctDay', writeId: id, concerns: [userId] },
+    { action: 'corrections.correctDay', writeId, concerns: [userId] },
     async (scope) => {
       const { user, entry } = await loadVisibleDay(scope, userId, date);
       assertUnrestricted(getEditRestriction(await loadEditor(scope), getEditedDay(user, entry)));

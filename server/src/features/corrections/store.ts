@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { NewCorrection } from '@standup/contract/corrections';
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import type { Viewer } from '@standup/domain/permissions';
+import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { anyOf, epochMs, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
 
@@ -11,14 +13,14 @@ export interface UserDay {
 
 export async function insertCorrection(
   db: Db,
-  { id, userId, date, status, hours, reason }: NewCorrection,
+  { userId, date, status, hours, reason }: NewCorrection,
   correctedBy: string,
   now: Date,
 ): Promise<void> {
   await db
     .insertInto('corrections')
     .values({
-      id,
+      id: randomUUID(),
       user_id: userId,
       date,
       status,
@@ -37,11 +39,6 @@ export function findDaysInDoubt(db: Db, viewer: Viewer) {
       .selectFrom('day_records as day')
       .innerJoin('users', 'users.id', 'day.user_id')
       .innerJoin('organisations', 'organisations.id', 'users.org_id')
-      .innerJoin('updates', (join) =>
-        join
-          .onRef('updates.user_id', '=', 'day.user_id')
-          .onRef('updates.work_date', '=', 'day.date'),
-      )
       // With posts from two devices, the day record holds the times of the one that counts so far.
       .innerJoinLateral(
         (eb) =>
@@ -66,8 +63,6 @@ export function findDaysInDoubt(db: Db, viewer: Viewer) {
         'users.name',
         'users.org_id as orgId',
         'organisations.locked_through as lockedThrough',
-        'updates.id as updateId',
-        'updates.shared',
       ])
       .where((eb) => eb.ref('day.device_time_in_doubt'))
       .where('users.org_id', '=', viewer.orgId)
@@ -145,4 +140,20 @@ export async function saveLockDate(
 export async function findOrganisationUserIds(db: Db, orgId: string): Promise<string[]> {
   const users = await db.selectFrom('users').select('id').where('org_id', '=', orgId).execute();
   return users.map(({ id }) => id);
+}
+
+/** By date, the users with a submission after `afterDate` that counts for its text only. */
+export function findTextOnlyPosts(db: Db, orgId: string, afterDate: CalendarDate | null) {
+  return db
+    .selectFrom('submissions')
+    .innerJoin('users', 'users.id', 'submissions.user_id')
+    .select((eb) => [
+      'work_date as date',
+      eb.fn.agg<string[]>('array_agg', ['user_id']).distinct().as('userIds'),
+    ])
+    .where('credit', '=', sql.lit('text_only' as const))
+    .where('users.org_id', '=', orgId)
+    .$if(afterDate !== null, (query) => query.where('work_date', '>', afterDate))
+    .groupBy('work_date')
+    .execute();
 }

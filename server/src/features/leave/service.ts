@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { NewLeave } from '@standup/contract/leave';
 import { DONE } from '@standup/contract/replies';
 import { getLeaveRestriction } from '@standup/domain/attendance-permissions';
@@ -70,8 +71,16 @@ async function applyLeaveChange(
   await notifyLead(scope, entries.at(-1)?.record.teamId ?? null, notice);
 }
 
-export function enterLeave(outer: ActorScope, leave: NewLeave): Promise<{ id: string }> {
-  const write = { action: 'leave.enter', writeId: leave.id, concerns: [leave.userId] };
+export function enterLeave(
+  outer: ActorScope,
+  leave: NewLeave & { writeId?: string },
+): Promise<{ id: string }> {
+  const id = leave.id ?? randomUUID();
+  const write = {
+    action: 'leave.enter',
+    writeId: leave.id ?? leave.writeId,
+    concerns: [leave.userId],
+  };
   return once(outer, write, async (scope) => {
     const timesheet = await loadEditableDates(scope, leave);
     const overlap = await findOverlappingLeave(scope.db, leave.userId, leave);
@@ -82,9 +91,9 @@ export function enterLeave(outer: ActorScope, leave: NewLeave): Promise<{ id: st
         `Leave is already entered for ${formatDateRange(overlap)}. Cancel that first, or choose other dates.`,
       );
     }
-    await insertLeave(scope.db, leave, scope.actor.id, new Date(scope.now));
+    await insertLeave(scope.db, { ...leave, id }, scope.actor.id, new Date(scope.now));
     await applyLeaveChange(scope, 'entered', leave, timesheet);
-    return { id: leave.id };
+    return { id };
   });
 }
 

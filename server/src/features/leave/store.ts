@@ -88,7 +88,7 @@ export function findOverlappingLeave(db: Db, userId: string, { from, to }: DateR
 
 export async function insertLeave(
   db: Db,
-  leave: NewLeave,
+  leave: NewLeave & { id: string },
   enteredBy: string,
   now: Date,
 ): Promise<void> {

@@ -86,7 +86,7 @@ export function findNotifications(
   let query = db
     .selectFrom('notifications as notice')
     .select((eb) => {
-      const person = (column: 'notice.actor_id' | 'notice.subject_id') =>
+      const selectUser = (column: 'notice.actor_id' | 'notice.subject_id') =>
         jsonObjectFrom(
           eb
             .selectFrom('users')
@@ -105,8 +105,13 @@ export function findNotifications(
         'excerpt',
         'read',
         'created_at as createdAt',
-        person('notice.actor_id').as('actor'),
-        person('notice.subject_id').as('subject'),
+        selectUser('notice.actor_id').as('actor'),
+        selectUser('notice.subject_id').as('subject'),
+        eb
+          .selectFrom('users')
+          .select('team_id')
+          .whereRef('users.id', '=', 'notice.subject_id')
+          .as('subjectTeamId'),
         jsonObjectFrom(update).as('update'),
       ];
     })

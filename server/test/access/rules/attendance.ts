@@ -47,7 +47,6 @@ export const rules: AccessRules = {
     allowed: MANAGERS,
     getInput: (fixture) => ({
       ...getOwnerDay(fixture),
-      id: randomUUID(),
       status: 'present',
       hours: 6,
       reason: 'Left early',

@@ -1,0 +1,182 @@
+import type { SummaryPerson } from '@standup/contract/summaries';
+import { type DisplayStatus, getDisplayStatus } from '@standup/domain/attendance-totals';
+import { type CalendarDate, datesIn, weekOf } from '@standup/domain/calendar-date';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../ui/avatar.tsx';
+import { RowGroup } from '../../ui/card.tsx';
+import { formatDate } from '../../ui/dates.ts';
+import { Column, Row } from '../../ui/stack.tsx';
+import { Tappable } from '../../ui/tappable.tsx';
+import { Text } from '../../ui/text.tsx';
+import { radius, TOUCH_TARGET } from '../../ui/tokens.ts';
+import { useLayout } from '../../ui/use-layout.ts';
+import { useAttendanceStrings } from '../attendance/strings.ts';
+import { StatusCell, StatusLegend } from './status-cell.tsx';
+import { useStrings } from './strings.ts';
+
+const TOTAL_KEYS = ['hours', 'xp', 'focusDone', 'focusCarried'] as const;
+
+interface WeekProps {
+  week: CalendarDate;
+  today: CalendarDate;
+}
+
+function findStatus({ days }: SummaryPerson, date: CalendarDate): DisplayStatus | undefined {
+  const day = days.find((candidate) => candidate.date === date);
+  return day && getDisplayStatus(day);
+}
+
+function DateHeading({
+  date,
+  today,
+  compact,
+}: {
+  date: CalendarDate;
+  today: CalendarDate;
+  compact?: boolean;
+}) {
+  const color = date === today ? 'accent' : 'textFaint';
+  return (
+    <Column align="center">
+      <Text preset="caption" color={color} numberOfLines={1}>
+        {formatDate(date, compact ? 'weekdayInitial' : 'weekdayShort')}
+      </Text>
+      <Text preset="label" color={date === today ? 'accent' : 'textMuted'} tabular>
+        {Number(date.slice(8))}
+      </Text>
+    </Column>
+  );
+}
+
+/** One person's seven days. Each opens that day of the timesheet. */
+export function PersonWeek({
+  person,
+  week,
+  today,
+  onOpenDay,
+}: WeekProps & { person: SummaryPerson; onOpenDay: (date: CalendarDate) => void }) {
+  const attendance = useAttendanceStrings();
+  return (
+    <RowGroup>
+      <Row gap={0} padding={8}>
+        {datesIn(weekOf(week)).map((date) => {
+          const status = findStatus(person, date);
+          return (
+            <Tappable
+              key={date}
+              aria-label={[formatDate(date), status && attendance(status)]
+                .filter(Boolean)
+                .join(', ')}
+              disabled={!status}
+              onPress={() => onOpenDay(date)}
+              style={styles.day}
+            >
+              <DateHeading date={date} today={today} />
+              <StatusCell status={status} height={36} />
+            </Tappable>
+          );
+        })}
+      </Row>
+      <StatusLegend people={[person]} />
+    </RowGroup>
+  );
+}
+
+function MemberRow({
+  person,
+  dates,
+  onPress,
+}: {
+  person: SummaryPerson;
+  dates: CalendarDate[];
+  onPress: () => void;
+}) {
+  const attendance = useAttendanceStrings();
+  const { wide } = useLayout();
+  const dayLabels = person.days.map(
+    (day) => `${formatDate(day.date, 'weekdayShort')} ${attendance(getDisplayStatus(day))}`,
+  );
+  return (
+    <Tappable
+      aria-label={[person.name, ...dayLabels].join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Row style={styles.name}>
+        {wide && <Avatar name={person.name} size={28} />}
+        <Text preset={wide ? 'secondary' : 'label'} weight="medium" numberOfLines={2} grow>
+          {person.name}
+        </Text>
+      </Row>
+      <Row gap={4} style={styles.days}>
+        {dates.map((date) => (
+          <Column key={date} grow>
+            <StatusCell status={findStatus(person, date)} height={28} />
+          </Column>
+        ))}
+      </Row>
+      {wide &&
+        TOTAL_KEYS.map((key) => (
+          <Text key={key} preset="secondary" tabular style={styles.total}>
+            {person.totals[key]}
+          </Text>
+        ))}
+    </Tappable>
+  );
+}
+
+/** People by days. A row opens that member's summary. */
+export function TeamGrid({
+  people,
+  week,
+  today,
+  onOpenPerson,
+}: WeekProps & { people: SummaryPerson[]; onOpenPerson: (userId: string) => void }) {
+  const t = useStrings();
+  const { wide } = useLayout();
+  const dates = datesIn(weekOf(week));
+  return (
+    <RowGroup>
+      <View aria-hidden style={styles.row}>
+        <View style={styles.name} />
+        <Row gap={4} style={styles.days}>
+          {dates.map((date) => (
+            <Column key={date} grow>
+              <DateHeading date={date} today={today} compact={!wide} />
+            </Column>
+          ))}
+        </Row>
+        {wide &&
+          TOTAL_KEYS.map((key) => (
+            <Text key={key} preset="caption" color="textMuted" style={styles.total}>
+              {t(key)}
+            </Text>
+          ))}
+      </View>
+      {people.map((person) => (
+        <MemberRow
+          key={person.id}
+          person={person}
+          dates={dates}
+          onPress={() => onOpenPerson(person.id)}
+        />
+      ))}
+      <StatusLegend people={people} />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+  },
+  name: { flex: 1 },
+  days: { flex: 2.2 },
+  total: { width: 68, textAlign: 'right' },
+  day: { flex: 1, gap: 4, padding: 4, borderRadius: radius.control },
+});

@@ -1,0 +1,148 @@
+import type { DayDetail } from '@standup/contract/timesheets';
+import { getDisplayStatus } from '@standup/domain/attendance-totals';
+import type { CalendarDate } from '@standup/domain/calendar-date';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Lock from 'lucide-react-native/icons/lock';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useState } from 'react';
+import { Loaded } from '../../data/loaded.tsx';
+import { useOnline } from '../../data/reachability.ts';
+import { useSession } from '../../data/session.ts';
+import { useNow } from '../../data/use-now.ts';
+import { useScreenQuery } from '../../data/use-screen-query.ts';
+import { useNavigator } from '../../navigation/hooks.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Card, RowGroup, Section } from '../../ui/card.tsx';
+import { formatDate, useDateWords } from '../../ui/dates.ts';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Column, Row } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+import { StatusBadge } from '../attendance/status-badge.tsx';
+import { useAttendanceStrings } from '../attendance/strings.ts';
+import { CorrectionSheet } from '../corrections/correction-sheet.tsx';
+import { AcceptDeviceTimeNotice } from '../corrections/device-time-notice.tsx';
+import { LeaveSheet } from '../leave/leave-sheet.tsx';
+import { DayFacts, getExplanationKey } from './day-facts.tsx';
+import { useStrings } from './strings.ts';
+
+function DayOutcome({ day }: { day: DayDetail }) {
+  const t = useStrings();
+  const attendance = useAttendanceStrings();
+  return (
+    <Card gap={8}>
+      <Row wrap>
+        <Text preset="title" tabular grow>
+          {attendance('hours', { hours: day.hours })}
+        </Text>
+        <StatusBadge status={getDisplayStatus(day)} />
+        {day.locked ? (
+          <Badge icon={Lock} label={t('locked')} />
+        ) : (
+          <Badge label={t(day.final ? 'final' : 'open')} />
+        )}
+      </Row>
+      <Text preset="secondary" color="textMuted">
+        {t(getExplanationKey(day))}
+      </Text>
+    </Card>
+  );
+}
+
+function CorrectionHistory({ corrections }: Pick<DayDetail, 'corrections'>) {
+  const t = useStrings();
+  const attendance = useAttendanceStrings();
+  const words = useDateWords();
+  const now = useNow();
+  return (
+    <Section title={t('corrections')}>
+      <RowGroup>
+        {corrections.map(({ id, status, hours, reason, by, at }, index) => (
+          <ListRow
+            key={id}
+            title={t('correction', { status: attendance(status), hours })}
+            subtitle={reason}
+            trailing={index > 0 && <Badge label={t('replaced')} />}
+          >
+            <Text preset="caption" color="textFaint">{`${by} · ${words.ago(at, now)}`}</Text>
+          </ListRow>
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function DayActions({ day, today }: { day: DayDetail; today: CalendarDate }) {
+  const t = useStrings();
+  const navigation = useNavigator();
+  const online = useOnline();
+  const [openSheet, setOpenSheet] = useState<'correction' | 'leave' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const { can, updateId } = day;
+
+  return (
+    <Column gap={8}>
+      {can.correct && (
+        <Button
+          icon={PenLine}
+          label={t('correctDay')}
+          disabled={!online}
+          onPress={() => setOpenSheet('correction')}
+        />
+      )}
+      {can.enterLeave && (
+        <Button
+          icon={CalendarOff}
+          label={t('enterLeave')}
+          disabled={!online}
+          onPress={() => setOpenSheet('leave')}
+        />
+      )}
+      {updateId !== null && (
+        <Button
+          kind="quiet"
+          icon={MessageSquareText}
+          label={t('openUpdate')}
+          onPress={() => navigation.push('Update', { id: updateId })}
+        />
+      )}
+      {openSheet === 'correction' && <CorrectionSheet day={day} onClose={closeSheet} />}
+      {openSheet === 'leave' && (
+        <LeaveSheet person={day.person} date={day.date} today={today} onClose={closeSheet} />
+      )}
+    </Column>
+  );
+}
+
+interface Props {
+  userId: string;
+  date: CalendarDate;
+  today: CalendarDate;
+}
+
+export function DayDetailPane({ userId, date, today }: Props) {
+  const query = useScreenQuery(
+    useSession().queries.timesheets.getDay.queryOptions({ input: { userId, date } }),
+  );
+  return (
+    <Screen
+      title={formatDate(date, 'long')}
+      subtitle={query.data?.person.name}
+      onRefresh={query.refetch}
+    >
+      <Loaded query={query}>
+        {(day) => (
+          <Column gap={16}>
+            <DayOutcome day={day} />
+            {day.can.acceptDeviceTime && <AcceptDeviceTimeNotice userId={userId} date={date} />}
+            {day.corrections.length > 0 && <CorrectionHistory corrections={day.corrections} />}
+            <DayFacts day={day} />
+            <DayActions day={day} today={today} />
+          </Column>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import type { PersonTotals } from '@standup/contract/timesheets';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '../../ui/avatar.tsx';
+import { Column, Row } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useLayout } from '../../ui/use-layout.ts';
+import { useAttendanceStrings } from '../attendance/strings.ts';
+import { useStrings } from './strings.ts';
+import { TableHeader, TableRow } from './table.tsx';
+import { DAY_COUNT_KEYS } from './totals.tsx';
+
+const COMPACT_COUNT_KEYS = ['present', 'late', 'absent', 'leave'] as const;
+
+export function TotalsTableHeader() {
+  const t = useStrings();
+  const attendance = useAttendanceStrings();
+  const countKeys = useLayout().wide ? DAY_COUNT_KEYS : [];
+  return (
+    <TableHeader
+      columns={[
+        { label: t('person'), style: columns.person },
+        ...countKeys.map((key) => ({ label: attendance(key), style: columns.count })),
+        { label: t('hours'), style: columns.hours },
+      ]}
+    />
+  );
+}
+
+export function PersonTotalsRow({
+  person,
+  onPress,
+}: {
+  person: PersonTotals;
+  onPress: () => void;
+}) {
+  const t = useStrings();
+  const { wide } = useLayout();
+  const { name, employeeId, teamNames, totals } = person;
+  const hours = useAttendanceStrings()('hours', { hours: totals.hours });
+  const counts = COMPACT_COUNT_KEYS.filter((key) => key === 'present' || totals[key] > 0).map(
+    (key) => t(`${key}Days`, { count: totals[key] }),
+  );
+  const subtitle = (wide ? [employeeId, ...teamNames] : counts).filter(Boolean).join(' · ');
+
+  return (
+    <TableRow labelParts={[name, ...counts, hours]} onPress={onPress}>
+      <Row gap={12} style={columns.person}>
+        <Avatar name={name} size={32} />
+        <Column grow>
+          <Text weight="medium" numberOfLines={1}>
+            {name}
+          </Text>
+          {subtitle !== '' && (
+            <Text preset="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      {wide &&
+        DAY_COUNT_KEYS.map((key) => (
+          <Text
+            key={key}
+            preset="secondary"
+            color={totals[key] > 0 ? 'text' : 'textFaint'}
+            tabular
+            style={columns.count}
+          >
+            {totals[key] > 0 ? totals[key] : '–'}
+          </Text>
+        ))}
+      <Text preset="secondary" weight="strong" tabular style={wide && columns.hours}>
+        {hours}
+      </Text>
+    </TableRow>
+  );
+}
+
+const columns = StyleSheet.create({
+  person: { flex: 1 },
+  count: { width: 68, textAlign: 'right' },
+  hours: { width: 88, textAlign: 'right' },
+});
