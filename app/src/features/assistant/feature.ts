@@ -1,4 +1,5 @@
 import type { Feature } from '../../navigation/feature.ts';
+import { lazyScreen } from '../../navigation/lazy-screen.tsx';
 
 declare global {
   interface ScreenParams {
@@ -6,4 +7,13 @@ declare global {
   }
 }
 
-export const assistant: Feature = {};
+export const assistant: Feature = {
+  screens: [
+    {
+      name: 'Assistant',
+      path: 'assistant',
+      place: 'assistant',
+      component: lazyScreen(async () => (await import('./assistant-screen.tsx')).AssistantScreen),
+    },
+  ],
+};

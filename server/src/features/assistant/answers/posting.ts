@@ -1,0 +1,130 @@
+import type { Board, BoardRow } from '@standup/contract/board';
+import type { TimesheetDay } from '@standup/contract/timesheets';
+import type { BoardGroup } from '@standup/domain/board-group';
+import { type DateRange, datesIn } from '@standup/domain/calendar-date';
+import { leads, mayOverseeTeam } from '@standup/domain/permissions';
+import { getBoard } from '../../board/service.ts';
+import { getTimesheet } from '../../timesheets/service.ts';
+import { getSingleDay } from '../matcher/date-resolvers.ts';
+import type { Team } from '../matcher/parse-question.ts';
+import { type Answer, type AnswerRequest, checkPeriod, getElapsedPart } from './request.ts';
+import {
+  formatDay,
+  formatList,
+  formatPeopleCount,
+  formatPeriod,
+  formatWithDetails,
+  NAME_NOT_FOUND,
+} from './wording.ts';
+
+// A board is one statement per team and day.
+const MAX_DAYS = 7;
+
+interface Selection {
+  groups: BoardGroup[];
+  /** Completes "2 people in Core …". */
+  formatPredicate(count: number): string;
+}
+
+const SELECTIONS = {
+  notPosted: {
+    groups: ['notPosted'],
+    formatPredicate: (count) =>
+      count === 0 ? 'is missing an update' : `${count === 1 ? 'has' : 'have'} not posted`,
+  },
+  posted: { groups: ['onTime', 'late'], formatPredicate: () => 'posted' },
+  late: { groups: ['late'], formatPredicate: () => 'posted late' },
+  onTime: { groups: ['onTime'], formatPredicate: () => 'posted on time' },
+} satisfies Record<string, Selection>;
+
+/** Completes a sentence whose subject is "You" if `isOwn`, and otherwise a name. */
+function formatPosting({ status, timing, postedTime }: TimesheetDay, isOwn: boolean): string {
+  if (timing) return `posted ${timing === 'on_time' ? 'on time' : 'late'} at ${postedTime}`;
+  if (postedTime) return `posted at ${postedTime}`;
+  if (status === 'pending') return isOwn ? 'have not posted yet' : 'has not posted yet';
+  return status === 'absent' || status === 'present' ? 'did not post' : 'did not need to post';
+}
+
+async function describeUser({ scope, today }: AnswerRequest, userId: string, period: DateRange) {
+  const { person, days } = await getTimesheet(scope, { ...period, userId });
+  const isOwn = userId === scope.actor.id;
+  const subject = isOwn ? 'You' : person.name;
+  return days.map(
+    (day) =>
+      `${subject} ${formatPosting(day, isOwn)} ${formatPeriod(getSingleDay(day.date), today)}.`,
+  );
+}
+
+function formatRow(row: BoardRow, dayText: string | false): string {
+  const deadline = row.status === 'pending' && `deadline ${row.deadlineTime}`;
+  return formatWithDetails(row.name, [dayText, row.postedTime ?? deadline]);
+}
+
+async function describeTeam(
+  { scope, today }: AnswerRequest,
+  team: Team,
+  period: DateRange,
+  selection: Selection,
+) {
+  const boards: Board[] = [];
+  for (const date of datesIn(period)) {
+    // Without a date the board uses each member's own current work date, as the screen does.
+    boards.push(await getBoard(scope, team.id, period.from === today ? undefined : date));
+  }
+  const rows = boards.flatMap((board) => selection.groups.flatMap((group) => board[group]));
+  const count = new Set(rows.map(({ userId }) => userId)).size;
+
+  const heading = `${formatPeopleCount(count)} in ${team.name} ${selection.formatPredicate(count)} ${formatPeriod(period, today)}`;
+  const items = rows.map((row) => {
+    const needsDay = period.from !== period.to || row.workDate !== period.from;
+    return formatRow(row, needsDay && formatDay(row.workDate, today, 'short'));
+  });
+  return formatList(heading, items);
+}
+
+async function answerPosting(request: AnswerRequest, selection: Selection): Promise<Answer> {
+  const { scope, has, today, namedPeople } = request;
+  const { actor } = scope;
+  const period = getElapsedPart(request.period ?? getSingleDay(today), today);
+  const periodAnswer = checkPeriod(period, today, MAX_DAYS);
+  if (periodAnswer) return periodAnswer;
+
+  const teams = request.teams.filter(({ id }) => mayOverseeTeam(actor, { id, orgId: actor.orgId }));
+  const isAboutSelf = has('self') && !has('who', 'team', 'person');
+  if (isAboutSelf || teams.length === 0) {
+    const lines = await describeUser(request, actor.id, period);
+    if (!isAboutSelf)
+      lines.push(
+        actor.role === 'admin'
+          ? 'Name a team to get its list.'
+          : "The team's list is only for your lead.",
+      );
+    return { lines, link: { screen: 'Timesheet' } };
+  }
+
+  const lines: string[] = [];
+  if (has('person')) {
+    const people = namedPeople.filter(({ teamId }) => teams.some(({ id }) => id === teamId));
+    for (const { id } of people) lines.push(...(await describeUser(request, id, period)));
+    if (lines.length === 0) return { lines: [NAME_NOT_FOUND] };
+  } else {
+    for (const team of teams) lines.push(...(await describeTeam(request, team, period, selection)));
+  }
+  const ledTeam = teams.find(({ id }) => leads(actor, id));
+  const date = period.to === today ? undefined : period.to;
+  return { lines, link: ledTeam && { screen: 'Board', params: { team: ledTeam.id, date } } };
+}
+
+export function answerNotPosted(request: AnswerRequest): Promise<Answer> {
+  const { has } = request;
+  const asksWhoPosted =
+    has('who', 'count') &&
+    !has('negation', 'pending', 'missed', 'nonPoster', 'overdue', 'must', 'yesNo');
+  return answerPosting(request, asksWhoPosted ? SELECTIONS.posted : SELECTIONS.notPosted);
+}
+
+export function answerPostedLate(request: AnswerRequest): Promise<Answer> {
+  const { has } = request;
+  const asksWhoWasOnTime = has('onTime') && !has('negation', 'missed', 'late', 'yesNo');
+  return answerPosting(request, asksWhoWasOnTime ? SELECTIONS.onTime : SELECTIONS.late);
+}
