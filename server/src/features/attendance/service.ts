@@ -51,20 +51,21 @@ export function settleDays(scope: Scope, userIds: string[], range: DateRange): P
   return settleEach(scope, userIds, range.from, () => ({ dates }));
 }
 
-/** Rewrites recorded absences as days on which no work was due. Call it with the people locked. */
+/** Rewrites absent and pending day records as days with no work due. The caller locks the users. */
 export function excuseAbsences(
   scope: Scope,
   userIds: string[],
   range: DateRange,
   reason: { kind: 'holiday'; holidayName: string } | { kind: 'outside_employment' },
 ): Promise<void> {
-  const excused = (record: DayRecord | undefined): DayPlan[] =>
-    record?.status === 'absent'
+  // A recorded pending day would otherwise close as an absence on a date with no work due.
+  const listExcusedPlans = (record: DayRecord | undefined): DayPlan[] =>
+    record?.status === 'absent' || record?.status === 'pending'
       ? [{ ...record, ...reason, shift: null, deadline: null, deadlineAfterMorningOff: null }]
       : [];
   const dates = datesIn(range);
   return settleEach(scope, userIds, range.from, ({ recorded }) => ({
-    plans: dates.flatMap((date) => excused(recorded[date])),
+    plans: dates.flatMap((date) => listExcusedPlans(recorded[date])),
   }));
 }
 

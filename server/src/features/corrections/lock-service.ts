@@ -4,10 +4,10 @@ import { localDateAt } from '@standup/domain/zone';
 import { formatDateText } from '@standup/domain/date-text';
 import type { ActorScope } from '../../http/context.ts';
 import { invalidField } from '../../refusal.ts';
-import { withPeopleLocked } from '../attendance/service.ts';
+import { settleDays, withPeopleLocked } from '../attendance/service.ts';
 import { audit } from '../audit/service.ts';
 import { withOrganisationLock } from '../organisation/lock.ts';
-import { findLock, findOrganisationUserIds, saveLockDate } from './store.ts';
+import { findLock, findOrganisationUserIds, findTextOnlyPosts, saveLockDate } from './store.ts';
 
 export async function getLock({ db, actor, now }: ActorScope): Promise<AttendanceLock> {
   const { lockedThrough, closedThrough, timezone } = await findLock(db, actor.orgId);
