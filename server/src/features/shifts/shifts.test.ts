@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { ADMIN, createWeekdayShifts, getFieldErrors } from '../../../test/administration.ts';
+import { startSuiteServer } from '../../../test/suite-server.ts';
+
+const server = await startSuiteServer();
+
+function setOwnShifts(admin, shifts) {
+  return admin.api.shifts.set({ target: { kind: 'people', userIds: [admin.id] }, shifts });
+}
+
+test.each([
+  ['people', ['Asha', 'Carmen']],
+  ['team', ['Asha', 'Bruno']],
+  ['location', ['Bruno', 'Carmen']],
+  ['organisation', ['Admin', 'Asha', 'Bruno', 'Carmen']],
+])('a target of kind %s changes the shifts of %j', async (kind, expectedNames) => {
+  const { admin, asha, carmen, teams, locations } = await server.createOrganisation(
+    {
+      admin: ADMIN,
+      asha: {},
+      bruno: { location: 'Paris' },
+      carmen: { team: 'Sales', location: 'Paris' },
+    },
+    { locations: [{ name: 'Paris', timezone: 'Europe/Paris' }] },
+  );
+  const selectors = {
+    people: { userIds: [asha.id, carmen.id] },
+    team: { teamId: teams.Core },
+    location: { locationId: locations.Paris },
+  };
+
+  await admin.api.shifts.set({ target: { kind, ...selectors[kind] }, shifts: [] });
+
+  const { items } = await admin.api.people.list({ missing: 'shift' });
+  expect(items.map(({ name }) => name)).toEqual(expectedNames);
+});
+
+test('a post after midnight belongs to the date on which an overnight shift starts', async () => {
+  const { admin } = await server.createOrganisation({ admin: ADMIN });
+  await setOwnShifts(admin, createWeekdayShifts('22:00', '06:00'));
+
+  await server.setTime('2027-01-13T00:40:00Z');
+
+  expect((await admin.postUpdate()).workDate).toBe('2027-01-12');
+});
+
+test('a shift whose deadline is still ahead applies today', async () => {
+  const { admin } = await server.createOrganisation({ admin: ADMIN });
+  await server.setTime('2027-01-12T09:00:00Z');
+
+  const { appliesFrom } = await setOwnShifts(admin, createWeekdayShifts('10:00', '18:00'));
+
+  expect(appliesFrom).toBe('2027-01-12');
+  expect((await admin.api.home.get()).shift).toEqual({ start: '10:00', end: '18:00' });
+});
+
+test('a shift whose deadline has passed skips today', async () => {
+  const { admin } = await server.createOrganisation({ admin: ADMIN });
+  await server.setTime('2027-01-12T09:00:00Z');
+
+  const { appliesFrom } = await setOwnShifts(admin, createWeekdayShifts('07:00', '15:00'));
+
+  expect(appliesFrom).toBe('2027-01-13');
+  expect((await admin.api.home.get()).shift).toEqual({ start: '09:00', end: '17:00' });
+});
+
+test.each([
+  [
+    'an overnight shift that ends after 16:00',
+    [{ weekday: 1, start: '22:00', end: '16:01' }],
+    'shifts',
+  ],
+  ['a repeated weekday', Array(2).fill({ weekday: 1, start: '09:00', end: '17:00' }), 'shifts'],
+  ['weekday 8', [{ weekday: 8, start: '09:00', end: '17:00' }], 'shifts.0.weekday'],
+  ['the time 24:00', [{ weekday: 1, start: '09:00', end: '24:00' }], 'shifts.0.end'],
+])('%s is rejected', async (_label, shifts, expectedField) => {
+  const { admin } = await server.createOrganisation({ admin: ADMIN });
+
+  expect(Object.keys(await getFieldErrors(setOwnShifts(admin, shifts)))).toEqual([expectedField]);
+});
+
+test('a selection of over 1,000 people is rejected with the limit', async () => {
+  const { admin } = await server.createOrganisation({ admin: ADMIN });
+  const userIds = Array.from({ length: 1001 }, () => randomUUID());
+
+  const request = admin.api.shifts.set({ target: { kind: 'people', userIds }, shifts: [] });
+
+  await expect(request).rejects.toThrow('at most 1,000 people');
+});
