@@ -11,7 +11,6 @@ const noteMetadata = v.object({
   id: uuid,
   version: v.number(),
   editedAt: instant,
-  branchId: v.nullable(uuid),
   isConflictedCopy: v.boolean(),
 });
 export type NoteMetadata = v.InferOutput<typeof noteMetadata>;

@@ -48,9 +48,17 @@ function FailedWrite({ write }: { write: WaitingWrite }) {
   );
 }
 
-/** Writes that the server refused or failed on, with their text. `under` narrows them to one feature's kinds. */
-export function FailedWrites({ under = '' }: { under?: string }) {
+interface Props {
+  /** A prefix of the write kinds to include, such as `tasks.`. */
+  under?: string;
+  /** For a part of a screen that does not scroll. The others appear as these are resolved. */
+  maxCount?: number;
+}
+
+/** The writes that the server rejected or failed to process, with their text. */
+export function FailedWrites({ under: kindPrefix = '', maxCount }: Props) {
   return useOutbox()
-    .filter(({ failure, kind }) => failure && kind.startsWith(under))
+    .filter(({ failure, kind }) => failure && kind.startsWith(kindPrefix))
+    .slice(0, maxCount)
     .map((write) => <FailedWrite key={write.writeId} write={write} />);
 }

@@ -14,6 +14,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { Bone, RowBones } from '../../ui/states.tsx';
 import { useLayout } from '../../ui/use-layout.ts';
+import { ReminderOffer } from '../reminders/permission-notices.tsx';
 import { FailedWrites } from './failed-writes.tsx';
 import { FocusList } from './focus-list.tsx';
 import { homeQuery } from './queries.ts';
@@ -42,6 +43,7 @@ function Cards({ today }: { today: Today }) {
       <Column gap={12} grow={wide}>
         <TodayCard today={today} />
         <StreakCard today={today} />
+        <ReminderOffer />
       </Column>
       <Column gap={24} grow={wide}>
         <FocusList today={today} />

@@ -12,6 +12,7 @@ import { Column, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { PostingLine } from '../attendance/posting-line.tsx';
 import { useAttendanceStrings } from '../attendance/strings.ts';
+import { NextDraftButton } from '../compose/next-draft-button.tsx';
 import { useStrings } from './strings.ts';
 import type { Today } from './today.ts';
 
@@ -54,8 +55,8 @@ export function TodayCard({ today }: { today: Today }) {
   const { day, update, unsent } = today;
   const { label, headline } = useHeading(day);
   const advice = useAdvice(today);
-  const due = !update && !unsent && day?.shift !== null;
-  const open = () =>
+  const isDue = !update && !unsent && day?.shift !== null;
+  const openUpdate = () =>
     update && !unsent
       ? navigation.navigate('Update', { id: update.id })
       : navigation.navigate('Compose');
@@ -83,11 +84,14 @@ export function TodayCard({ today }: { today: Today }) {
           </Text>
         )}
       </Column>
-      <Button
-        label={t('todaysUpdate')}
-        onPress={open}
-        {...(due ? { kind: 'primary', icon: PenLine } : { ground: 'surface' })}
-      />
+      <Column gap={4}>
+        <Button
+          label={t('todaysUpdate')}
+          onPress={openUpdate}
+          {...(isDue ? { kind: 'primary', icon: PenLine } : { ground: 'surface' })}
+        />
+        <NextDraftButton today={today} />
+      </Column>
     </Card>
   );
 }

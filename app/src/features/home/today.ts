@@ -2,6 +2,7 @@ import type { FocusMark } from '@standup/contract/focus';
 import type { Home, ScheduledDay } from '@standup/contract/home';
 import { addDays, type CalendarDate } from '@standup/domain/calendar-date';
 import { DAY, HOUR, type Instant } from '@standup/domain/time';
+import type { DayStatus } from '@standup/domain/vocabulary';
 import type { WaitingWrite } from '../../data/queued-write.ts';
 import { editUpdate, postUpdate, tickFocus, type UpdateWrite, withMarks } from './writes.ts';
 
@@ -37,23 +38,39 @@ function wallClock({ schedule, workDate }: Home, now: Instant) {
   };
 }
 
-export function todayOf(cached: Home, waiting: WaitingWrite[], now: Instant): Today {
-  const clock = wallClock(cached, now);
+/** A working day stays `pending`: the user may have posted from another device. */
+function getExpectedStatus(day: ScheduledDay | undefined): DayStatus {
+  if (!day || day.shift) return 'pending';
+  if (day.kind === 'holiday') return 'holiday';
+  return day.leave ? 'leave' : 'off';
+}
+
+/** Derives Home for a later `workDate` from a response that was cached on an earlier one. */
+function advanceHome(cached: Home, workDate: CalendarDate): Home {
+  const findDay = (date: CalendarDate) => cached.schedule.find((day) => day.date === date);
+  const from = addDays(workDate, 1 - cached.recentDays.length);
+  const recentDays = datesIn({ from, to: workDate }).map((date) => {
+    const recordedDay = cached.recentDays.find((day) => day.date === date);
+    return recordedDay ?? { date, status: getExpectedStatus(findDay(date)), timing: null };
+  });
+  return {
+    ...cached,
+    workDate,
+    recentDays,
+    shift: findDay(workDate)?.shift ?? null,
+    update: null,
+    focus: cached.focus.filter(({ state }) => state === 'open'),
+  };
+}
+
+export function getToday(cached: Home, writes: WaitingWrite[], now: Instant): Today {
+  const localTime = wallClock(cached, now);
   const day = cached.schedule.find(({ closesAt }) => Date.parse(closesAt) > now);
-  const workDate = day?.date ?? clock.localDate;
-  const home =
-    workDate === cached.workDate
-      ? cached
-      : {
-          ...cached,
-          workDate,
-          shift: day?.shift ?? null,
-          update: null,
-          focus: cached.focus.filter(({ state }) => state === 'open'),
-        };
-  const unsent = waiting
+  const workDate = day?.date ?? localTime.localDate;
+  const home = workDate === cached.workDate ? cached : advanceHome(cached, workDate);
+  const unsent = writes
     .filter(isUpdateWrite)
     .filter(({ input }) => input.workDate === workDate)
     .at(-1);
-  return { ...withMarks(home, waiting.flatMap(marksOf)), ...clock, day, unsent };
+  return { ...withMarks(home, writes.flatMap(marksOf)), ...localTime, day, unsent };
 }

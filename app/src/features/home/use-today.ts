@@ -4,7 +4,7 @@ import { useSession } from '../../data/session.ts';
 import { useNow } from '../../data/use-now.ts';
 import { useOutbox } from '../../data/use-waiting-writes.ts';
 import { homeQuery } from './queries.ts';
-import { todayOf } from './today.ts';
+import { getToday } from './today.ts';
 
 /** The person's day, right even when offline. Any screen that needs "today" takes it from here. */
 export function useToday() {
@@ -14,5 +14,5 @@ export function useToday() {
   });
   const waiting = useOutbox();
   const now = useNow();
-  return { data: data && todayOf(data, waiting, now), error, refetch };
+  return { data: data && getToday(data, waiting, now), error, refetch };
 }

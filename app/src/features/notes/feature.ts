@@ -1,9 +1,22 @@
 import type { Feature } from '../../navigation/feature.ts';
+import { lazyScreen } from '../../navigation/lazy-screen.tsx';
+import { deleteNote, saveNote } from './writes.ts';
 
 declare global {
   interface ScreenParams {
-    Notes: undefined;
+    /** `note` is the id of the note in the editor. An unknown id starts a new note. */
+    Notes: { note?: string } | undefined;
   }
 }
 
-export const notes: Feature = {};
+export const notes: Feature = {
+  screens: [
+    {
+      name: 'Notes',
+      path: 'notes',
+      place: 'more',
+      component: lazyScreen(async () => (await import('./notes-screen.tsx')).NotesScreen),
+    },
+  ],
+  writes: [saveNote, deleteNote],
+};

@@ -1,9 +1,23 @@
+import type { TaskStatus } from '@standup/domain/task';
 import type { Feature } from '../../navigation/feature.ts';
+import { lazyScreen } from '../../navigation/lazy-screen.tsx';
+import { createTask, deleteTask, editTask } from './writes.ts';
 
 declare global {
   interface ScreenParams {
-    Tasks: undefined;
+    /** `status` is the segment that a narrow window shows. */
+    Tasks: { status?: TaskStatus } | undefined;
   }
 }
 
-export const tasks: Feature = {};
+export const tasks: Feature = {
+  screens: [
+    {
+      name: 'Tasks',
+      path: 'tasks',
+      place: 'tasks',
+      component: lazyScreen(async () => (await import('./tasks-screen.tsx')).TasksScreen),
+    },
+  ],
+  writes: [createTask, editTask, deleteTask],
+};

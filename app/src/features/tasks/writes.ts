@@ -29,6 +29,7 @@ export const createTask: QueuedWrite<TaskCreation, Change<Task>> = {
 export const editTask: QueuedWrite<TaskEditing, Change<Task>> = {
   ...taskWrite,
   kind: 'tasks.edit',
+  textOf: ({ title, fields }) => fields.title ?? title,
   send: (api, { editedAt, title, fields, ...input }) => api.tasks.edit({ ...input, ...fields }),
 };
 

@@ -1,0 +1,54 @@
+import type { Instant } from '@standup/domain/time';
+import GitFork from 'lucide-react-native/icons/git-fork';
+import { StyleSheet } from 'react-native';
+import { useOnline } from '../../data/reachability.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { useDateWords } from '../../ui/dates.ts';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Row } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+import { summariseNote } from './note-search.ts';
+import type { LocalNote } from './queued-notes.ts';
+import { getSaveStatus, SaveBadge } from './save-badge.tsx';
+import { useStrings } from './strings.ts';
+
+interface Props {
+  note: LocalNote;
+  search: string;
+  now: Instant;
+  isSelected: boolean;
+  onOpen: (id: string) => void;
+}
+
+export function NoteRow({ note, search, now, isSelected, onOpen }: Props) {
+  const t = useStrings();
+  const dateWords = useDateWords();
+  const { title, preview } = summariseNote(note, search);
+  const status = getSaveStatus({
+    hasFailed: note.failureMessage !== undefined,
+    isUnsent: note.queuedDraft !== undefined,
+    isOnline: useOnline(),
+  });
+
+  return (
+    <ListRow
+      oneLine
+      title={title || t('emptyNote')}
+      subtitle={preview}
+      selected={isSelected}
+      onPress={() => onOpen(note.id)}
+    >
+      <Row wrap gap={4} style={styles.details}>
+        <Text preset="caption" color="textFaint">
+          {dateWords.ago(note.editedAt, now)}
+        </Text>
+        {note.isConflictedCopy && (
+          <Badge tone="warning" icon={GitFork} label={t('conflictedCopy')} />
+        )}
+        {(status === 'waiting' || status === 'notSaved') && <SaveBadge status={status} />}
+      </Row>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ details: { paddingTop: 4, columnGap: 8 } });

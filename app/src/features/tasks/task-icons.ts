@@ -1,0 +1,28 @@
+import type { TaskPriority, TaskStatus } from '@standup/domain/task';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Contrast from 'lucide-react-native/icons/contrast';
+import Equal from 'lucide-react-native/icons/equal';
+import type { Glyph } from '../../ui/icon.tsx';
+import type { ColorName } from '../../ui/tokens.ts';
+
+interface IconProps {
+  glyph: Glyph;
+  color: ColorName;
+}
+
+export const STATUS_ICONS: Record<TaskStatus, IconProps> = {
+  todo: { glyph: Circle, color: 'outline' },
+  in_progress: { glyph: Contrast, color: 'warning' },
+  review: { glyph: CircleDot, color: 'accent' },
+  done: { glyph: CircleCheck, color: 'success' },
+};
+
+export const PRIORITY_ICONS: Record<TaskPriority, IconProps> = {
+  low: { glyph: ChevronDown, color: 'textFaint' },
+  medium: { glyph: Equal, color: 'textFaint' },
+  high: { glyph: ChevronsUp, color: 'warning' },
+};
