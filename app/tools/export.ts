@@ -1,6 +1,8 @@
 // Bundles the app into dist/<platform> for each platform named: web, ios or android.
 import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+import { generateServiceWorker } from './service-worker.ts';
 
 const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
 
@@ -17,5 +19,7 @@ for (const platform of process.argv.slice(2)) {
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );
+  if (platform === 'web')
+    await generateServiceWorker(fileURLToPath(new URL('../dist/web', import.meta.url)));
   console.log(`Exported the app for ${platform}`);
 }
