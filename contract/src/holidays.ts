@@ -1,10 +1,12 @@
 import * as v from 'valibot';
-import { calendarChange, year } from './calendar.ts';
+import { calendarChange } from './calendar.ts';
 import { byId, calendarDate, id, name, noInput } from './fields.ts';
+import { ADMIN_ONLY } from './organisation.ts';
 import { date, listOf, named, uuid } from './replies.ts';
 import { route } from './route.ts';
 
-const ADMIN = { access: 'admin' } as const;
+/** A query parameter, and therefore a string. */
+const year = v.pipe(v.string(), v.regex(/^(19|20|21)\d\d$/, 'Use a year from 1900 to 2199'));
 
 const region = v.object({ code: v.string(), name: v.string() });
 
@@ -31,6 +33,8 @@ const holidayYear = v.object({
   year: v.number(),
   today: date,
   lockedThrough: v.nullable(date),
+  /** Null for the organisation's own calendar. */
+  location: v.nullable(named),
   locations: v.array(named),
   holidayCountry: v.nullable(v.string()),
   holidayRegion: v.nullable(v.string()),
@@ -58,19 +62,29 @@ const holidayChange = v.object({
 export type HolidayChange = v.InferOutput<typeof holidayChange>;
 
 export const holidays = {
-  countries: route('GET', '/api/holidays/countries', 'The bundled countries and regions', ADMIN)
+  countries: route(
+    'GET',
+    '/api/holidays/countries',
+    'The bundled countries and regions',
+    ADMIN_ONLY,
+  )
     .input(noInput)
     .output(listOf(country)),
-  list: route('GET', '/api/holidays', "A year's holidays of the organisation or a location", ADMIN)
+  list: route(
+    'GET',
+    '/api/holidays',
+    "A year's holidays of the organisation or a location",
+    ADMIN_ONLY,
+  )
     .input(v.object({ year: v.optional(year), locationId: v.optional(id) }))
     .output(holidayYear),
-  add: route('POST', '/api/holidays', 'Add a manual holiday', ADMIN)
+  add: route('POST', '/api/holidays', 'Add a manual holiday', ADMIN_ONLY)
     .input(holidayForm)
     .output(v.object({ id: uuid, ...holidayChange.entries })),
-  setObserved: route('PUT', '/api/holidays/{id}/observed', 'Observe a holiday, or stop', ADMIN)
+  setObserved: route('PUT', '/api/holidays/{id}/observed', 'Observe a holiday, or stop', ADMIN_ONLY)
     .input(v.object({ id, observed: v.boolean() }))
     .output(holidayChange),
-  remove: route('DELETE', '/api/holidays/{id}', 'Remove a manual holiday', ADMIN)
+  remove: route('DELETE', '/api/holidays/{id}', 'Remove a manual holiday', ADMIN_ONLY)
     .input(byId)
     .output(calendarChange),
 };

@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-import { useSession } from '../../data/session.ts';
 import { Button } from '../../ui/button.tsx';
-import { type Option, PickerField } from '../../ui/picker.tsx';
+import { PickerField } from '../../ui/picker.tsx';
 import { Notice } from '../../ui/states.tsx';
+import { createAreaOptions, useCountries } from './countries.ts';
 import { useStrings } from './strings.ts';
 
 export interface HolidayCalendarValue {
@@ -15,19 +14,10 @@ interface Props {
   onChange: (value: HolidayCalendarValue) => void;
 }
 
-function createOptions(
-  noneLabel: string,
-  areas: { code: string; name: string }[],
-): Option<string | null>[] {
-  const options = areas.map(({ code, name }) => ({ value: code, label: name }));
-  return [{ value: null, label: noneLabel }, ...options];
-}
-
 /** A country picker, and a region picker when the country has regions. */
 export function HolidayCalendarFields({ value, onChange }: Props) {
   const t = useStrings();
-  const { holidays } = useSession().queries;
-  const query = useQuery(holidays.countries.queryOptions({ staleTime: Infinity }));
+  const query = useCountries();
   const { holidayCountry, holidayRegion } = value;
   const countries = query.data?.items ?? [];
   const country = countries.find(({ code }) => code === holidayCountry);
@@ -48,7 +38,7 @@ export function HolidayCalendarFields({ value, onChange }: Props) {
     <>
       <PickerField
         label={t('country')}
-        options={createOptions(t('noCountry'), countries)}
+        options={createAreaOptions(t('noCountry'), countries)}
         value={holidayCountry}
         disabled={query.isPending}
         onChange={handleCountryChange}
@@ -57,7 +47,7 @@ export function HolidayCalendarFields({ value, onChange }: Props) {
         <PickerField
           label={t('region')}
           placeholder={t('chooseRegion')}
-          options={createOptions(t('noRegion'), country.regions)}
+          options={createAreaOptions(t('noRegion'), country.regions)}
           value={isRegionMissing ? undefined : holidayRegion}
           onChange={(code) => onChange({ holidayCountry, holidayRegion: code })}
         />

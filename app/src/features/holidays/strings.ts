@@ -12,10 +12,10 @@ export const useStrings = defineStrings('holidays', {
   retry: 'Retry',
 
   location: 'Location',
-  withoutLocation: 'People without a location',
   publicHolidays: 'Public holidays',
+  forOrganisation: 'For everyone without a location.',
+  forLocation: 'For everyone at {{location}}.',
   chooseCountry: 'Choose a country',
-  save: 'Save',
   calendarSaved: 'Public holidays saved.',
   noData:
     'There is no public holiday data for {{calendar}} in {{years}}. Add those holidays yourself.',
@@ -43,10 +43,10 @@ export const useStrings = defineStrings('holidays', {
   markNotObserved: 'Mark as not observed',
   markObserved: 'Observe this holiday',
   remove: 'Remove holiday',
-  becomesWorkingDay: '{{date}} will be an ordinary day for the people this holiday covers.',
-  becomesHoliday: 'Nobody this holiday covers will be expected to post on {{date}}.',
+  becomesWorkingDay:
+    'Without this holiday, {{date}} is an ordinary day, and shifts apply as usual.',
+  becomesHoliday: 'If you observe this holiday, {{date}} becomes a day off.',
   staysRecorded: '{{date}} has passed, so the attendance recorded for it stays as it is.',
-  markedNotObserved: 'Marked as not observed.',
-  markedObserved: 'Marked as observed.',
+  changed: 'Holiday changed.',
   removed: 'Holiday removed.',
 });

@@ -1,9 +1,30 @@
-import type { Feature } from '../../navigation/feature.ts';
+import { type Feature, isAdmin } from '../../navigation/feature.ts';
+import { lazyScreen } from '../../navigation/lazy-screen.tsx';
 
 declare global {
   interface ScreenParams {
-    Saturdays: undefined;
+    Saturdays: { period?: 'upcoming' | 'past' } | undefined;
+    AddSaturdays: undefined;
   }
 }
 
-export const saturdays: Feature = {};
+export const saturdays: Feature = {
+  screens: [
+    {
+      name: 'Saturdays',
+      path: 'admin/saturdays',
+      place: 'admin',
+      isFor: isAdmin,
+      component: lazyScreen(async () => (await import('./saturdays-screen.tsx')).SaturdaysScreen),
+    },
+    {
+      name: 'AddSaturdays',
+      path: 'admin/saturdays/add',
+      place: 'admin',
+      isFor: isAdmin,
+      component: lazyScreen(
+        async () => (await import('./add-saturdays-screen.tsx')).AddSaturdaysScreen,
+      ),
+    },
+  ],
+};

@@ -9,7 +9,8 @@ import {
   type Coverage,
   findAbsentUserIds,
   findCalendarSettings,
-  findCoveredUsers,
+  findCoveredUserIds,
+  findUsedLocationIds,
 } from './store.ts';
 
 export type { Coverage };
@@ -35,9 +36,19 @@ export async function getCalendarSettings(
   return { sites, locations, lockedThrough, site, today: localDateAt(site.timezone, now) };
 }
 
-export async function listTeamLocationIds({ db }: Scope, orgId: string, teamId: string) {
-  const users = await findCoveredUsers(db, { orgId, teamId });
-  return [...new Set(users.map(({ locationId }) => locationId))];
+export function createCoverage(
+  orgId: string,
+  { locationId, teamId }: { locationId: string | null; teamId?: string | null },
+): Coverage {
+  return { orgId, locationIds: locationId ? [locationId] : undefined, teamId: teamId ?? undefined };
+}
+
+/** The sites at which covered users work. With no such user, every site that `coverage` allows. */
+export async function listCoveredSites(scope: Scope, coverage: Coverage): Promise<Site[]> {
+  const { sites } = await getCalendarSettings(scope, coverage.orgId);
+  const allowedSites = sites.filter(({ id }) => coverage.locationIds?.includes(id) ?? true);
+  const usedIds = await findUsedLocationIds(scope.db, coverage);
+  return usedIds.length > 0 ? sites.filter(({ id }) => usedIds.includes(id)) : allowedSites;
 }
 
 /**
@@ -52,8 +63,7 @@ export async function changeCalendarDates(
 ): Promise<CalendarChange> {
   const lastAffectingDate = datesAround(scope.now).to;
   const affectsOpenDays = dates.some((date) => date <= lastAffectingDate);
-  const users = affectsOpenDays ? await findCoveredUsers(scope.db, coverage) : [];
-  const userIds = users.map(({ id }) => id);
+  const userIds = affectsOpenDays ? await findCoveredUserIds(scope.db, coverage) : [];
 
   const { appliesFrom } = await changeSchedules(scope, userIds, edit);
   const unrecordedDates = dates.filter((date) => appliesFrom === null || date >= appliesFrom);

@@ -40,16 +40,31 @@ export function findCalendarSettings(db: Db, orgId: string) {
     .executeTakeFirstOrThrow();
 }
 
-/** The covered users whose attendance is still being recorded. */
-export function findCoveredUsers(db: Db, coverage: Coverage) {
+function selectFromCoveredUsers(db: Db, coverage: Coverage) {
   const users = db
     .selectFrom('users')
-    .innerJoin('standings', 'standings.user_id', 'users.id')
-    .select(['id', 'location_id as locationId'])
     .where('org_id', '=', coverage.orgId)
-    .where('next_close_at', 'is not', null)
     .where((eb) => isInLocations(eb.ref('location_id'), coverage));
-  return (coverage.teamId ? users.where('team_id', '=', coverage.teamId) : users).execute();
+  return coverage.teamId ? users.where('team_id', '=', coverage.teamId) : users;
+}
+
+/** The covered users whose attendance is still being recorded. */
+export async function findCoveredUserIds(db: Db, coverage: Coverage): Promise<string[]> {
+  const rows = await selectFromCoveredUsers(db, coverage)
+    .innerJoin('standings', 'standings.user_id', 'users.id')
+    .select('id')
+    .where('next_close_at', 'is not', null)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+export async function findUsedLocationIds(db: Db, coverage: Coverage) {
+  const rows = await selectFromCoveredUsers(db, coverage)
+    .select('location_id')
+    .distinct()
+    .where('active', '=', true)
+    .execute();
+  return rows.map((row) => row.location_id);
 }
 
 /** Matches the location in the day record, so it includes users who have since moved or left. */

@@ -3,7 +3,6 @@ import type { HolidayChange, NewHoliday } from '@standup/contract/holidays';
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import { formatDateText } from '@standup/domain/date-text';
 import { isLocked } from '@standup/domain/settlement';
-import { transact } from '../../db/transaction.ts';
 import type { ActorScope } from '../../http/context.ts';
 import { reachable, Refusal } from '../../refusal.ts';
 import { audit } from '../audit/service.ts';
@@ -12,6 +11,7 @@ import {
   excuseHolidayAbsences,
   getCalendarSettings,
 } from '../calendar/service.ts';
+import { withOrganisationLock } from '../organisation/lock.ts';
 import { addHoliday, getHolidayCoverage } from './service.ts';
 import { deleteHoliday, findHoliday, updateObserved } from './store.ts';
 
@@ -31,7 +31,7 @@ async function assertUnlocked(scope: ActorScope, date: CalendarDate): Promise<vo
 }
 
 export function declareHoliday(outer: ActorScope, holiday: NewHoliday) {
-  return transact(outer, async (scope) => {
+  return withOrganisationLock(outer, async (scope) => {
     const { orgId } = scope.actor;
     const { site } = await getCalendarSettings(scope, orgId, holiday.locationId);
     await assertUnlocked(scope, holiday.date);
@@ -50,7 +50,7 @@ export function setHolidayObserved(
   outer: ActorScope,
   { id, observed }: { id: string; observed: boolean },
 ): Promise<HolidayChange> {
-  return transact(outer, async (scope) => {
+  return withOrganisationLock(outer, async (scope) => {
     const { orgId } = scope.actor;
     const holiday = reachable(await findHoliday(scope.db, orgId, id));
     await assertUnlocked(scope, holiday.date);
@@ -72,7 +72,7 @@ export function setHolidayObserved(
 }
 
 export function removeHoliday(outer: ActorScope, id: string): Promise<CalendarChange> {
-  return transact(outer, async (scope) => {
+  return withOrganisationLock(outer, async (scope) => {
     const { orgId } = scope.actor;
     const holiday = reachable(await findHoliday(scope.db, orgId, id));
     if (holiday.source === 'provider') {

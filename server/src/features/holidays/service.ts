@@ -10,6 +10,7 @@ import type { Scope } from '../../services.ts';
 import {
   changeCalendarDates,
   type Coverage,
+  createCoverage,
   excuseHolidayAbsences,
   getCalendarSettings,
   type Site,
@@ -91,7 +92,7 @@ export function addHoliday(
   }: { date: CalendarDate; name: string; locationId?: string | null },
 ) {
   const holiday = { id: randomUUID(), date, name, locationId };
-  const coverage = { orgId, locationIds: locationId ? [locationId] : undefined };
+  const coverage = createCoverage(orgId, holiday);
 
   return transact(outer, async (scope) => {
     const change = await changeCalendarDates(scope, coverage, [date], async ({ db }) => {
@@ -103,21 +104,24 @@ export function addHoliday(
   });
 }
 
-/** The holidays in `range` that at least one of `sites` observes, each with those sites. */
-export async function listObservedHolidays(
+/** The holidays that any of `sites` observes. A name lists its sites unless it covers them all. */
+export async function getHolidayNamesByDate(
   { db }: Scope,
   orgId: string,
   sites: Site[],
   range: DateRange,
-) {
-  const holidays = await findHolidays(db, orgId, range);
-  return holidays
-    .filter(({ observed }) => observed)
-    .map((holiday) => ({
-      ...holiday,
-      sites: sites.filter((site) => isHolidayAtSite(holiday, site)),
-    }))
-    .filter((holiday) => holiday.sites.length > 0);
+): Promise<Map<CalendarDate, string>> {
+  const namesByDate = new Map<CalendarDate, string>();
+  for (const holiday of await findHolidays(db, orgId, range)) {
+    const coveredSites = sites.filter((site) => holiday.observed && isHolidayAtSite(holiday, site));
+    if (coveredSites.length === 0) continue;
+    const siteNames = coveredSites.map((site) => site.name).join(', ');
+    const name =
+      coveredSites.length < sites.length ? `${holiday.name} in ${siteNames}` : holiday.name;
+    const earlierNames = namesByDate.get(holiday.date);
+    namesByDate.set(holiday.date, earlierNames ? `${earlierNames}; ${name}` : name);
+  }
+  return namesByDate;
 }
 
 async function listYearsWithoutData({ country, region }: Site, years: number[]) {
@@ -136,7 +140,7 @@ export async function getHolidayYear(
 ): Promise<HolidayYear> {
   const { orgId } = scope.actor;
   const settings = await getCalendarSettings(scope, orgId, input.locationId);
-  const { site, today, lockedThrough } = settings;
+  const { site, locations, today, lockedThrough } = settings;
   const currentYear = getYear(today);
   const year = Number(input.year ?? currentYear);
   const country = await findCountry(site.country);
@@ -147,7 +151,8 @@ export async function getHolidayYear(
     year,
     today,
     lockedThrough,
-    locations: settings.locations.map(({ id, name }) => ({ id, name })),
+    location: locations.find(({ id }) => id === site.id) ?? null,
+    locations,
     holidayCountry: site.country,
     holidayRegion: site.region,
     calendarName: country ? [region?.name, country.name].filter(Boolean).join(', ') : null,

@@ -1,0 +1,96 @@
+import { SATURDAY_PERIODS, type WorkingSaturday } from '@standup/contract/saturdays';
+import { getYear } from '@standup/domain/calendar-year';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { Loaded } from '../../data/loaded.tsx';
+import { useNavigator, useParams } from '../../navigation/hooks.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { Button } from '../../ui/button.tsx';
+import { formatShift } from '../../ui/dates.ts';
+import { ListRow } from '../../ui/list-row.tsx';
+import { LongList } from '../../ui/long-list.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Segmented } from '../../ui/segmented.tsx';
+import { EmptyState } from '../../ui/states.tsx';
+import { DateTile } from '../calendar/date-tile.tsx';
+import { RemoveSaturdaySheet } from './remove-saturday-sheet.tsx';
+import { useStrings } from './strings.ts';
+import { useSaturdays } from './use-saturdays.ts';
+
+interface SaturdayRowProps {
+  saturday: WorkingSaturday;
+  isPast: boolean;
+  onPress: () => void;
+}
+
+function SaturdayRow({ saturday, isPast, onPress }: SaturdayRowProps) {
+  const t = useStrings();
+  const { date, team, location, shift } = saturday;
+  const audience = team ?? location;
+  return (
+    <ListRow
+      title={audience?.name ?? t('everyone')}
+      subtitle={`${getYear(date)} · ${shift ? formatShift(shift) : t('usualHours')}`}
+      leading={<DateTile date={date} isMuted={isPast} />}
+      trailing={audience && <Badge label={t(team ? 'team' : 'location')} />}
+      chevron={!isPast}
+      onPress={isPast ? undefined : onPress}
+    />
+  );
+}
+
+export function SaturdaysScreen() {
+  const t = useStrings();
+  const navigator = useNavigator();
+  const [{ period = 'upcoming' }, setParams] = useParams('Saturdays');
+  const [selected, setSelected] = useState<WorkingSaturday | null>(null);
+  const query = useSaturdays(period);
+
+  const addButton = (
+    <Button
+      small
+      kind="primary"
+      icon={Plus}
+      label={t('addShort')}
+      aria-label={t('add')}
+      onPress={() => navigator.navigate('AddSaturdays')}
+    />
+  );
+  const toolbar = (
+    <Segmented
+      label={t('period')}
+      options={SATURDAY_PERIODS.map((value) => ({ value, label: t(value) }))}
+      value={period}
+      onChange={(value) => setParams({ period: value })}
+    />
+  );
+
+  return (
+    <Screen title={t('title')} actions={addButton} toolbar={toolbar} scroll={!query.data?.length}>
+      <Loaded query={query}>
+        {(items) =>
+          items.length === 0 ? (
+            <EmptyState icon={CalendarPlus} message={t(`${period}Empty`)} />
+          ) : (
+            <LongList
+              key={period}
+              items={items}
+              keyExtractor={({ id }) => id}
+              renderRow={(saturday) => (
+                <SaturdayRow
+                  saturday={saturday}
+                  isPast={period === 'past'}
+                  onPress={() => setSelected(saturday)}
+                />
+              )}
+              onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+              onRefresh={query.refetch}
+            />
+          )
+        }
+      </Loaded>
+      {selected && <RemoveSaturdaySheet saturday={selected} onClose={() => setSelected(null)} />}
+    </Screen>
+  );
+}
