@@ -1,4 +1,5 @@
-import type { Feature } from '../../navigation/feature.ts';
+import { type Feature, isAdmin } from '../../navigation/feature.ts';
+import { lazyScreen } from '../../navigation/lazy-screen.tsx';
 
 declare global {
   interface ScreenParams {
@@ -6,4 +7,14 @@ declare global {
   }
 }
 
-export const peopleImport: Feature = {};
+export const peopleImport: Feature = {
+  screens: [
+    {
+      name: 'PeopleImport',
+      path: 'admin/import',
+      place: 'admin',
+      isFor: isAdmin,
+      component: lazyScreen(async () => (await import('./import-screen.tsx')).ImportScreen),
+    },
+  ],
+};
