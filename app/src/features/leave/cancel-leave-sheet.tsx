@@ -6,6 +6,7 @@ import { Button } from '../../ui/button.tsx';
 import { DateField } from '../../ui/date-pickers.tsx';
 import { formatRange } from '../../ui/dates.ts';
 import { Sheet } from '../../ui/sheet.tsx';
+import { Column } from '../../ui/stack.tsx';
 import { Notice } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useToast } from '../../ui/toast.tsx';
@@ -46,9 +47,13 @@ export function CancelLeaveSheet({ entry, today, onClose }: Props) {
 
   return (
     <Sheet title={t('cancelTitle')} onClose={onClose} footer={footer}>
-      <Text color="textMuted">
-        {[entry.person.name, formatLeave(entry), formatRange(entry)].join(' · ')}
-      </Text>
+      <Column>
+        <Text weight="medium">{formatRange(entry)}</Text>
+        <Text
+          preset="secondary"
+          color="textMuted"
+        >{`${entry.person.name} · ${formatLeave(entry)}`}</Text>
+      </Column>
       {entry.from !== entry.to && (
         <DateField
           {...form.field('from')}

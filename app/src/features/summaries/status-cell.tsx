@@ -1,5 +1,9 @@
 import type { SummaryPerson } from '@standup/contract/summaries';
-import { type DisplayStatus, getDisplayStatus } from '@standup/domain/attendance-totals';
+import {
+  type DisplayStatus,
+  getDisplayStatus,
+  getLeaveFraction,
+} from '@standup/domain/attendance-totals';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/icon.tsx';
 import { Row } from '../../ui/stack.tsx';
@@ -11,27 +15,32 @@ import { useAttendanceStrings } from '../attendance/strings.ts';
 
 const LEGEND_ORDER = Object.keys(STATUS_LOOKS) as DisplayStatus[];
 
-/** A day off has no tint, so that working days stand out. */
 function getStatusColors(status: DisplayStatus) {
-  return status === 'off'
-    ? ({ ink: 'outline', tint: 'clear' } as const)
-    : tones[STATUS_LOOKS[status].tone];
+  if (status === 'off') return { ink: 'outline', tint: 'clear' } as const;
+  // Late and absent share a tone, so an absence is inverted to stand out in the grid.
+  if (status === 'absent') return { ink: 'surface', tint: 'warning' } as const;
+  return tones[STATUS_LOOKS[status].tone];
 }
 
-/** An undefined `status`, for a date outside the summary, leaves the cell empty. */
-export function StatusCell({
-  status,
-  height,
-}: {
-  status: DisplayStatus | undefined;
+interface CellProps {
+  /** Undefined for a date outside the summary, which leaves the cell empty. */
+  day: SummaryPerson['days'][number] | undefined;
   height: number;
-}) {
+}
+
+export function StatusCell({ day, height }: CellProps) {
   const colors = useColors();
-  if (!status) return <View style={{ height }} />;
+  if (!day) return <View style={{ height }} />;
+  const status = getDisplayStatus(day);
   const { ink, tint } = getStatusColors(status);
   return (
     <View style={[styles.cell, { height, backgroundColor: colors[tint] }]}>
       <Icon glyph={STATUS_LOOKS[status].icon} size={16} color={ink} />
+      {getLeaveFraction(day) === 0.5 && (
+        <Text preset="caption" color={ink} allowFontScaling={false}>
+          ½
+        </Text>
+      )}
     </View>
   );
 }
@@ -39,12 +48,21 @@ export function StatusCell({
 /** Names the icons that the days of `people` use. */
 export function StatusLegend({ people }: { people: SummaryPerson[] }) {
   const attendance = useAttendanceStrings();
+  const colors = useColors();
   const usedStatuses = new Set(people.flatMap(({ days }) => days.map(getDisplayStatus)));
   return (
     <Row aria-hidden wrap gap={12} padding={12} style={styles.legend}>
       {LEGEND_ORDER.filter((status) => usedStatuses.has(status)).map((status) => (
         <Row key={status} gap={4}>
-          <Icon glyph={STATUS_LOOKS[status].icon} size={14} color={getStatusColors(status).ink} />
+          <View
+            style={[
+              styles.cell,
+              styles.swatch,
+              { backgroundColor: colors[getStatusColors(status).tint] },
+            ]}
+          >
+            <Icon glyph={STATUS_LOOKS[status].icon} size={12} color={getStatusColors(status).ink} />
+          </View>
           <Text preset="caption" color="textMuted">
             {attendance(status)}
           </Text>
@@ -55,6 +73,12 @@ export function StatusLegend({ people }: { people: SummaryPerson[] }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.badge },
+  swatch: { padding: 3 },
+  cell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.badge,
+  },
   legend: { rowGap: 4 },
 });

@@ -1,5 +1,5 @@
 import type { SummaryPerson } from '@standup/contract/summaries';
-import { type DisplayStatus, getDisplayStatus } from '@standup/domain/attendance-totals';
+import { getDisplayStatus } from '@standup/domain/attendance-totals';
 import { type CalendarDate, datesIn, weekOf } from '@standup/domain/calendar-date';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../ui/avatar.tsx';
@@ -21,9 +21,8 @@ interface WeekProps {
   today: CalendarDate;
 }
 
-function findStatus({ days }: SummaryPerson, date: CalendarDate): DisplayStatus | undefined {
-  const day = days.find((candidate) => candidate.date === date);
-  return day && getDisplayStatus(day);
+function findDay({ days }: SummaryPerson, date: CalendarDate) {
+  return days.find((day) => day.date === date);
 }
 
 function DateHeading({
@@ -60,19 +59,19 @@ export function PersonWeek({
     <RowGroup>
       <Row gap={0} padding={8}>
         {datesIn(weekOf(week)).map((date) => {
-          const status = findStatus(person, date);
+          const day = findDay(person, date);
           return (
             <Tappable
               key={date}
-              aria-label={[formatDate(date), status && attendance(status)]
+              aria-label={[formatDate(date), day && attendance(getDisplayStatus(day))]
                 .filter(Boolean)
                 .join(', ')}
-              disabled={!status}
+              disabled={!day}
               onPress={() => onOpenDay(date)}
               style={styles.day}
             >
               <DateHeading date={date} today={today} />
-              <StatusCell status={status} height={36} />
+              <StatusCell day={day} height={36} />
             </Tappable>
           );
         })}
@@ -111,7 +110,7 @@ function MemberRow({
       <Row gap={4} style={styles.days}>
         {dates.map((date) => (
           <Column key={date} grow>
-            <StatusCell status={findStatus(person, date)} height={28} />
+            <StatusCell day={findDay(person, date)} height={28} />
           </Column>
         ))}
       </Row>
@@ -177,6 +176,6 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1 },
   days: { flex: 2.2 },
-  total: { width: 68, textAlign: 'right' },
+  total: { width: 74, textAlign: 'right' },
   day: { flex: 1, gap: 4, padding: 4, borderRadius: radius.control },
 });

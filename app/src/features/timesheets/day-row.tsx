@@ -1,15 +1,21 @@
 import type { TimesheetDay } from '@standup/contract/timesheets';
 import { getDisplayStatus } from '@standup/domain/attendance-totals';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { formatDate, formatShift } from '../../ui/dates.ts';
 import { Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useLayout } from '../../ui/use-layout.ts';
 import { StatusBadge } from '../attendance/status-badge.tsx';
 import { useAttendanceStrings } from '../attendance/strings.ts';
 import { useLeaveLabel } from '../attendance/use-leave-label.ts';
 import { useStrings } from './strings.ts';
 import { TableHeader, TableRow } from './table.tsx';
+
+/** The window width from which the table has room for every column beside the detail pane. */
+const ALL_COLUMNS_WIDTH = 1000;
+
+function useHasAllColumns(): boolean {
+  return useWindowDimensions().width >= ALL_COLUMNS_WIDTH;
+}
 
 function useDayNote(day: TimesheetDay): string | null {
   const t = useStrings();
@@ -22,7 +28,7 @@ function useDayNote(day: TimesheetDay): string | null {
 
 export function DayTableHeader() {
   const t = useStrings();
-  const keys = useLayout().wide
+  const keys = useHasAllColumns()
     ? (['date', 'status', 'shift', 'posted', 'hours'] as const)
     : (['date', 'status', 'hours'] as const);
   return <TableHeader columns={keys.map((key) => ({ label: t(key), style: columns[key] }))} />;
@@ -37,7 +43,7 @@ interface Props {
 
 export function DayRow({ day, isToday, selected, onPress }: Props) {
   const attendance = useAttendanceStrings();
-  const { wide } = useLayout();
+  const hasAllColumns = useHasAllColumns();
   const note = useDayNote(day);
   const status = getDisplayStatus(day);
   const hours = attendance('hours', { hours: day.hours });
@@ -66,7 +72,7 @@ export function DayRow({ day, isToday, selected, onPress }: Props) {
           </Text>
         )}
       </Row>
-      {wide && (
+      {hasAllColumns && (
         <>
           <Text preset="secondary" color="textMuted" tabular style={columns.shift}>
             {day.shift && formatShift(day.shift)}

@@ -12,7 +12,7 @@ export const useStrings = defineStrings('timesheets', {
   firstDay: 'First day',
   lastDay: 'Last day',
   showRange: 'Show these dates',
-  scheduledHours: 'Hours are scheduled, not clocked: a present day counts its shift.',
+  scheduledHours: 'Hours are scheduled, not clocked.',
   lockedThrough: 'Locked up to {{date}}',
   noDays: 'No attendance in this period',
   chooseDay: 'Choose a day to see how it was counted',
