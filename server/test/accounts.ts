@@ -1,4 +1,5 @@
 import { TOTP } from 'otpauth';
+import { startSession } from '../src/features/sessions/service.ts';
 import type { TestServer } from './test-server.ts';
 import { createApiClient, PASSWORD } from './test-user.ts';
 
@@ -86,4 +87,10 @@ export function listAuditEvents(server: TestServer, subject) {
     .where('subject_id', '=', subject.id)
     .orderBy('id')
     .execute();
+}
+
+/** Returns a client with a session of its own, which is never renewed. */
+export async function openDeviceSession(server: TestServer, user, userAgent = 'test') {
+  const token = await startSession(server.createScope(), user.id, userAgent);
+  return createApiClient(server.url, () => token);
 }

@@ -8,9 +8,14 @@ import { savePasswordHash } from './store.ts';
 // Keyboards differ in how they compose accented letters.
 const normalisePassword = (password: string) => password.normalize('NFKC');
 
+/** Most entries are below the minimum length, so an entry padded with digits also counts. */
 async function isCommonPassword(password: string): Promise<boolean> {
   const { dictionary } = await import('@zxcvbn-ts/language-common');
-  return dictionary['passwords-common'].includes(normalisePassword(password).trim().toLowerCase());
+  const lowerCase = normalisePassword(password).trim().toLowerCase();
+  const withoutSuffix = lowerCase.replace(/[\d!?.@#$*]+$/, '');
+  return dictionary['passwords-common'].some(
+    (entry) => entry === lowerCase || entry === withoutSuffix,
+  );
 }
 
 export async function setPassword({ db }: Scope, userId: string, password: string): Promise<void> {
