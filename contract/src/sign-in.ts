@@ -43,6 +43,7 @@ export const twoStepCode = v.pipe(
 
 export const passwordForm = v.object({ identifier, password: currentPassword });
 export const codeRequestForm = v.object({ identifier });
+export const setupLinkForm = v.object({ token: opaqueToken });
 
 /** Browsers ask for a cookie in place of the token, which scripts then never see. */
 const delivery = { cookie: v.optional(v.boolean(), false) };
@@ -80,9 +81,9 @@ export const signIn = {
     .input(v.object({ challenge: opaqueToken, code: twoStepCode, ...delivery }))
     .output(signInResult),
   checkSetupLink: route('POST', '/auth/setup/check', 'Whose setup link this is', PUBLIC)
-    .input(v.object({ token: opaqueToken }))
+    .input(setupLinkForm)
     .output(v.object({ name: v.string(), organisationName: v.string() })),
   redeemSetupLink: route('POST', '/auth/setup/redeem', 'Sign in with a setup link', PUBLIC)
-    .input(v.object({ token: opaqueToken, ...delivery }))
+    .input(v.object({ ...setupLinkForm.entries, ...delivery }))
     .output(signInResult),
 };

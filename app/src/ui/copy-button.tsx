@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import { useEffect, useState } from 'react';
+import type { ViewStyle } from 'react-native';
 import { useDevice } from '../device/device.ts';
 import { Button } from './button.tsx';
 import { defineStrings } from './define-strings.ts';
@@ -16,10 +17,11 @@ interface Props {
   label: string;
   text: string;
   kind?: 'primary' | 'secondary';
+  style?: ViewStyle;
 }
 
 /** Reports the result in its own label, because a sheet covers toasts. */
-export function CopyButton({ label, text, kind }: Props) {
+export function CopyButton({ label, text, ...button }: Props) {
   const t = useStrings();
   const { copyText } = useDevice();
   const [result, setResult] = useState<'copied' | 'failed' | null>(null);
@@ -38,7 +40,7 @@ export function CopyButton({ label, text, kind }: Props) {
 
   return (
     <Button
-      kind={kind}
+      {...button}
       icon={result === 'copied' ? Check : Copy}
       label={result ? t(result) : label}
       aria-live="polite"

@@ -4,6 +4,9 @@ import { lazyScreen } from '../../navigation/lazy-screen.tsx';
 declare global {
   interface ScreenParams {
     Settings: undefined;
+    Password: undefined;
+    TwoStep: undefined;
+    Devices: undefined;
   }
 }
 
@@ -14,6 +17,28 @@ export const settings: Feature = {
       path: 'settings',
       place: 'more',
       component: lazyScreen(async () => (await import('./settings-screen.tsx')).SettingsScreen),
+    },
+    {
+      name: 'Password',
+      path: 'settings/password',
+      place: 'dialog',
+      component: lazyScreen(async () => (await import('./password-screen.tsx')).PasswordScreen),
+    },
+    {
+      name: 'TwoStep',
+      path: 'settings/two-step',
+      place: 'dialog',
+      component: lazyScreen(
+        async () => (await import('../two-step/two-step-screen.tsx')).TwoStepScreen,
+      ),
+    },
+    {
+      name: 'Devices',
+      path: 'settings/devices',
+      place: 'more',
+      component: lazyScreen(
+        async () => (await import('../sessions/devices-screen.tsx')).DevicesScreen,
+      ),
     },
   ],
 };

@@ -5,24 +5,24 @@ import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { Button } from '../../ui/button.tsx';
 import { ConfirmSheet } from '../../ui/sheet.tsx';
-import { draftsOf } from '../compose/drafts.ts';
+import { countUnsentItems } from '../offline/unsent-items.ts';
 import { useStrings } from './strings.ts';
 
 export function SignOutButton() {
   const t = useStrings();
   const session = useSession();
   const { accounts } = useAccounts();
-  const [unsent, setUnsent] = useState(0);
+  const [unsentCount, setUnsentCount] = useState(0);
   const signOut = useAction(() => accounts.signOut());
 
-  async function signOutUnlessUnsent() {
-    const count = session.outbox.snapshot().length + (await draftsOf(session).all()).length;
+  async function handlePress() {
+    const count = await countUnsentItems(session);
     if (count === 0) signOut.run();
-    setUnsent(count);
+    setUnsentCount(count);
   }
 
-  function signOutAnyway() {
-    setUnsent(0);
+  function handleConfirm() {
+    setUnsentCount(0);
     signOut.run();
   }
 
@@ -32,16 +32,16 @@ export function SignOutButton() {
         icon={LogOut}
         label={t('signOut')}
         busy={signOut.busy}
-        onPress={() => void signOutUnlessUnsent()}
+        onPress={() => void handlePress()}
       />
-      {unsent > 0 && (
+      {unsentCount > 0 && (
         <ConfirmSheet
           destructive
           title={t('signOutTitle')}
-          message={t('unsent', { count: unsent })}
+          message={t('unsent', { count: unsentCount })}
           confirmLabel={t('signOut')}
-          onConfirm={signOutAnyway}
-          onClose={() => setUnsent(0)}
+          onConfirm={handleConfirm}
+          onClose={() => setUnsentCount(0)}
         />
       )}
     </>

@@ -1,27 +1,26 @@
+import { parseSetupLink } from '@standup/domain/setup-link';
 import * as v from 'valibot';
 import { useAccounts } from '../../data/accounts.ts';
 import { connect } from '../../data/connection.ts';
 import { useForm } from '../../data/use-form.ts';
 import { useDevice } from '../../device/device.ts';
 import { useNavigator, useParams } from '../../navigation/hooks.ts';
-import { Button } from '../../ui/button.tsx';
-import { Notice } from '../../ui/states.tsx';
+import { FormFooter } from '../../ui/form-sheet.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { Entrance } from './entrance.tsx';
 import { useStrings } from './strings.ts';
 
-const serverForm = (whenInvalid: string) =>
+const createServerSchema = (errorMessage: string) =>
   v.object({
     server: v.pipe(
       v.string(),
       v.trim(),
-      v.transform((typed) => (/^https?:\/\//i.test(typed) ? typed : `https://${typed}`)),
-      v.url(whenInvalid),
-      v.transform((address) => new URL(address).origin),
+      v.transform((input) => (/^https?:\/\//i.test(input) ? input : `https://${input}`)),
+      v.url(errorMessage),
     ),
   });
 
-/** A link only fills the address in. The person sees it, and decides where their password goes. */
+/** The `server` parameter only prefills the field, so the user confirms where the password goes. */
 export function ConnectScreen() {
   const t = useStrings();
   const navigation = useNavigator();
@@ -29,12 +28,14 @@ export function ConnectScreen() {
   const { ownServer } = useDevice();
   const [{ server }] = useParams('Connect');
   const form = useForm({
-    schema: serverForm(t('serverInvalid')),
+    schema: createServerSchema(t('serverInvalid')),
     initial: { server: ownServer ?? server ?? '' },
-    async onSubmit({ server: serverUrl }) {
+    async onSubmit({ server: link }) {
+      const { origin: serverUrl, searchParams } = new URL(link);
       await connect({ serverUrl }).checkHealth();
+      if (parseSetupLink(link)) return navigation.navigate('Setup', { link });
       await accounts.chooseServer(serverUrl);
-      navigation.popTo('SignIn');
+      navigation.popTo('SignIn', { invited: searchParams.get('invited') ?? undefined });
     },
     explain: () => t('serverUnreachable'),
   });
@@ -51,8 +52,7 @@ export function ConnectScreen() {
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      {form.failure !== undefined && <Notice tone="danger" message={form.failure} />}
-      <Button kind="primary" label={t('continue')} busy={form.busy} onPress={form.submit} />
+      <FormFooter form={form} submitLabel={t('continue')} />
     </Entrance>
   );
 }

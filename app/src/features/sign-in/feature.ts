@@ -1,9 +1,13 @@
 import type { Feature } from '../../navigation/feature.ts';
 import { lazyScreen } from '../../navigation/lazy-screen.tsx';
+import { SignInFollowUp } from './sign-in-follow-up.ts';
 
 declare global {
   interface ScreenParams {
-    SignIn: undefined;
+    /** `invited` is an invitee's address. It selects sign-in by code. */
+    SignIn: { invited?: string } | undefined;
+    /** On a phone, `link` is the setup link. A browser reads the link from its own URL. */
+    Setup: { link?: string } | undefined;
     Connect: { server?: string } | undefined;
   }
 }
@@ -22,5 +26,12 @@ export const signIn: Feature = {
       place: 'signed-out',
       component: lazyScreen(async () => (await import('./connect-screen.tsx')).ConnectScreen),
     },
+    {
+      name: 'Setup',
+      path: 'setup',
+      place: 'signed-out',
+      component: lazyScreen(async () => (await import('./setup-screen.tsx')).SetupScreen),
+    },
   ],
+  Background: SignInFollowUp,
 };

@@ -1,59 +1,66 @@
-import { passwordForm } from '@standup/contract/sign-in';
+import { useEffect, useState } from 'react';
 import { useAccounts } from '../../data/accounts.ts';
-import { isRefusal } from '../../data/failures.ts';
-import { useForm } from '../../data/use-form.ts';
-import { useDevice } from '../../device/device.ts';
-import { Button } from '../../ui/button.tsx';
-import { Notice } from '../../ui/states.tsx';
-import { TextField } from '../../ui/text-field.tsx';
+import { useParams } from '../../navigation/hooks.ts';
+import { ChallengeStep } from './challenge-step.tsx';
+import { CodeStep } from './code-step.tsx';
 import { ConnectScreen } from './connect-screen.tsx';
-import { Entrance } from './entrance.tsx';
-import { useStrings } from './strings.ts';
+import { PasswordStep } from './password-step.tsx';
+import { useSignInResult } from './use-sign-in.ts';
 
-export function SignInScreen() {
-  const t = useStrings();
-  const { ownServer } = useDevice();
-  const { accounts, serverUrl, ended } = useAccounts();
-  const form = useForm({
-    schema: passwordForm,
-    initial: { identifier: '', password: '' },
-    onSubmit: async (values) =>
-      accounts.signIn(await accounts.api.signIn.password({ ...values, ...accounts.delivery })),
-    explain: (error) => (isRefusal(error) ? undefined : t('unreachable')),
+interface FirstStep {
+  /** `reset` is a sign-in by code that then offers a new password. */
+  method: 'password' | 'code' | 'reset';
+  identifier: string;
+}
+
+function useCanSendCodes(): boolean | undefined {
+  const { accounts } = useAccounts();
+  const [canSendCodes, setCanSendCodes] = useState<boolean>();
+  useEffect(() => {
+    accounts.api.signIn.listChannels().then(
+      ({ channels }) => setCanSendCodes(channels.length > 0),
+      // A lost request must not hide the only method of a user who has no password.
+      () => setCanSendCodes(true),
+    );
+  }, [accounts]);
+  return canSendCodes;
+}
+
+function SignInSteps({ invitedAddress }: { invitedAddress: string | undefined }) {
+  const canSendCodes = useCanSendCodes();
+  const [step, setStep] = useState<FirstStep>({
+    method: invitedAddress ? 'code' : 'password',
+    identifier: invitedAddress ?? '',
+  });
+  const { challenge, clearChallenge, handleResult } = useSignInResult({
+    offersPassword: step.method === 'reset',
   });
 
-  if (!serverUrl) return <ConnectScreen />;
+  if (challenge)
+    return <ChallengeStep challenge={challenge} onResult={handleResult} onBack={clearChallenge} />;
+  if (step.method === 'password') {
+    return (
+      <PasswordStep
+        initialIdentifier={step.identifier}
+        canSendCodes={canSendCodes}
+        onResult={handleResult}
+        onUseCode={(method, identifier) => setStep({ method, identifier })}
+      />
+    );
+  }
   return (
-    <Entrance title={t('title')} lead={t('lead')}>
-      {ended && <Notice tone="warning" message={t(ended)} />}
-      <TextField
-        label={t('identifier')}
-        {...form.textField('identifier')}
-        autoComplete="username"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onSubmitEditing={form.submit}
-      />
-      <TextField
-        label={t('password')}
-        {...form.textField('password')}
-        secureTextEntry
-        autoComplete="current-password"
-        autoCapitalize="none"
-        enterKeyHint="go"
-        onSubmitEditing={form.submit}
-      />
-      {form.failure !== undefined && <Notice tone="danger" message={form.failure} />}
-      <Button kind="primary" label={t('submit')} busy={form.busy} onPress={form.submit} />
-      {!ownServer && (
-        <Button
-          small
-          kind="quiet"
-          label={t('changeServer', { host: new URL(serverUrl).host })}
-          onPress={() => void accounts.chooseServer(null)}
-        />
-      )}
-    </Entrance>
+    <CodeStep
+      purpose={step.method}
+      initialIdentifier={step.identifier}
+      onResult={handleResult}
+      onUsePassword={(identifier) => setStep({ method: 'password', identifier })}
+    />
   );
+}
+
+export function SignInScreen() {
+  const { serverUrl } = useAccounts();
+  const [{ invited }] = useParams('SignIn');
+  if (!serverUrl) return <ConnectScreen />;
+  return <SignInSteps key={`${serverUrl} ${invited}`} invitedAddress={invited} />;
 }

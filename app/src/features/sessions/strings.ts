@@ -1,0 +1,30 @@
+import { defineStrings } from '../../ui/define-strings.ts';
+
+export const useStrings = defineStrings('sessions', {
+  title: 'Signed-in devices',
+  lead: 'A device is signed out after 30 days without use, and 90 days after it signed in.',
+  thisDevice: 'This device',
+  otherDevices: 'Other devices',
+  noOtherDevices: 'You are not signed in anywhere else',
+  truncated: 'Showing the {{count}} most recently used.',
+  browserOnPlatform: '{{browser}} on {{platform}}',
+  appOnPlatform: 'Standup for {{platform}}',
+  unknownDevice: 'Unknown device',
+  signedInAgo: 'Signed in {{ago}}',
+  activeAgo: 'Last active {{ago}}',
+  activeRecently: 'Active in the last hour',
+  signOut: 'Sign out',
+  signOutDevice: 'Sign out {{device}}',
+  signOutOthers: 'Sign out all other devices',
+  signOutOthersTitle: 'Sign out all other devices?',
+  signOutDeviceTitle: 'Sign out {{device}}?',
+  signOutMessage: 'Anything unsent there goes out only after you sign in there again.',
+  signedOut: 'Signed out',
+  proofTitle: "First, confirm it's you",
+  proofByPassword: 'Enter your current password.',
+  proofByCode: 'We will send you a 6-digit code.',
+  proofUnavailable:
+    'You have no password, and this server cannot send you a code. Ask your organisation admin for a setup link.',
+  currentPassword: 'Current password',
+  confirm: 'Confirm',
+});

@@ -1,0 +1,31 @@
+import { defineStrings } from '../../ui/define-strings.ts';
+
+export const useStrings = defineStrings('twoStep', {
+  title: 'Two-step sign-in',
+  summary: 'Ask for a code from an authenticator app at every sign-in',
+  addStep: '1. Add Standup to your authenticator app',
+  addInstruction: 'Scan this code with the app, or enter the key in it.',
+  qrCode: 'QR code for your authenticator app',
+  copyKey: 'Copy key',
+  openAuthenticator: 'Open authenticator',
+  noAuthenticator: 'No authenticator app opened. Install one, or copy the key into it.',
+  confirmStep: '2. Enter the code that it shows',
+  turnOn: 'Turn on',
+  isOn: 'Two-step sign-in is on.',
+  recoveryCodes: 'Recovery codes',
+  recoveryCodeCount_zero: 'None left. Make new ones.',
+  recoveryCodeCount_one: '1 left',
+  recoveryCodeCount_other: '{{count}} left',
+  recoveryInstruction:
+    'Keep these recovery codes somewhere safe. Each signs you in once if you lose your authenticator. They are not shown again.',
+  copyCodes: 'Copy codes',
+  saveCodes: 'Save as a file',
+  saveFailed: 'The file could not be saved. Copy the codes instead.',
+  done: 'I have saved them',
+  turnOffTitle: 'Turn off two-step sign-in?',
+  turnOffInstruction: 'Enter a code to confirm. Your recovery codes will stop working too.',
+  turnOff: 'Turn off',
+  replaceTitle: 'New recovery codes',
+  replaceInstruction: 'Enter a code to confirm. Your old recovery codes will stop working.',
+  replace: 'Make new codes',
+});
