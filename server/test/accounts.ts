@@ -1,9 +1,6 @@
-import { TOTP } from 'otpauth';
 import { startSession } from '../src/features/sessions/service.ts';
 import type { TestServer } from './test-server.ts';
 import { createApiClient, PASSWORD } from './test-user.ts';
-
-export const TOTP_STEP = 30_000;
 
 let phoneCount = 0;
 
@@ -25,36 +22,6 @@ export async function createAccounts(server: TestServer, memberFields = {}) {
 /** Moves the stopped clock without running the sweeps. */
 export function advanceClock(server: TestServer, durationMs: number): void {
   server.clock.stoppedAt = server.clock.now() + durationMs;
-}
-
-export function listMessages(server: TestServer, address: string) {
-  return server.inbox.messages.filter(({ to }) => to === address);
-}
-
-export function extractCode(text: string): string {
-  return /\b\d{6}\b/.exec(text)[0];
-}
-
-export function getLatestCode(server: TestServer, address: string): string {
-  return extractCode(listMessages(server, address).at(-1).text);
-}
-
-export function getDifferentCode(code: string): string {
-  return code === '000000' ? '000001' : '000000';
-}
-
-export function generateTotpCode(server: TestServer, key: string, stepOffset = 0): string {
-  return new TOTP({ secret: key }).generate({
-    timestamp: server.clock.now() + stepOffset * TOTP_STEP,
-  });
-}
-
-/** Confirms with the previous step's code, which leaves the current step's code unused. */
-export async function enableTwoStep(server: TestServer, user) {
-  const { api } = server.createClient(user.id);
-  const { key } = await api.twoStep.start();
-  const { recoveryCodes } = await api.twoStep.confirm({ code: generateTotpCode(server, key, -1) });
-  return { key, recoveryCodes };
 }
 
 /** Resolves to the error's `code`, or to `OK` if `request` succeeds. */

@@ -3,11 +3,11 @@ import { parseSetupLink } from '@standup/domain/setup-link';
 import { describe, expect, test } from 'vitest';
 import {
   createAccounts,
-  enableTwoStep,
   getOutcome,
   listAuditEvents,
   sendWrongPasswords,
 } from '../../test/accounts.ts';
+import { enableTwoStep } from '../../test/sign-in-codes.ts';
 import { captureCommand } from '../../test/capture-command.ts';
 import { startSuiteServer } from '../../test/suite-server.ts';
 import { createApiClient } from '../../test/test-user.ts';

@@ -3,7 +3,7 @@ import { text as readText } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import * as v from 'valibot';
 import { expect, onTestFinished, test } from 'vitest';
-import { extractCode } from '../../test/accounts.ts';
+import { extractCode } from '../../test/sign-in-codes.ts';
 import { startTestServer } from '../../test/test-server.ts';
 import { createApiClient } from '../../test/test-user.ts';
 import { createCodeSender } from './code-sender.ts';

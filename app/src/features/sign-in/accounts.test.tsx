@@ -2,12 +2,10 @@ import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
-  createAccounts,
   enableTwoStep,
   generateTotpCode,
   getLatestCode,
-} from '../../../../server/test/accounts.ts';
-import { PASSWORD } from '../../../../server/test/test-user.ts';
+} from '../../../../server/test/sign-in-codes.ts';
 import {
   fillField,
   pressButton,
@@ -15,6 +13,12 @@ import {
   renderAppAs,
   server,
 } from '../../../test/render-app.tsx';
+
+const PASSWORD = 'seven otters on a raft';
+
+function createAccounts(memberFields = {}) {
+  return server.createOrganisation({ member: memberFields, admin: { role: 'admin' } });
+}
 
 const findHomeButton = () => screen.findByRole('button', { name: "Today's update" });
 
@@ -34,8 +38,9 @@ async function signInWithPassword(user) {
 }
 
 async function createSetupLink() {
-  const { member, admin } = await createAccounts(server, { password: null });
-  return (await admin.api.invitations.issueSetupLink({ id: member.id })).url;
+  const { member, admin } = await createAccounts();
+  const response = await admin.fetch(`/api/people/${member.id}/setup-link`, { method: 'POST' });
+  return (await response.json()).url;
 }
 
 test('Connect rejects text that is not an address', async () => {
@@ -45,7 +50,8 @@ test('Connect rejects text that is not an address', async () => {
 });
 
 test('a password sign-in keeps the token in the secure store only', async () => {
-  const device = await signInWithPassword((await createAccounts(server)).member);
+  const { member } = await createAccounts({ password: PASSWORD });
+  const device = await signInWithPassword(member);
   await findHomeButton();
 
   const token = await device.secureStore.get('session-token');
@@ -54,7 +60,7 @@ test('a password sign-in keeps the token in the secure store only', async () => 
 });
 
 test('a recovery code answers the two-step challenge', async () => {
-  const { member } = await createAccounts(server);
+  const { member } = await createAccounts({ password: PASSWORD });
   const { recoveryCodes } = await enableTwoStep(server, member);
   await signInWithPassword(member);
 
@@ -66,12 +72,13 @@ test('a recovery code answers the two-step challenge', async () => {
 });
 
 test('a pasted invitation link leads through a code to the password offer', async () => {
-  const { member } = await createAccounts(server, { password: null });
-  await connectTo(`${server.url}/sign-in?invited=${encodeURIComponent(member.phone)}`);
+  const phone = '+447400123456';
+  await createAccounts({ phone });
+  await connectTo(`${server.url}/sign-in?invited=${encodeURIComponent(phone)}`);
 
   await pressButton('Send code');
   await screen.findByText('Check your phone');
-  await fillField('6-digit code', getLatestCode(server, member.phone));
+  await fillField('6-digit code', getLatestCode(server, phone));
   await pressButton('Verify');
 
   expect(await screen.findByLabelText('New password')).toBeOnTheScreen();
@@ -95,7 +102,7 @@ test('Connect accepts a pasted setup link', async () => {
 });
 
 test("the otpauth link's secret turns two-step on", async () => {
-  await renderAppAs((await createAccounts(server)).member, { path: 'settings' });
+  await renderAppAs((await createAccounts()).member, { path: 'settings' });
 
   fireEvent.press(await screen.findByRole('switch', { name: /Two-step sign-in/ }));
   await pressButton('Open authenticator');
@@ -107,16 +114,26 @@ test("the otpauth link's secret turns two-step on", async () => {
 });
 
 test('the device list shows this device', async () => {
-  await renderAppAs((await createAccounts(server)).member, { path: 'settings/devices' });
+  await renderAppAs((await createAccounts()).member, { path: 'settings/devices' });
 
   expect(await screen.findByText('You are not signed in anywhere else')).toBeOnTheScreen();
 });
 
 test('signing out removes the token from the secure store', async () => {
-  const device = await renderAppAs((await createAccounts(server)).member, { path: 'settings' });
+  const device = await renderAppAs((await createAccounts()).member, { path: 'settings' });
 
   await pressButton('Sign out');
 
   await screen.findByLabelText('Work email or phone');
   expect(device.secureStore.entries.size).toBe(0);
+});
+
+test("an admin issues a setup link from a person's details", async () => {
+  const { member, admin } = await createAccounts();
+  await renderAppAs(admin, { path: `admin/people?person=${member.id}` });
+
+  await pressButton('Issue setup link');
+  await pressButton('Issue link');
+
+  expect(await screen.findByLabelText('QR code of the setup link')).toBeOnTheScreen();
 });

@@ -6,13 +6,12 @@ import {
   advanceClock,
   countOutcomes,
   createAccounts,
-  enableTwoStep,
   getOutcome,
   listAuditEvents,
-  listMessages,
   openDeviceSession,
   sendWrongPasswords,
 } from '../../../test/accounts.ts';
+import { enableTwoStep, listMessages } from '../../../test/sign-in-codes.ts';
 import { countStatements } from '../../../test/count-statements.ts';
 import { replaceSender } from '../../../test/replace-sender.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';

@@ -3,10 +3,10 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import {
   advanceClock,
   createAccounts,
-  enableTwoStep,
   getOutcome,
   openDeviceSession,
 } from '../../../test/accounts.ts';
+import { enableTwoStep } from '../../../test/sign-in-codes.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
 import { createApiClient, PASSWORD } from '../../../test/test-user.ts';
 

@@ -3,12 +3,10 @@ import { describe, expect, test } from 'vitest';
 import {
   advanceClock,
   createAccounts,
-  enableTwoStep,
-  getLatestCode,
   getOutcome,
-  listMessages,
   openDeviceSession,
 } from '../../../test/accounts.ts';
+import { enableTwoStep, getLatestCode, listMessages } from '../../../test/sign-in-codes.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
 import { createApiClient, PASSWORD } from '../../../test/test-user.ts';
 

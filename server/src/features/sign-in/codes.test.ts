@@ -4,12 +4,10 @@ import {
   advanceClock,
   countOutcomes,
   createAccounts,
-  getDifferentCode,
-  getLatestCode,
   getOutcome,
-  listMessages,
   sendWrongPasswords,
 } from '../../../test/accounts.ts';
+import { getDifferentCode, getLatestCode, listMessages } from '../../../test/sign-in-codes.ts';
 import { replaceSender } from '../../../test/replace-sender.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
 import { createApiClient } from '../../../test/test-user.ts';

@@ -2,12 +2,10 @@ import { describe, expect, test, vi } from 'vitest';
 import {
   countOutcomes,
   createAccounts,
-  enableTwoStep,
-  getDifferentCode,
-  getLatestCode,
   getOutcome,
   sendWrongPasswords,
 } from '../../../test/accounts.ts';
+import { enableTwoStep, getDifferentCode, getLatestCode } from '../../../test/sign-in-codes.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
 import { createApiClient, PASSWORD } from '../../../test/test-user.ts';
 import { createWrongPasswordError } from './errors.ts';

@@ -2,14 +2,13 @@ import { parseSetupLink } from '@standup/domain/setup-link';
 import { sql } from 'kysely';
 import { pino } from 'pino';
 import { beforeAll, expect, test, vi } from 'vitest';
+import { createAccounts, getOutcome } from '../../../test/accounts.ts';
 import {
-  createAccounts,
   enableTwoStep,
   extractCode,
   generateTotpCode,
   getLatestCode,
-  getOutcome,
-} from '../../../test/accounts.ts';
+} from '../../../test/sign-in-codes.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
 import { createApiClient, PASSWORD } from '../../../test/test-user.ts';
 

@@ -5,11 +5,10 @@ import {
   advanceClock,
   countOutcomes,
   createAccounts,
-  getDifferentCode,
-  getLatestCode,
   getOutcome,
   sendWrongPasswords,
 } from '../../../test/accounts.ts';
+import { getDifferentCode, getLatestCode } from '../../../test/sign-in-codes.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
 import { createApiClient, PASSWORD } from '../../../test/test-user.ts';
 

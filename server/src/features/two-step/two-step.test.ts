@@ -1,15 +1,8 @@
 import { parseSetupLink } from '@standup/domain/setup-link';
 import { MINUTE } from '@standup/domain/time';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import {
-  advanceClock,
-  countOutcomes,
-  createAccounts,
-  enableTwoStep,
-  generateTotpCode,
-  getLatestCode,
-  getOutcome,
-} from '../../../test/accounts.ts';
+import { advanceClock, countOutcomes, createAccounts, getOutcome } from '../../../test/accounts.ts';
+import { enableTwoStep, generateTotpCode, getLatestCode } from '../../../test/sign-in-codes.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
 import { createApiClient, PASSWORD } from '../../../test/test-user.ts';
 

@@ -2,7 +2,8 @@ import { HOUR } from '@standup/domain/time';
 import { setPassword } from '../../../src/features/sign-in/passwords.ts';
 import { createToken } from '../../../src/features/sign-in/tokens.ts';
 import { removeTwoStep } from '../../../src/features/two-step/service.ts';
-import { advanceClock, enableTwoStep, generateTotpCode, getLatestCode } from '../../accounts.ts';
+import { advanceClock } from '../../accounts.ts';
+import { enableTwoStep, generateTotpCode, getLatestCode } from '../../sign-in-codes.ts';
 import { PASSWORD } from '../../test-user.ts';
 import { type AccessRules, ANYONE, SIGNED_IN } from '../fixture.ts';
 
