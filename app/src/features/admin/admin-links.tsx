@@ -66,6 +66,14 @@ export function AdminLinks({ counts }: Pick<Overview, 'counts'>) {
     Locations: counts.locations,
   };
 
+  function openScreen(screen: (typeof LINK_GROUPS)[number]['links'][number]['screen']) {
+    if (screen === 'Timesheet' || screen === 'Leave') {
+      navigation.navigate(screen, { of: 'organisation' });
+    } else {
+      navigation.navigate(screen);
+    }
+  }
+
   return (
     <Row wrap gap={24} align="flex-start">
       {LINK_GROUPS.map(({ title, links }) => (
@@ -83,7 +91,7 @@ export function AdminLinks({ counts }: Pick<Overview, 'counts'>) {
                       {countsByScreen[screen]?.toLocaleString('en')}
                     </Text>
                   }
-                  onPress={() => navigation.navigate(screen)}
+                  onPress={() => openScreen(screen)}
                 />
               ))}
             </RowGroup>

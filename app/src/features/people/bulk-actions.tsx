@@ -1,7 +1,4 @@
 import type { PeopleMove } from '@standup/contract/people';
-import Clock from 'lucide-react-native/icons/clock';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../data/session.ts';
@@ -34,15 +31,9 @@ export function BulkActions({ userIds, onDone }: { userIds: string[]; onDone: ()
 
   return (
     <Row wrap>
+      <Button {...buttonProps} label={shiftText('setShift')} onPress={() => setSheet('shift')} />
       <Button
         {...buttonProps}
-        icon={Clock}
-        label={shiftText('setShift')}
-        onPress={() => setSheet('shift')}
-      />
-      <Button
-        {...buttonProps}
-        icon={Users}
         label={t('team')}
         aria-label={t('moveToTeam')}
         onPress={() => setSheet('team')}
@@ -50,7 +41,6 @@ export function BulkActions({ userIds, onDone }: { userIds: string[]; onDone: ()
       {locationOptions.length > 0 && (
         <Button
           {...buttonProps}
-          icon={MapPin}
           label={t('location')}
           aria-label={t('moveToLocation')}
           onPress={() => setSheet('location')}

@@ -1,6 +1,7 @@
 import type { Person } from '@standup/contract/people';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Table2 from 'lucide-react-native/icons/table-2';
 import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';
 import { useScreenQuery } from '../../data/use-screen-query.ts';
@@ -58,6 +59,12 @@ function PersonSections({ person }: { person: Person }) {
       {active && <PersonShifts person={person} />}
       {active && <AccountAccess userId={id} name={name} />}
       <RowGroup>
+        <ListRow
+          chevron
+          title={t('timesheet')}
+          leading={<Icon glyph={Table2} />}
+          onPress={() => navigation.push('Timesheet', { person: id })}
+        />
         <ListRow
           chevron
           title={t('history')}

@@ -10,7 +10,7 @@ const NO_HOLIDAYS = { holidayCountry: null, holidayRegion: null };
 test.each([
   ["Changed Example's plan from pro to basic", (api) => api.organisation.update({ plan: 'basic' })],
   [
-    'Invited Asha (asha@example.com) with the role member',
+    'Invited Asha (asha@example.com) as member',
     (api) => api.people.invite({ name: 'Asha', email: 'asha@example.com' }),
   ],
   [

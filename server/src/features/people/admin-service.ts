@@ -36,7 +36,7 @@ export function invitePerson(outer: ActorScope, input: Invitee) {
     );
     const { id, name, email, phone, role } = reachable(added);
 
-    const summary = `Invited ${name} (${email ?? phone}) with the role ${role}`;
+    const summary = `Invited ${name} (${email ?? phone}) as ${role}`;
     await audit(scope, { action: 'person.invited', summary, subjectId: id });
     await syncLeadership(scope, { id, ledTeams: [] }, invitee);
     await sendInvitations(scope, [id]);
