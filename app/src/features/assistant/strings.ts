@@ -2,7 +2,7 @@ import { defineStrings } from '../../ui/define-strings.ts';
 
 export const useStrings = defineStrings('assistant', {
   title: 'Assistant',
-  welcome: 'Ask about your work and your team',
+  welcome: 'Ask about your work or team',
   welcomeDetail: 'Answers use only what you can already see in this app.',
   suggestions: 'Suggested questions',
   conversation: 'Conversation',
@@ -15,12 +15,12 @@ export const useStrings = defineStrings('assistant', {
   clearWarning: 'Your questions and their answers will be deleted on every device.',
   confirmClear: 'Delete history',
 
-  openHome: 'Open Home',
-  openBoard: 'Open team board',
-  openTasks: 'Open tasks',
-  openBlockers: 'Open blockers',
-  openLeaderboard: 'Open leaderboard',
-  openTimesheet: 'Open timesheet',
-  openLeave: 'Open leave',
-  openUpdate: 'Open update',
+  openHome: 'View Home',
+  openBoard: 'View team board',
+  openTasks: 'View tasks',
+  openBlockers: 'View blockers',
+  openLeaderboard: 'View leaderboard',
+  openTimesheet: 'View timesheet',
+  openLeave: 'View leave',
+  openUpdate: 'View update',
 });

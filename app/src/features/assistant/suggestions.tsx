@@ -54,7 +54,6 @@ export function SuggestionChips({ suggestions, disabled, onAsk }: Props) {
       horizontal
       role="group"
       aria-label={t('suggestions')}
-      showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.chipScroller}
       contentContainerStyle={styles.chips}

@@ -5,7 +5,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useFailureMessage } from '../../data/strings.ts';
@@ -56,13 +56,14 @@ export function ActiveGame({ game }: { game: DailyGame }) {
     return t('cellsLeft', { count: CELL_COUNT - shapes.length });
   }
 
+  if (!progress.isRestored) return <View style={styles.gridPlaceholder} />;
   return (
     <Column gap={12}>
       <PuzzleGrid
         puzzle={game.puzzle}
         cells={progress.cells}
         violations={visibleViolations}
-        onChangeCell={progress.isRestored ? progress.setCell : undefined}
+        onChangeCell={progress.setCell}
       />
       <Text
         preset="secondary"
@@ -107,4 +108,7 @@ export function ActiveGame({ game }: { game: DailyGame }) {
   );
 }
 
-const styles = StyleSheet.create({ control: { flex: 1 } });
+const styles = StyleSheet.create({
+  gridPlaceholder: { width: '100%', aspectRatio: 1 },
+  control: { flex: 1 },
+});

@@ -1,5 +1,6 @@
 import { MINUTE } from '@standup/domain/time';
 import { XP } from '@standup/domain/vocabulary';
+import { StyleSheet } from 'react-native';
 import { KEPT } from '../../data/cache.ts';
 import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';
@@ -7,7 +8,9 @@ import { useScreenQuery } from '../../data/use-screen-query.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { formatDate } from '../../ui/dates.ts';
 import { Screen } from '../../ui/screen.tsx';
+import { Column } from '../../ui/stack.tsx';
 import { Bone } from '../../ui/states.tsx';
+import { useLayout } from '../../ui/use-layout.ts';
 import { ActiveGame } from './active-game.tsx';
 import { GameRules } from './game-rules.tsx';
 import { SolvedGame } from './solved-game.tsx';
@@ -25,26 +28,33 @@ export function GameScreen() {
     refetchInterval: MINUTE,
   });
   const isUnsolved = query.data?.solution === null;
+  const hasTwoColumns = useLayout().wide && isUnsolved;
 
   return (
     <Screen
       title={t('title')}
       subtitle={query.data && formatDate(query.data.date, 'long')}
       actions={isUnsolved && <Badge tone="streak" label={t('reward', { xp: XP.game })} />}
-      maxWidth={MAX_GRID_WIDTH}
+      maxWidth={hasTwoColumns ? 2 * MAX_GRID_WIDTH : MAX_GRID_WIDTH}
     >
       <Loaded query={query} skeleton={<Bone height={340} />}>
         {(game) =>
           game.solution ? (
             <SolvedGame puzzle={game.puzzle} solution={game.solution} />
           ) : (
-            <>
-              <ActiveGame key={game.date} game={game} />
-              <GameRules />
-            </>
+            <Column gap={24} style={hasTwoColumns && styles.twoColumns}>
+              <Column grow={hasTwoColumns}>
+                <ActiveGame key={game.date} game={game} />
+              </Column>
+              <Column grow={hasTwoColumns}>
+                <GameRules />
+              </Column>
+            </Column>
           )
         }
       </Loaded>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ twoColumns: { flexDirection: 'row' } });

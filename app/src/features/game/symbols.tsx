@@ -2,7 +2,7 @@ import type { Link, Shape } from '@standup/domain/puzzle';
 import Circle from 'lucide-react-native/icons/circle';
 import Diamond from 'lucide-react-native/icons/diamond';
 import Equal from 'lucide-react-native/icons/equal';
-import EqualNot from 'lucide-react-native/icons/equal-not';
+import X from 'lucide-react-native/icons/x';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { themedStyles, useColors } from '../../ui/theme.ts';
 import { radius } from '../../ui/tokens.ts';
@@ -31,7 +31,7 @@ interface LinkSymbolProps {
 export function LinkSymbol({ relation, style }: LinkSymbolProps) {
   const colors = useColors();
   const styles = useStyles();
-  const Sign = relation === 'same' ? Equal : EqualNot;
+  const Sign = relation === 'same' ? Equal : X;
   return (
     <View aria-hidden style={[styles.link, style]}>
       <Sign size={13} color={colors.text} strokeWidth={2.5} />

@@ -46,7 +46,7 @@ export function EntryRow({ entry, isOwn }: { entry: LeaderboardEntry; isOwn: boo
           {streakText !== null && (
             <Row gap={4}>
               <Icon glyph={Flame} size={14} color="flame" />
-              <Text preset="secondary" color="textMuted" tabular>
+              <Text preset="secondary" color="textMuted">
                 {streakText}
               </Text>
             </Row>

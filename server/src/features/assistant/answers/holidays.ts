@@ -1,8 +1,20 @@
-import { addDays, type DateRange, datesIn, daysBetween } from '@standup/domain/calendar-date';
+import {
+  addDays,
+  type DateRange,
+  datesIn,
+  daysBetween,
+  weekOf,
+} from '@standup/domain/calendar-date';
 import { dutyOn } from '@standup/domain/schedule';
 import { getSingleDay } from '../matcher/date-resolvers.ts';
 import { splitIntoWords } from '../matcher/words.ts';
-import { type Answer, type AnswerRequest, checkPeriod, loadUserSchedule } from './request.ts';
+import {
+  type Answer,
+  type AnswerRequest,
+  checkPeriod,
+  createTimesheetLink,
+  loadUserSchedule,
+} from './request.ts';
 import { formatCount, formatDay, formatList, formatPeriod } from './wording.ts';
 
 const MAX_DAYS = 366;
@@ -40,7 +52,10 @@ async function describeNextHoliday(request: AnswerRequest): Promise<Answer> {
     holidayNameWords.length > 0 ? `${holiday.name} is` : `Your next holiday is ${holiday.name}`;
   const daysAhead = daysBetween(today, holiday.date);
   const countdown = daysAhead > 1 ? `, in ${daysAhead} days` : '';
-  return { lines: [`${subject} ${formatPeriod(getSingleDay(holiday.date), today)}${countdown}.`] };
+  return {
+    lines: [`${subject} ${formatPeriod(getSingleDay(holiday.date), today)}${countdown}.`],
+    link: createTimesheetLink(weekOf(holiday.date)),
+  };
 }
 
 export async function answerNextHoliday(request: AnswerRequest): Promise<Answer> {

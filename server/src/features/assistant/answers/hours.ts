@@ -1,7 +1,13 @@
 import { weekOf } from '@standup/domain/calendar-date';
 import { LIMITS } from '@standup/domain/limits';
 import { getTimesheet } from '../../timesheets/service.ts';
-import { type Answer, type AnswerRequest, checkPeriod, getElapsedPart } from './request.ts';
+import {
+  type Answer,
+  type AnswerRequest,
+  checkPeriod,
+  createTimesheetLink,
+  getElapsedPart,
+} from './request.ts';
 import { formatCount, formatList, formatPeriod } from './wording.ts';
 
 export async function answerMyHours(request: AnswerRequest): Promise<Answer> {
@@ -23,5 +29,5 @@ export async function answerMyHours(request: AnswerRequest): Promise<Answer> {
     .filter(([, dayCount]) => dayCount > 0)
     .map(([label, dayCount]) => `${label}: ${formatCount(dayCount, 'day')}`);
   const heading = `Your timesheet has ${formatCount(totals.hours, 'hour')} ${formatPeriod(period, today)}`;
-  return { lines: formatList(heading, items), link: { screen: 'Timesheet' } };
+  return { lines: formatList(heading, items), link: createTimesheetLink(period) };
 }

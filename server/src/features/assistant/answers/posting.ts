@@ -2,12 +2,19 @@ import type { Board, BoardRow } from '@standup/contract/board';
 import type { TimesheetDay } from '@standup/contract/timesheets';
 import type { BoardGroup } from '@standup/domain/board-group';
 import { type DateRange, datesIn } from '@standup/domain/calendar-date';
-import { leads, mayOverseeTeam } from '@standup/domain/permissions';
+import { leads } from '@standup/domain/permissions';
 import { getBoard } from '../../board/service.ts';
 import { getTimesheet } from '../../timesheets/service.ts';
 import { getSingleDay } from '../matcher/date-resolvers.ts';
 import type { Team } from '../matcher/parse-question.ts';
-import { type Answer, type AnswerRequest, checkPeriod, getElapsedPart } from './request.ts';
+import {
+  type Answer,
+  type AnswerRequest,
+  canOverseeTeam,
+  checkPeriod,
+  createTimesheetLink,
+  getElapsedPart,
+} from './request.ts';
 import {
   formatDay,
   formatList,
@@ -89,7 +96,7 @@ async function answerPosting(request: AnswerRequest, selection: Selection): Prom
   const periodAnswer = checkPeriod(period, today, MAX_DAYS);
   if (periodAnswer) return periodAnswer;
 
-  const teams = request.teams.filter(({ id }) => mayOverseeTeam(actor, { id, orgId: actor.orgId }));
+  const teams = request.teams.filter(({ id }) => canOverseeTeam(request, id));
   const isAboutSelf = has('self') && !has('who', 'team', 'person');
   if (isAboutSelf || teams.length === 0) {
     const lines = await describeUser(request, actor.id, period);
@@ -99,7 +106,7 @@ async function answerPosting(request: AnswerRequest, selection: Selection): Prom
           ? 'Name a team to get its list.'
           : "The team's list is only for your lead.",
       );
-    return { lines, link: { screen: 'Timesheet' } };
+    return { lines, link: createTimesheetLink(period) };
   }
 
   const lines: string[] = [];

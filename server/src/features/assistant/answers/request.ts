@@ -1,5 +1,6 @@
 import type { ScreenLink } from '@standup/contract/assistant';
 import { type CalendarDate, type DateRange, daysBetween } from '@standup/domain/calendar-date';
+import { mayOverseeTeam } from '@standup/domain/permissions';
 import type { ActorScope } from '../../../http/context.ts';
 import { reachable } from '../../../refusal.ts';
 import { loadSchedules } from '../../schedules/service.ts';
@@ -20,6 +21,15 @@ export interface Answer {
 export async function loadUserSchedule(scope: ActorScope, userId: string, range: DateRange) {
   const [schedule] = await loadSchedules(scope, [userId], range);
   return reachable(schedule);
+}
+
+/** `teamId` must be one of the request's teams, which are all in the actor's organisation. */
+export function canOverseeTeam({ scope: { actor } }: AnswerRequest, teamId: string): boolean {
+  return mayOverseeTeam(actor, { id: teamId, orgId: actor.orgId });
+}
+
+export function createTimesheetLink({ from, to }: DateRange): ScreenLink {
+  return { screen: 'Timesheet', params: { of: 'me', from, to } };
 }
 
 /** The part of `period` that is not after `today`. */

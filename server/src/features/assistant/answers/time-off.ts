@@ -1,13 +1,17 @@
-import { boardGroupOf } from '@standup/domain/board-group';
 import { addDays, type CalendarDate, type DateRange, datesIn } from '@standup/domain/calendar-date';
-import { standingOf } from '@standup/domain/day-record';
 import { maySeeAttendance } from '@standup/domain/permissions';
 import { LOOKAHEAD_DAYS, nextWorkingDay } from '@standup/domain/schedule';
 import { workDayOn } from '@standup/domain/work-day';
 import type { ActorScope } from '../../../http/context.ts';
 import { loadSchedules } from '../../schedules/service.ts';
 import { getSingleDay } from '../matcher/date-resolvers.ts';
-import { type Answer, type AnswerRequest, checkPeriod, loadUserSchedule } from './request.ts';
+import {
+  type Answer,
+  type AnswerRequest,
+  canOverseeTeam,
+  checkPeriod,
+  loadUserSchedule,
+} from './request.ts';
 import {
   formatDay,
   formatList,
@@ -31,18 +35,18 @@ interface TimeOff extends DateRange {
 
 /** A teammate learns that the user is off. The reason needs the permission for attendance. */
 function findTimeOff(
-  { actor, now }: ActorScope,
+  { actor }: ActorScope,
   schedule: UserSchedule,
   date: CalendarDate,
 ): TimeOff | null {
   const day = workDayOn(schedule, date);
-  const record = standingOf(schedule, day, now);
   const halfDay = day.leave?.part === 'full' ? undefined : day.leave?.part;
-  const isOff = boardGroupOf(record) === 'off' || halfDay !== undefined;
-  if (!isOff || record.kind === 'outside_employment') return null;
+  const isOff = day.shift === null || halfDay !== undefined;
+  if (!isOff || day.plan.kind === 'outside_employment') return null;
 
   const { userId, orgId } = schedule;
-  const canSeeReason = maySeeAttendance(actor, { userId, orgId, teamId: record.teamId });
+  const { teamId } = schedule.recorded[date] ?? schedule;
+  const canSeeReason = maySeeAttendance(actor, { userId, orgId, teamId });
   const detail = [halfDay, canSeeReason && formatOffReason(day)].filter(Boolean).join(', ');
   return { ...getSingleDay(date), isFullDay: !halfDay, detail };
 }
@@ -139,11 +143,15 @@ export async function answerWhoIsOff(request: AnswerRequest): Promise<Answer> {
   };
   const periodAnswer = checkPeriod(period, today, MAX_DAYS);
   if (periodAnswer) return periodAnswer;
-  if (teams.length === 0) return { lines: ['You are not in a team yet.'] };
-  if (!has('person'))
-    return { lines: await describeTeams(request, period), link: { screen: 'Leave' } };
+  if (!teams[0]) return { lines: ['You are not in a team yet.'] };
+
+  const teamId = namedPeople[0]?.teamId ?? teams[0].id;
+  const link: Answer['link'] = canOverseeTeam(request, teamId)
+    ? { screen: 'Leave', params: { of: teamId } }
+    : undefined;
+  if (!has('person')) return { lines: await describeTeams(request, period), link };
 
   const lines: string[] = [];
   for (const { id } of namedPeople) lines.push(...(await describePerson(request, id, period)));
-  return lines.length > 0 ? { lines, link: { screen: 'Leave' } } : { lines: [NAME_NOT_FOUND] };
+  return lines.length > 0 ? { lines, link } : { lines: [NAME_NOT_FOUND] };
 }

@@ -4,13 +4,20 @@ import {
   datesIn,
   SATURDAY,
   weekdayOf,
+  weekOf,
 } from '@standup/domain/calendar-date';
 import type { Shift } from '@standup/domain/shift';
 import { type WorkDay, workDayOn } from '@standup/domain/work-day';
 import { presentDuty } from '../../schedules/present.ts';
 import { getSingleDay } from '../matcher/date-resolvers.ts';
 import { describeMissingHoliday, findNextHoliday } from './holidays.ts';
-import { type Answer, type AnswerRequest, checkPeriod, loadUserSchedule } from './request.ts';
+import {
+  type Answer,
+  type AnswerRequest,
+  checkPeriod,
+  createTimesheetLink,
+  loadUserSchedule,
+} from './request.ts';
 import {
   formatCount,
   formatDay,
@@ -102,7 +109,10 @@ async function describeNextDay(request: AnswerRequest): Promise<Answer> {
 
   const sentence = `Your next ${filter.singular} is ${formatPeriod(getSingleDay(day.date), today)}`;
   const detail = day.shift ? formatShift(day.shift) : formatOffReason(day);
-  return { lines: [`${formatWithDetails(sentence, [detail])}.`] };
+  return {
+    lines: [`${formatWithDetails(sentence, [detail])}.`],
+    link: createTimesheetLink(weekOf(day.date)),
+  };
 }
 
 async function describePeriod(request: AnswerRequest, period: DateRange): Promise<Answer> {
@@ -111,7 +121,7 @@ async function describePeriod(request: AnswerRequest, period: DateRange): Promis
   if (periodAnswer) return periodAnswer;
 
   const days = await listWorkDays(request, period);
-  const link: Answer['link'] = days.some(({ leave }) => leave) ? { screen: 'Leave' } : undefined;
+  const link = createTimesheetLink(days.length === 1 ? weekOf(period.from) : period);
   if (days.length === 1) return { lines: days.map((day) => describeDay(request, day)), link };
 
   const { singular, plural, matches } = getDayFilter(request);

@@ -15,6 +15,7 @@ const MODIFIERS = 'this coming|this|current|coming|upcoming|next|following|last|
 const MODIFIER = `(?:(?<modifier>${MODIFIERS}) )?`;
 const WEEKDAY = `(?<weekday>${WEEKDAYS.join('|')})`;
 const MONTH = `(?<month>${MONTH_WORDS.join('|')})`;
+const DAY_OF_MONTH = '(?<day>\\d\\d?)(?:st|nd|rd|th)';
 const ORDINAL = `(?<ordinal>[1-5](?:st|nd|rd|th)|${ORDINALS.join('|')}|last(?= \\w+ (?:of|in) ))`;
 
 export type DatePhrase = [pattern: string, resolve: Resolver];
@@ -22,7 +23,7 @@ export type DatePhrase = [pattern: string, resolve: Resolver];
 /** Tried before chrono-node, which would read a part of each as a single day. */
 export const COUNTED_PHRASES: DatePhrase[] = [
   [
-    `(?<modifier>${MODIFIERS}|within) (?<count>[1-9]\\d{0,2}|few|${COUNTS.join('|')}) (?<unit>days|weeks|months)`,
+    `(?<modifier>${MODIFIERS}|within) (?<count>[1-9]\\d{0,2}|few|couple of|${COUNTS.join('|')}) (?<unit>days|weeks|months)`,
     resolveRollingPeriod,
   ],
   [`${MODIFIER}fortnight`, resolveRollingPeriod],
@@ -38,6 +39,7 @@ export const NAMED_PHRASES: DatePhrase[] = [
   ['day before yesterday', createDayResolver(-2)],
   ['tomorrow', createDayResolver(1)],
   ['yesterday|last night', createDayResolver(-1)],
+  [`${WEEKDAY} (?:the )?${DAY_OF_MONTH}`, resolveDayOfMonth],
   [`${WEEKDAY} (?:of )?(?<modifier>${MODIFIERS}) week`, resolveWeekdayOfWeek],
   [`(?<modifier>${MODIFIERS}) week (?:on |'s )?${WEEKDAY}`, resolveWeekdayOfWeek],
   [`(?<weekLater>next to next|a week on) ${WEEKDAY}`, resolveWeekday],
@@ -49,6 +51,6 @@ export const NAMED_PHRASES: DatePhrase[] = [
     `(?:end of (?:the )?)?${MODIFIER}(?<unit>weekend|week|month|quarter|year)(?: end)?|eow`,
     resolveCalendarPeriod,
   ],
-  ['(?<day>\\d\\d?)(?:st|nd|rd|th)(?! place| position| rank)', resolveDayOfMonth],
+  [`${DAY_OF_MONTH}(?! place| position| rank)`, resolveDayOfMonth],
   ['(?<year>20\\d\\d)', ({ year }) => ({ from: `${year}-01-01`, to: `${year}-12-31` })],
 ];

@@ -48,7 +48,8 @@ export const resolveRollingPeriod: Resolver = (
   { modifier, count = '', unit },
   { today, direction },
 ) => {
-  const unitCount = count === 'few' ? 3 : Number(count) || COUNTS.indexOf(count) + 1;
+  const unitCount =
+    { few: 3, 'couple of': 2 }[count] ?? (Number(count) || COUNTS.indexOf(count) + 1);
   const dayCount = unit ? unitCount * ({ days: 1, weeks: 7 }[unit] ?? 30) : 14;
   const isPast = getOffset(modifier) === 0 ? direction === 'past' : getOffset(modifier) < 0;
   return isPast

@@ -1,179 +1,183 @@
 import type { Intent } from '@standup/contract/assistant';
-import type { HasConcept } from './concepts.ts';
 
-interface IntentRule {
+/**
+ * Maps an example question to a pattern of concepts. In `who leave|off -self`, a question needs
+ * `who`, one of `leave` and `off`, and no `self`.
+ */
+export type Patterns = Record<string, string>;
+
+export interface IntentRule {
   intent: Intent;
-  /** Evidence that is enough even when the question has unrecognised words. */
-  isCertain(has: HasConcept): boolean;
-  /** Evidence that counts only when every word is recognised: "what's due", but not "rent due". */
-  isLikely(has: HasConcept): boolean;
+  /** These match whatever other words the question has. */
+  strong: Patterns;
+  /** These do not match a question with an unknown subject: "what's due", but not "my rent due". */
+  weak: Patterns;
 }
 
-const isAboutOthers = (has: HasConcept) => has('person', 'who', 'team');
+/** Concepts that several rules share. Each may use the ones above it. */
+export const COMPOUND_CONCEPTS = {
+  others: ['person|who|team'],
+  lateness: [
+    'late|onTime',
+    'after|missed deadline|cutoff',
+    'who negation deadline -standup',
+    'after clockTime|number',
+    'who standup after -negation -pending',
+  ],
+  posting: ['standup', 'status sent|who|lateness', 'who said|sent negation|pending'],
+  postingDuty: ['standup|cutoff when|must|due|deadline|cutoff -others -past -missed -after'],
+  timeOff: ['leave|off|absent|sick'],
+  anyHoliday: ['holiday|publicHoliday|festival'],
+};
 
-const isAboutPosting = (has: HasConcept) => has('standup') || (has('status') && has('sent', 'who'));
+/** These get the fallback, before any rule is tried. */
+export const OUT_OF_SCOPE: Patterns = {
+  'move my task to done': 'imperative',
+  'I will be late today': 'statement',
+  'how is XP calculated': 'explanation',
+  'do I get paid for holidays': 'offTopic',
+  'can I have Friday off': 'request off|leave -others -next',
+  'give me 100 XP': 'xp|score number -yesNo -count -what -when -who',
+  'how many holidays do I have left': 'holiday self pending -others',
+  'how much leave is remaining': 'leave|sick|off pending -others',
+  'how many sick days do I get': 'leave|sick count -others -past',
+  "what are Tom's tasks": 'person possessive task|workload|timesheet|hours -standup',
+  'who has overdue tasks': 'others task|workload|timesheet|hours -self -standup -blocker -stuck',
+  'how much XP does Tom have': 'person xp|score -self',
+  'how many days was Tom absent': 'person count days|leave',
+};
 
-const isAboutLateness = (has: HasConcept) =>
-  has('late', 'onTime') ||
-  (has('after', 'missed') && has('deadline', 'cutoff')) ||
-  (has('after') && has('clockTime', 'number'));
-
-/** As in "by when do I have to post" or "do I need to post on Saturday". */
-const isAboutPostingDuty = (has: HasConcept) =>
-  has('standup', 'cutoff') &&
-  has('when', 'must', 'due', 'deadline', 'cutoff') &&
-  !has('past', 'missed', 'after') &&
-  !isAboutOthers(has);
-
-const hasTaskFilter = (has: HasConcept) =>
-  has('inProgress', 'inReview', 'notStarted', 'priority', 'highPriority');
-
-function asksForLeaveBalance(has: HasConcept): boolean {
-  if (isAboutOthers(has)) return false;
-  if (has('holiday')) return has('self') && has('pending');
-  return has('leave', 'sick') && (has('pending') || (has('count') && !has('past')));
-}
-
-function asksForPrivateData(has: HasConcept): boolean {
-  if (has('self') || !isAboutOthers(has)) return false;
-  if (has('task', 'workload', 'timesheet', 'hours')) return !has('standup', 'blocker', 'stuck');
-  return has('person') && has('xp', 'score');
-}
-
-function isOutOfScope(has: HasConcept): boolean {
-  const asksForXp =
-    has('xp', 'score') && has('number') && !has('yesNo', 'count', 'what', 'when', 'who');
-  return (
-    has('imperative', 'explanation', 'offTopic') ||
-    asksForXp ||
-    asksForLeaveBalance(has) ||
-    asksForPrivateData(has)
-  );
-}
-
-/** The first rule that matches decides, so rules with more specific words come first. */
-const INTENT_RULES: IntentRule[] = [
+/** The first rule that matches decides, so the rules with the most specific words come first. */
+export const INTENT_RULES: IntentRule[] = [
   {
     intent: 'my_streak_xp',
-    isCertain: (has) => has('xp', 'leaderboard'),
-    isLikely: (has) => has('score') && !has('task', 'workload', 'blocker', 'hours'),
+    strong: { 'my streak': 'xp|leaderboard' },
+    weak: {
+      'where do I rank': 'score -task -workload -blocker -hours -anyHoliday',
+    },
   },
   {
     intent: 'open_blockers',
-    isCertain: (has) => has('blocker') || (has('stuck') && has('who', 'team')),
-    isLikely: (has) =>
-      has('stuck') || (has('trouble') && (isAboutOthers(has) || has('we', 'taskState', 'pending'))),
+    strong: { 'any blockers': 'blocker', 'who is stuck': 'stuck who|team' },
+    weak: {
+      'what am I blocked on': 'stuck',
+      'is anyone facing issues': 'trouble others|we',
+      'any open issues': 'trouble taskState|pending -self',
+    },
   },
   {
     intent: 'tasks_due',
-    isCertain: (has) =>
-      (has('task', 'workload') && has('due', 'overdue', 'deadline', 'late')) ||
-      (has('task') && has('period') && (has('before', 'finish') || !has('today')) && !has('past')),
-    isLikely: (has) =>
-      !has('standup', 'cutoff', 'hours') &&
-      !isAboutOthers(has) &&
-      (has('due', 'overdue', 'deadline') ||
-        (has('finish', 'toDo') && has('period') && has('before')) ||
-        (has('finish') && has('period') && has('must') && !has('when'))),
+    strong: {
+      'overdue tasks': 'task|workload due|overdue|deadline|late|missed',
+      'tasks to finish today': 'task period before|finish -past',
+      'tasks for Friday': 'task period -today -past',
+    },
+    weak: {
+      "what's due":
+        'due|overdue|deadline -others -standup -cutoff -hours -work -timeOff -anyHoliday',
+      'anything to finish by Friday':
+        'finish|toDo|pending|must period before -others -standup -work -hours',
+      'what must I complete today': 'finish must period -others -standup -when -hours',
+      'what is to be submitted by Friday': 'what standup period before -others -past -self',
+      'what do I have to do tomorrow': 'toDo nearFuture -others -standup -work -shift -hours',
+    },
   },
   {
     intent: 'my_tasks',
-    isCertain: (has) =>
-      has('task', 'workload') && has('self', 'taskState', 'pending') && !has('shift', 'hours'),
-    isLikely: (has) =>
-      !has('shift', 'hours', 'holiday', 'publicHoliday', 'office') &&
-      (has('task', 'workload') ||
-        (!has('standup', 'when') &&
-          !isAboutOthers(has) &&
-          (hasTaskFilter(has) ||
-            (has('toDo') && has('self', 'pending', 'what')) ||
-            (has('self') && has('activity') && !has('past', 'leave') && has('what')) ||
-            (has('pending', 'taskState') && has('self', 'what') && !has('work', 'off', 'leave')) ||
-            (has('pending', 'taskState') && has('work') && !has('period', 'saturdays'))))),
+    strong: { 'my tasks': 'task|workload self|taskState|pending -shift -hours' },
+    weak: {
+      'task list': 'task|workload -shift -hours',
+      'anything in review':
+        'inProgress|inReview|notStarted|priority|highPriority -others -standup -when',
+      'what do I need to do': 'toDo self|pending|what -others -standup -when -shift -hours -work',
+      'what am I working on':
+        'what self|must activity -others -past -standup -timeOff -hours -timesheet',
+      'what is assigned to me':
+        'pending|taskState self|what -others -posting -when -work -shift -timeOff -hours -days -office -anyHoliday',
+      'any work left': 'pending|taskState work -others -period -saturdays -hours -days',
+      'what work do I have':
+        'what work self -others -nearFuture -saturdays -hours -days -shift -past -anyHoliday',
+    },
   },
   {
     intent: 'my_hours',
-    isCertain: (has) => has('timesheet') || (has('hours') && has('self') && has('past')),
-    isLikely: (has) =>
-      !isAboutOthers(has) &&
-      ((has('hours') &&
-        (has('past') || !has('singleDay', 'work') || (has('count') && !has('future')))) ||
-        (has('present', 'absent') && has('self', 'days')) ||
-        (has('past') &&
-          has('days', 'count') &&
-          has('self', 'days') &&
-          !has('holiday', 'publicHoliday'))),
+    strong: { 'my timesheet': 'timesheet', 'how many hours did I work': 'hours self past' },
+    weak: {
+      'hours logged yesterday': 'hours past',
+      'hours this week': 'hours -singleDay -work -nearFuture',
+      'total working hours': 'hours count -nearFuture',
+      'was I marked present': 'present|absent self|days -others',
+      'how long did I work on Monday': 'count self past -others -anyHoliday',
+      'days worked this month': 'days past -others -anyHoliday',
+    },
   },
   {
     intent: 'posted_late',
-    isCertain: (has) => isAboutLateness(has) && isAboutPosting(has) && !isAboutPostingDuty(has),
-    isLikely: (has) => isAboutLateness(has) && !isAboutPostingDuty(has) && !has('work', 'shift'),
+    strong: {
+      'who posted late': 'lateness posting -postingDuty',
+      'who breached the cutoff': 'who cutoff',
+    },
+    weak: {
+      'anyone late': 'lateness others|period|self|what|questionTag -postingDuty -work -shift',
+      'who came late to work': 'lateness who past',
+    },
   },
   {
     intent: 'member_update',
-    isCertain: (has) =>
-      has('person') && has('standup', 'said', 'activity') && !has('leave', 'off', 'who'),
-    isLikely: (has) =>
-      !has('who', 'team', 'leave', 'off', 'shift', 'when') &&
-      ((has('person') && (has('status', 'finish') || (has('what') && has('past', 'next')))) ||
-        (has('self') &&
-          (has('standup', 'said') || (has('what') && has('past') && has('period'))) &&
-          !has('yesNo', 'pending', 'negation', 'missed') &&
-          !isAboutPostingDuty(has))),
+    strong: { "Tom's update": 'person standup|said|activity -who -timeOff' },
+    weak: {
+      'status of Tom': 'person status|finish|news -who -timeOff -shift -when',
+      'what did Tom do': 'person what past|next -who -timeOff -shift',
+      'my last update':
+        'self standup|said -others -yesNo -pending -negation -missed -when -postingDuty',
+      'what did I do yesterday': 'what self past period -others -timeOff -shift -missed',
+    },
   },
   {
     intent: 'not_posted',
-    isCertain: (has) =>
-      isAboutPosting(has) &&
-      has('who', 'team') &&
-      has('negation', 'pending', 'missed', 'overdue', 'yesNo'),
-    isLikely: (has) =>
-      has('nonPoster') ||
-      (has('standup', 'status') &&
-        has('negation', 'pending', 'missed', 'overdue') &&
-        !isAboutPostingDuty(has)) ||
-      (isAboutPosting(has) && has('who', 'count', 'yesNo', 'status') && !isAboutPostingDuty(has)) ||
-      (has('who') && has('pending', 'missed') && !has('leave', 'off', 'sick', 'work')),
+    strong: {
+      'who has not posted': 'posting who|team negation|pending|missed|overdue|yesNo',
+      'standup defaulters': 'posting nonPoster',
+    },
+    weak: {
+      'any stragglers': 'nonPoster',
+      'pending updates': 'standup|status negation|pending|missed|overdue -postingDuty',
+      'have I posted': 'posting who|count|yesNo|status -postingDuty',
+      'who is pending': 'who pending|missed -timeOff -work -office',
+    },
   },
   {
     intent: 'who_is_off',
-    isCertain: (has) =>
-      isAboutOthers(has) && has('leave', 'off', 'absent', 'sick') && has('period'),
-    isLikely: (has) =>
-      (isAboutOthers(has) && has('leave', 'off', 'absent', 'sick', 'available')) ||
-      (has('who', 'person') && has('work', 'office', 'present')) ||
-      (has('who') && has('holiday')) ||
-      (has('leave', 'absent') && !has('self', 'we', 'holiday', 'publicHoliday', 'festival')),
+    strong: { 'who is off today': 'others timeOff period' },
+    weak: {
+      'when is Tom back': 'others timeOff|available',
+      'is Tom working tomorrow': 'who|person work|office|present|shift',
+      'who has a holiday tomorrow': 'who holiday',
+      'leaves this week': 'leave|absent -self -we -anyHoliday',
+    },
   },
   {
     intent: 'next_holiday',
-    isCertain: (has) =>
-      (has('publicHoliday') || (has('holiday') && has('next', 'when'))) && !has('work'),
-    isLikely: (has) =>
-      (has('holiday') || (has('festival') && has('when', 'off', 'leave'))) && !has('work'),
+    strong: {
+      'next holiday': 'holiday|publicHoliday next|when -work -shift',
+    },
+    weak: {
+      'holidays in March': 'holiday|publicHoliday -work -shift',
+      'when is Easter': 'festival when|off|leave -work -shift',
+      'when is the office next closed': 'office closed next|when|festival',
+    },
   },
   {
     intent: 'work_day',
-    isCertain: (has) =>
-      has('self', 'we') &&
-      has('work', 'shift') &&
-      has('period', 'saturdays') &&
-      has('yesNo', 'what', 'when'),
-    isLikely: (has) =>
-      !has('person', 'who', 'sick') &&
-      (has('shift', 'saturdays') ||
-        isAboutPostingDuty(has) ||
-        (has('shiftEdge') && has('when', 'period')) ||
-        (has('when') && has('self') && has('period')) ||
-        (has('work', 'off', 'leave', 'office', 'available', 'hours') &&
-          has('period', 'next', 'when', 'self', 'we', 'festival'))),
+    strong: { 'do I work on Saturday': 'self|we work|shift period|saturdays yesNo|what|when' },
+    weak: {
+      'my shift': 'shift|saturdays',
+      'by when do I have to post': 'postingDuty',
+      'when do I start': 'shiftEdge when|period',
+      'my timings on Friday': 'when self period',
+      'are we open on Saturday': 'we taskState|closed period',
+      'is Saturday off':
+        'work|off|leave|office|available|hours period|next|when|self|we|anyHoliday -sick',
+    },
   },
 ];
-
-export function matchIntent(has: HasConcept, hasUnknownWords: boolean): Intent {
-  if (isOutOfScope(has)) return 'unknown';
-  const rule = INTENT_RULES.find(
-    ({ isCertain, isLikely }) => isCertain(has) || (!hasUnknownWords && isLikely(has)),
-  );
-  return rule?.intent ?? 'unknown';
-}

@@ -13,11 +13,13 @@ export function splitList(list: string): string[] {
   return list.split(',').map((entry) => entry.trim());
 }
 
-/** Also yields forms that are not words, such as "postted". They can only match typos. */
+/** Words that double their last letter before an ending, as in "skipped" and "submitting". */
+const DOUBLING_WORD = /^([^aeiou]*|subm|om|all|forg|beg)[aeiou][^aeiouwxy]$/;
+
 function listInflections(word: string): string[] {
-  const stems = word.endsWith('e') ? [word.slice(0, -1)] : [word, word + word.slice(-1)];
-  const plural = /(s|sh)$/.test(word) ? `${word}es` : `${word}s`;
-  return [word, plural, ...stems.flatMap((stem) => [`${stem}ed`, `${stem}ing`])];
+  const stem = DOUBLING_WORD.test(word) ? word + word.slice(-1) : word.replace(/e$/, '');
+  const plural = /(s|sh|ch)$/.test(word) ? `${word}es` : `${word}s`;
+  return [word, plural, `${stem}ed`, `${stem}ing`];
 }
 
 function listTerms(list: string): Term[] {

@@ -41,6 +41,13 @@ function isUnlistedName(words: string[], index: number): boolean {
   );
 }
 
+/** True for the word after a first name when it can only be a surname, as in "Priya Kapoor". */
+function isUnlistedSurname(word: string): boolean {
+  return (
+    /^\p{L}+$/u.test(word) && !KNOWN_WORDS.has(correctSpelling(word)) && !/(ing|ly)$/.test(word)
+  );
+}
+
 /** `people` are the `candidates` with the most name parts in the question. */
 export function extractPeople<Person extends Named>(words: string[], candidates: Person[]) {
   const namePartLists = candidates.map(({ name }) => splitIntoWords(name));
@@ -62,13 +69,19 @@ export function extractPeople<Person extends Named>(words: string[], candidates:
   }
 
   const mentionedParts = words.map(findNamePart);
+  const surnameIndex = words.findIndex(
+    (word, index) => mentionedParts[index - 1] && !mentionedParts[index] && isUnlistedSurname(word),
+  );
   const matchCounts = namePartLists.map(
     (parts) => parts.filter((part) => mentionedParts.includes(part)).length,
   );
   const bestCount = Math.max(1, ...matchCounts);
   return {
-    words: words.map((word, index) => (mentionedParts[index] ? PERSON_TERM : word)),
-    people: candidates.filter((_, index) => matchCounts[index] === bestCount),
+    words: words.map((word, index) =>
+      mentionedParts[index] || index === surnameIndex ? PERSON_TERM : word,
+    ),
+    people:
+      surnameIndex >= 0 ? [] : candidates.filter((_, index) => matchCounts[index] === bestCount),
   };
 }
 

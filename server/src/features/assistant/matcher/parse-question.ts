@@ -2,10 +2,10 @@ import type { Intent } from '@standup/contract/assistant';
 import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { type HasConcept, listConcepts } from './concepts.ts';
 import type { DateReference } from './date-resolvers.ts';
-import { matchIntent } from './intent-rules.ts';
-import { getConcepts, groupIntoTerms, isKnownTerm } from './lexicon.ts';
-import { correctSpelling, extractPeople, extractTeams, type Named, PERSON_TERM } from './names.ts';
-import { DATE_TERM, extractPeriod } from './period.ts';
+import { getConcepts, groupIntoTerms } from './lexicon.ts';
+import { matchIntent } from './match-intent.ts';
+import { correctSpelling, extractPeople, extractTeams, type Named } from './names.ts';
+import { extractPeriod } from './period.ts';
 import { splitIntoWords } from './words.ts';
 
 export interface Member extends Named {
@@ -66,10 +66,7 @@ export function parseQuestion(text: string, context: QuestionContext): Question 
   const concepts = listConcepts(dateMatch.terms, dateMatch.period, context.localDate);
   const has: HasConcept = (...candidates) =>
     candidates.some((concept) => concepts.includes(concept));
-  const hasUnknownWords = dateMatch.terms.some(
-    (term) => !isKnownTerm(term) && term !== PERSON_TERM && term !== DATE_TERM,
-  );
-  const intent = dateMatch.hasInvalidDate ? 'unknown' : matchIntent(has, hasUnknownWords);
+  const intent = dateMatch.hasInvalidDate ? 'unknown' : matchIntent(concepts);
 
   const isPastTense = terms.some((term) => ['did', 'was', 'were'].includes(term));
   const reference = getDateReference(intent, isPastTense, context);

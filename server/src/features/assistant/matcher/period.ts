@@ -39,7 +39,10 @@ function getCalendarDate(components: ParsedComponents): string {
 const findExplicitDate: DateFinder = (text, { today, direction }) => {
   const result = chronoParser
     .parse(text, new Date(`${today}T12:00:00`), { forwardDate: direction === 'future' })
-    .find(({ start, text: phrase }) => start.isCertain('day') && /\d|^in | ago$/.test(phrase));
+    .find(
+      ({ start, text: phrase }) =>
+        start.isCertain('day') && /\d|^in | ago$/.test(phrase) && !phrase.includes('hour'),
+    );
   if (!result) return undefined;
   const { start, end } = result;
   const range = { from: getCalendarDate(start), to: getCalendarDate(end ?? start) };

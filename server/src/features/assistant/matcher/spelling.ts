@@ -1,6 +1,11 @@
-// Below these lengths an edit usually makes another real word, as "talk" does of "task".
+// Below these lengths an edit often makes another real word, as "talk" does of "task".
 const MIN_LENGTH_FOR_MISSING_OR_EXTRA_LETTER = 4;
+const MIN_LENGTH_FOR_ADJACENT_KEY = 4;
+const MIN_LENGTH_FOR_WRONG_VOWEL = 5;
 const MIN_LENGTH_FOR_WRONG_LETTER = 6;
+const MIN_LENGTH_FOR_WRONG_FIRST_LETTER = 7;
+
+const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
 
 function sortLetters(word: string): string {
   return [...word].sort().join('');
@@ -12,32 +17,40 @@ function listLookupKeys(word: string): string[] {
   return [word, word.replace(/(.)\1+/g, '$1'), ...deletions];
 }
 
-function isTransposition(typed: string, candidate: string): boolean {
-  return sortLetters(typed) === sortLetters(candidate);
+/** The length from which `candidate` is accepted as the word that `typed` stands for. */
+function getMinLength(typed: string, candidate: string): number {
+  if (sortLetters(typed) === sortLetters(candidate)) return 0;
+  if (typed[0] !== candidate[0]) return MIN_LENGTH_FOR_WRONG_FIRST_LETTER;
+  if (typed.length !== candidate.length) return MIN_LENGTH_FOR_MISSING_OR_EXTRA_LETTER;
+
+  const index = [...typed].findIndex((letter, offset) => letter !== candidate[offset]);
+  if (typed.slice(index + 1) !== candidate.slice(index + 1)) return MIN_LENGTH_FOR_WRONG_LETTER;
+  const [typedLetter, intendedLetter] = [typed.charAt(index), candidate.charAt(index)];
+  const keyDistance = KEYBOARD_ROWS.indexOf(typedLetter) - KEYBOARD_ROWS.indexOf(intendedLetter);
+  if (Math.abs(keyDistance) === 1) return MIN_LENGTH_FOR_ADJACENT_KEY;
+  const areVowels = /^[aeiou]{2}$/.test(typedLetter + intendedLetter);
+  return areVowels ? MIN_LENGTH_FOR_WRONG_VOWEL : MIN_LENGTH_FOR_WRONG_LETTER;
 }
 
-function isPlausibleTypo(typed: string, candidate: string): boolean {
-  if (typed[0] !== candidate[0]) return candidate.length > MIN_LENGTH_FOR_WRONG_LETTER;
-  return typed.length === candidate.length
-    ? candidate.length >= MIN_LENGTH_FOR_WRONG_LETTER
-    : candidate.length >= MIN_LENGTH_FOR_MISSING_OR_EXTRA_LETTER;
-}
-
-/** Returns a function that finds the word of `dictionary` that a typo stands for, if any. */
+/**
+ * Returns a function that finds the word of `dictionary` that a typo stands for, if any. Of
+ * several, it prefers one with the same first letter, and then the earliest in `dictionary`.
+ */
 export function createSpellingCorrector(dictionary: Iterable<string>) {
-  const wordsByKey = new Map<string, string[]>();
-  for (const word of dictionary) {
+  const entriesByKey = new Map<string, { word: string; index: number }[]>();
+  [...dictionary].forEach((word, index) => {
     for (const key of listLookupKeys(word)) {
-      wordsByKey.set(key, [...(wordsByKey.get(key) ?? []), word]);
+      entriesByKey.set(key, [...(entriesByKey.get(key) ?? []), { word, index }]);
     }
-  }
+  });
 
   return function findCorrection(typed: string): string | undefined {
     if (!/^[a-z]{3,}$/.test(typed)) return undefined;
-    const candidates = listLookupKeys(typed).flatMap((key) => wordsByKey.get(key) ?? []);
-    return (
-      candidates.find((candidate) => isTransposition(typed, candidate)) ??
-      candidates.find((candidate) => isPlausibleTypo(typed, candidate))
-    );
+    const candidates = listLookupKeys(typed)
+      .flatMap((key) => entriesByKey.get(key) ?? [])
+      .sort((first, second) => first.index - second.index)
+      .map(({ word }) => word)
+      .filter((word) => word.length >= getMinLength(typed, word));
+    return candidates.find((word) => word[0] === typed[0]) ?? candidates[0];
   };
 }
