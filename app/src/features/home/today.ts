@@ -1,6 +1,6 @@
 import type { FocusMark } from '@standup/contract/focus';
 import type { Home, ScheduledDay } from '@standup/contract/home';
-import { addDays, type CalendarDate } from '@standup/domain/calendar-date';
+import { addDays, type CalendarDate, datesIn } from '@standup/domain/calendar-date';
 import { DAY, HOUR, type Instant } from '@standup/domain/time';
 import type { DayStatus } from '@standup/domain/vocabulary';
 import type { WaitingWrite } from '../../data/queued-write.ts';
