@@ -107,7 +107,11 @@ test('Attendance lock unlocks after a confirmation', async () => {
 
 test('the notification of a changed address opens Settings', async () => {
   const { member, admin } = await createTeamWithAbsence();
-  await admin.api.people.update({ id: member.id, email: `new.${member.email}` });
+  await admin.fetch(`/api/people/${member.id}`, {
+    method: 'PATCH',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ email: `new.${member.email}` }),
+  });
   await renderAppAs(member, { path: 'notifications' });
 
   fireEvent.press(await screen.findByText('Admin changed the address that you sign in with'));
