@@ -9,6 +9,8 @@ return lower(regexp_replace(normalize(value, nfd), '[\u0300-\u036f]', '', 'g'));
 alter table organisations add column settings_saved boolean not null default false;
 
 alter table users
+  -- Caches whether `shifts` has a row for the user, so that those without one have an index.
+  add column has_shift boolean not null default true,
   add column sort_key text collate "C" not null generated always as (fold_text(name)) stored,
   add column search_text text not null generated always as (
     fold_text(
@@ -17,6 +19,8 @@ alter table users
   ) stored;
 create index users_by_name on users (org_id, active, sort_key, id);
 create index users_by_search_text on users using gin (search_text gin_trgm_ops);
+create index users_without_shift on users (org_id) where not has_shift;
+create index users_active_by_team on users (team_id, org_id) where active;
 create index users_by_location on users (location_id) where active;
 create index users_by_role on users (org_id, role) where active;
 create unique index users_employee_id on users (org_id, employee_id) where employee_id is not null;

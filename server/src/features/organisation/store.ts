@@ -3,7 +3,6 @@ import type { Plan } from '@standup/domain/vocabulary';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
-import { hasShift } from '../people/directory-store.ts';
 
 export interface NewOrganisation {
   name: string;
@@ -77,7 +76,7 @@ export const findOverview = prepared((db, p: Params<{ orgId: string }>) => {
       'settings_saved as settingsSaved',
       sql<number>`(${countPeople})`.as('people'),
       sql<number>`(${countPeople} and team_id is null)`.as('noTeam'),
-      sql<number>`(${countPeople} and not ${hasShift})`.as('noShift'),
+      sql<number>`(${countPeople} and not has_shift)`.as('noShift'),
       sql<number>`(${countTeams})`.as('teams'),
       sql<number>`(${countTeams} and lead_id is not null)`.as('ledTeams'),
       sql<number>`(${countTeams} and lead_id is null and ${hasMembers})`.as('noLead'),

@@ -6,8 +6,6 @@ import type { Db } from '../../db/database.ts';
 import { anyOf } from '../../db/expressions.ts';
 import { containsWords } from './text-search.ts';
 
-export const hasShift = sql<boolean>`exists (select from shifts where shifts.user_id = users.id)`;
-
 function selectSummaries(db: Db, orgId: string) {
   return db
     .selectFrom('users')
@@ -17,7 +15,7 @@ function selectSummaries(db: Db, orgId: string) {
       'users.email',
       'users.role',
       'users.active',
-      hasShift.as('hasShift'),
+      'users.has_shift as hasShift',
       jsonObjectFrom(
         eb
           .selectFrom('teams')
@@ -47,7 +45,7 @@ export function findPeople(db: Db, viewer: Viewer, filter: PeopleFilter, limit: 
   if (teamId) query = query.where('team_id', '=', teamId);
   if (locationId) query = query.where('location_id', '=', locationId);
   if (missing === 'team') query = query.where('team_id', 'is', null);
-  if (missing === 'shift') query = query.where((eb) => eb.not(hasShift));
+  if (missing === 'shift') query = query.where('has_shift', '=', false);
   if (after) {
     const cursorKey = db
       .selectFrom('users')

@@ -4,7 +4,7 @@ import { localDateAt } from '@standup/domain/zone';
 import { transact } from '../../db/transaction.ts';
 import type { Scope } from '../../services.ts';
 import { enrol } from '../attendance/service.ts';
-import { giveFirstShifts } from '../shifts/service.ts';
+import { saveShifts } from '../shifts/service.ts';
 import { findZones, insertPeople, type NewPerson } from './store.ts';
 
 /** Creates accounts, and returns the people with their new ids. */
@@ -20,7 +20,7 @@ export function addPeople<Person extends NewPerson & { shifts: WeeklyShift[] }>(
       return { ...person, id: randomUUID(), createdOn: localDateAt(zone, scope.now) };
     });
     await insertPeople(scope.db, orgId, added);
-    await giveFirstShifts(scope, added);
+    await saveShifts(scope, added);
     await enrol(
       scope,
       added.map(({ id }) => id),

@@ -82,6 +82,17 @@ export async function updateRolesFromLeadership(db: Db, userIds: string[]): Prom
     .execute();
 }
 
+export async function updateShiftFlags(db: Db, userIds: string[]): Promise<void> {
+  // With `exists`, PostgreSQL may hash the whole `shifts` table to answer for a few users.
+  const hasShift = sql<boolean>`(select count(*) > 0 from shifts where user_id = users.id)`;
+  await db
+    .updateTable('users')
+    .set({ has_shift: hasShift })
+    .where('id', '=', anyOf(userIds))
+    .where('has_shift', '<>', hasShift)
+    .execute();
+}
+
 export async function updatePeople(
   db: Db,
   userIds: string[],

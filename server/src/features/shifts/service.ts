@@ -2,20 +2,20 @@ import { isAllowedShift, LATEST_OVERNIGHT_END } from '@standup/domain/shift';
 import { invalidField } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
 import { changeSchedules } from '../attendance/service.ts';
+import { syncShiftFlags } from '../people/derived-fields.ts';
 import { type PersonShifts, replaceShifts } from './store.ts';
 
-/** For people who are not yet enrolled, and so have no history to protect. */
-export async function giveFirstShifts({ db }: Scope, people: PersonShifts[]): Promise<void> {
+/** Bypasses `changeSchedules`, so use it directly only for people without day records. */
+export async function saveShifts(scope: Scope, people: PersonShifts[]): Promise<void> {
   if (!people.every(({ shifts }) => shifts.every(isAllowedShift))) {
     throw invalidField('shifts', `An overnight shift must end by ${LATEST_OVERNIGHT_END}`);
   }
-  await replaceShifts(db, people);
+  const userIds = people.map(({ id }) => id);
+  await replaceShifts(scope.db, people);
+  await syncShiftFlags(scope, userIds);
 }
 
 export function setShifts(outer: Scope, people: PersonShifts[]) {
-  return changeSchedules(
-    outer,
-    people.map(({ id }) => id),
-    (scope) => giveFirstShifts(scope, people),
-  );
+  const userIds = people.map(({ id }) => id);
+  return changeSchedules(outer, userIds, (scope) => saveShifts(scope, people));
 }

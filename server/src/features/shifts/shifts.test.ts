@@ -36,6 +36,14 @@ test.each([
   expect(items.map(({ name }) => name)).toEqual(expectedNames);
 });
 
+test('setting a shift clears the no-shift flag', async () => {
+  const { admin } = await server.createOrganisation({ admin: { ...ADMIN, weekdays: [] } });
+
+  await setOwnShifts(admin, createWeekdayShifts('09:00', '17:00'));
+
+  expect((await admin.api.organisation.overview()).flags.noShift).toBe(0);
+});
+
 test('a post after midnight belongs to the date on which an overnight shift starts', async () => {
   const { admin } = await server.createOrganisation({ admin: ADMIN });
   await setOwnShifts(admin, createWeekdayShifts('22:00', '06:00'));
