@@ -1,6 +1,7 @@
 import type { AccessState } from '@standup/contract/invitations';
 import { MINUTE } from '@standup/domain/time';
-import { useState } from 'react';
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';
 import { useOnline } from '../../data/reachability.ts';
@@ -11,6 +12,7 @@ import { useNow } from '../../data/use-now.ts';
 import { POLLED, useScreenQuery } from '../../data/use-screen-query.ts';
 import { Button } from '../../ui/button.tsx';
 import { RowGroup, Section } from '../../ui/card.tsx';
+import { IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { ConfirmSheet } from '../../ui/sheet.tsx';
 import { RowBones } from '../../ui/states.tsx';
@@ -26,14 +28,15 @@ interface Props {
 interface ActionRowProps {
   title: string;
   subtitle: string;
+  leading?: ReactNode;
   /** False hides the button. */
   action: false | { label: string; 'aria-label'?: string; busy?: boolean; onPress: () => void };
 }
 
-function ActionRow({ title, subtitle, action }: ActionRowProps) {
+function ActionRow({ action, ...row }: ActionRowProps) {
   const isOnline = useOnline();
   const button = action && <Button small kind="quiet" disabled={!isOnline} {...action} />;
-  return <ListRow title={title} subtitle={subtitle} trailing={button} style={styles.row} />;
+  return <ListRow {...row} trailing={button} style={styles.row} />;
 }
 
 function useAccessAction(sendRequest: () => Promise<unknown>, successMessage: string) {
@@ -67,6 +70,7 @@ function AccessRows({ userId, name, access }: Props & { access: AccessState }) {
         {lockMinutes > 0 && (
           <ActionRow
             title={t('locked')}
+            leading={<IconTile glyph={Lock} tone="warning" />}
             subtitle={t('lockedFor', { count: lockMinutes })}
             action={{ label: t('unlock'), busy: unlock.busy, onPress: unlock.run }}
           />

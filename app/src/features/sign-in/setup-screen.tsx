@@ -1,9 +1,9 @@
 import type { Outputs } from '@standup/contract';
-import { setupLinkForm } from '@standup/contract/sign-in';
+import { setupLinkForm, type SignInResult } from '@standup/contract/sign-in';
 import { formatSetupLink, parseSetupLink, type SetupLink } from '@standup/domain/setup-link';
 import { useQuery } from '@tanstack/react-query';
 import { openURL, useLinkingURL } from 'expo-linking';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useAccounts } from '../../data/accounts.ts';
 import { createCache } from '../../data/cache.ts';
 import { connect } from '../../data/connection.ts';
@@ -44,14 +44,18 @@ function LinkConfirmation({ link, owner }: { link: SetupLink; owner: LinkOwner }
   const { ownServer } = useDevice();
   const { accounts } = useAccounts();
   const { challenge, handleResult } = useSignInResult({ offersPassword: true });
+  const redemption = useRef<SignInResult>(null);
   const form = useForm({
     schema: setupLinkForm,
     initial: { token: link.token },
     async onSubmit({ token }) {
       await accounts.chooseServer(link.serverUrl);
-      await handleResult(
-        await accounts.api.signIn.redeemSetupLink({ token, ...accounts.delivery }),
-      );
+      // The link works once, so a retry after a later network error reuses the first result.
+      redemption.current ??= await accounts.api.signIn.redeemSetupLink({
+        token,
+        ...accounts.delivery,
+      });
+      await handleResult(redemption.current);
     },
     explain: useSignInErrorMessage(),
   });
