@@ -13,7 +13,9 @@ test('choosing a country and region lists their holidays', async ({ page, server
   await openAs(admin, '/admin/holidays');
 
   await page.getByRole('button', { name: 'Public holidays' }).click();
-  await selectOption(page, 'Holiday country', 'United Kingdom');
+  await page.getByRole('button', { name: 'Holiday country:' }).click();
+  await page.getByRole('searchbox').fill('united');
+  await page.getByRole('radio', { name: 'United Kingdom' }).click();
   await expect(page.getByText('Many holidays here depend on the region')).toBeVisible();
   await selectOption(page, 'Holiday region', 'England');
   await page.getByRole('button', { name: 'Save' }).click();

@@ -36,7 +36,7 @@ export const useStrings = defineStrings('holidays', {
   appliesTo: 'Applies to',
   everyone: 'Everyone',
   pastDateNotice:
-    'This date has passed. Its absences will become holidays, and the streaks they broke will be mended.',
+    'This date has passed. Its absences will become holidays, and the streaks they broke will be restored.',
   saturdayNotice: 'Anyone with a working Saturday on this date is still expected to work.',
   added: 'Holiday added.',
 

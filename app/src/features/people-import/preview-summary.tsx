@@ -33,7 +33,7 @@ export function PreviewSummary({ fileName, preview, shiftRow, onPickFile }: Prop
   ] as const;
 
   function formatNames(names: readonly string[]): string {
-    const listedNames = names.slice(0, MAX_LISTED_NAMES).join(', ');
+    const listedNames = names.slice(0, MAX_LISTED_NAMES).join(' · ');
     const count = names.length - MAX_LISTED_NAMES;
     return count > 0 ? t('andMore', { names: listedNames, count }) : listedNames;
   }

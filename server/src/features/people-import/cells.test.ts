@@ -1,7 +1,7 @@
 import { addDays } from '@standup/domain/calendar-date';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parseEmail, parsePhone, parseStartDate } from './cells.ts';
+import { parseEmail, parseEmployeeId, parsePhone, parseStartDate } from './cells.ts';
 
 test.each([
   '2027-01-25',
@@ -66,3 +66,12 @@ test.each(['Sam@Example.com', 'mailto:sam@example.com', 'Sam Lee <sam@example.co
     expect(parseEmail(cell)).toEqual({ value: 'sam@example.com' });
   },
 );
+
+test.each([
+  ['1001.0', '1001'],
+  ['12,003', '12003'],
+  ['007', '007'],
+  ['1E5', '1E5'],
+])('reads the employee id %s as %s', (cell, value) => {
+  expect(parseEmployeeId(cell)).toEqual({ value });
+});

@@ -13,7 +13,10 @@ import { quoteCell } from './errors.ts';
 /** The value of a non-empty cell, or a message that names the cause and the cure. */
 export type CellResult<Value> = { value: Value } | { problem: string };
 
-const shortText = text(LIMITS.name);
+const shortText = v.pipe(
+  text(LIMITS.name),
+  v.check((value) => !/\p{Cc}/u.test(value), 'Remove the characters that are not text'),
+);
 
 const ROLE_LABELS: Record<Role, string[]> = {
   member: ['member', 'teammember', 'employee', 'staff', 'user'],
@@ -52,14 +55,26 @@ export function parseEmail(cell: string): CellResult<string> {
   return { problem: `${quoteCell(cell)} is not an email address. Write it like name@example.com.` };
 }
 
-export function parsePhone(cell: string, country: string | null): CellResult<string> {
-  if (/^\d[.,]\d+e\+?\d+$/i.test(cell)) {
+/** Undoes a spreadsheet's number format, as in "1,001" or "1001.0". An exponent has lost digits. */
+function removeNumberFormat(cell: string): CellResult<string> {
+  if (/^\d([.,]\d+e\+?|e\+)\d+$/i.test(cell)) {
     return {
-      problem: `The spreadsheet turned the phone number into ${quoteCell(cell)}. Format the column as text and enter the number again.`,
+      problem: `A spreadsheet shortened a number to ${quoteCell(cell)}. Format the column as text and enter the number again.`,
     };
   }
-  // A number column exported as decimals ends in ".0".
-  const value = normalisePhone(cell.replace(/^(\d+)\.0$/, '$1'), country);
+  const digits = /^(\d+|\d{1,3}(?:,\d{3})+)(?:\.00?)?$/.exec(cell)?.[1];
+  return { value: digits?.replaceAll(',', '') ?? cell };
+}
+
+export function parseEmployeeId(cell: string): CellResult<string> {
+  const result = removeNumberFormat(cell);
+  return 'value' in result ? parseText(result.value, 'Employee ID') : result;
+}
+
+export function parsePhone(cell: string, country: string | null): CellResult<string> {
+  const result = removeNumberFormat(cell);
+  if ('problem' in result) return result;
+  const value = normalisePhone(result.value, country);
   if (value) return { value };
   const cause = country || hasCallingCode(cell) ? 'is not a phone number' : 'has no country code';
   return { problem: `${quoteCell(cell)} ${cause}. Write it like +44 7700 900123.` };

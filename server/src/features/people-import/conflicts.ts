@@ -48,8 +48,8 @@ export function checkAccounts(rows: ImportRow[], users: ExistingUser[], orgId: s
       const isColleague = user.orgId === orgId;
       if (isColleague && isSamePerson(row, user)) {
         const message = user.active
-          ? 'Already has an account, which stays as it is.'
-          : 'Has a deactivated account. You can reactivate it under People.';
+          ? `${user.name} already has this ${label}. Their account stays as it is.`
+          : `${user.name} has this ${label} and is deactivated. Reactivate them under People.`;
         return { ...row, status: 'skipped', messages: [message] };
       }
       const holder = isColleague ? user.name : 'another account on this server';

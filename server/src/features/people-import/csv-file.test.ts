@@ -20,6 +20,9 @@ test.each([
   ['a hint in a header', 'Name (required),Email\nZoë Li,zoe@example.com'],
   ['several e-mail columns', 'Name,Email,Work email\nZoë Li,home@example.com,zoe@example.com'],
   ['padded cells', 'Name , Email\n Zoë\u00a0 Li , "zoe@example.com"'],
+  ['NUL padding', 'Name,Email\nZoë Li\0\0,zoe@example.com'],
+  ['a ruled line', 'Name,Email\n----,----\nZoë Li,zoe@example.com'],
+  ['full-width characters', 'Name,Email\nZoë Li,ｚｏｅ＠example.com'],
   ['decomposed accents', 'Name,Email\nZoe\u0308 Li,zoe@example.com'],
   ['a repeated header', 'Name,Email\nZoë Li,zoe@example.com\n\ufeffName,Email'],
 ])('reads a file with %s', (_description, text) => {

@@ -8,6 +8,9 @@ const HEADER_SEARCH_ROWS = 50;
 /** The width of an Excel sheet. */
 const MAX_COLUMNS = 16_384;
 
+/** The other fields are codes, in which full-width letters and digits are folded to ASCII. */
+const NAME_FIELDS: Field[] = ['name', 'firstName', 'lastName', 'team', 'location'];
+
 export interface CsvRow {
   /** One-based, counting empty rows, as a spreadsheet does. */
   rowNumber: number;
@@ -37,7 +40,7 @@ function cleanCell(cell: string): string {
   return cell
     .normalize()
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060]/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\0]+/g, ' ')
     .trim()
     .replace(/^=?"([^"]*)"$/, '$1')
     .replace(/^'(?=[+\d])/, '');
@@ -66,7 +69,7 @@ type Header = ReturnType<typeof findHeader>;
 
 function assertUsableHeader({ indexes, duplicateHeader, rowNumber }: Header): void {
   const prefix = `The header in row ${rowNumber}`;
-  if ((indexes.name ?? indexes.firstName ?? indexes.lastName) === undefined) {
+  if ((indexes.name ?? indexes.firstName) === undefined) {
     throw createFileError(`${prefix} has no name column. Add Name, or First name and Last name.`);
   }
   if ((indexes.email ?? indexes.phone) === undefined) {
@@ -79,15 +82,21 @@ function assertUsableHeader({ indexes, duplicateHeader, rowNumber }: Header): vo
   }
 }
 
+/** False for an empty cell, and for one with only punctuation, such as a report's ruled line. */
+function hasContent(cell: string): boolean {
+  return /[\p{L}\p{N}]/u.test(cell);
+}
+
 function createRow(rowNumber: number, values: string[], { headers, indexes }: Header): CsvRow {
   const entries = FIELDS.map((field) => {
     const index = indexes[field];
-    return [field, index === undefined ? '' : cleanCell(values[index] ?? '')];
+    const cell = index === undefined ? '' : cleanCell(values[index] ?? '');
+    return [field, NAME_FIELDS.includes(field) ? cell : cell.normalize('NFKC')];
   });
   return {
     rowNumber,
     cells: Object.fromEntries(entries) as CsvRow['cells'],
-    hasExtraCells: values.slice(headers.length).some((value) => value.trim() !== ''),
+    hasExtraCells: values.slice(headers.length).some(hasContent),
   };
 }
 
@@ -105,7 +114,7 @@ function parseRows(text: string, header: Header): CsvRow[] {
     delimiter: header.delimiter,
     step({ data: values, errors }) {
       rowNumber++;
-      if (rowNumber <= header.rowNumber || values.every((value) => value.trim() === '')) return;
+      if (rowNumber <= header.rowNumber || !values.some(hasContent)) return;
       if (errors.length > 0) {
         throw createFileError(
           `Row ${rowNumber} has a quotation mark (") out of place. Remove it, or save the file again from a spreadsheet.`,

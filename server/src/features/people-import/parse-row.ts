@@ -5,6 +5,7 @@ import {
   isEmptyCell,
   isFormerEmployee,
   parseEmail,
+  parseEmployeeId,
   parsePhone,
   parseRole,
   parseStartDate,
@@ -25,7 +26,7 @@ const FOOTER_START =
 
 /** The key under which team and location names are compared. */
 export function getNameKey(name: string): string {
-  return name.normalize().replace(/\s+/g, ' ').toLowerCase();
+  return name.normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
 }
 
 /** A Name column beside a Surname column holds either the whole name or the other part of it. */
@@ -74,7 +75,7 @@ export function parseRow(csvRow: CsvRow, context: RowContext): ImportRow {
     role: readCell(context.isRoleColumnIgnored ? '' : cells.role, parseRole) ?? 'member',
     team: readCell(cells.team, (cell) => parseText(cell, 'Team')),
     location: location?.name ?? null,
-    employeeId: readCell(cells.employeeId, (cell) => parseText(cell, 'Employee ID')),
+    employeeId: readCell(cells.employeeId, parseEmployeeId),
     startDate: readCell(cells.startDate, (cell) => parseStartDate(cell, context.dateOrder)),
   };
 

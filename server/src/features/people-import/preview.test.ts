@@ -15,7 +15,7 @@ test.each(
   [
     [',sam@domain', 'The name is missing'],
     [`${'x'.repeat(201)},sam@domain`, 'Name: Use at most 200 characters'],
-    ['S\0m,sam@domain', 'Name: Remove the characters that are not text'],
+    ['S\u001bm,sam@domain', 'Name: Remove the characters that are not text'],
     ['Sam', 'Add an email address or a phone number'],
     ['Sam,sam.example.com', '“sam.example.com” is not an email address'],
     ['Sam,ADA@domain', 'Row 2 has the same email address'],
