@@ -37,6 +37,11 @@ describe('cues select the field', () => {
     ["Today I'm still waiting for the designs.", { blockers: ['Waiting for the designs'] }],
     ['Today I will be working on the invoices.', { next: ['Working on the invoices'] }],
     ["Today I'm going to the client's office.", { next: ["Going to the client's office"] }],
+    ['Yesterday I have completed the import.', { finished: ['Completed the import'] }],
+    ["I'm writing tests today.", { next: ['Writing tests today'] }],
+    ["What I'm doing today is the landing page.", { next: ['The landing page'] }],
+    ['The next step is to tag the release.', { next: ['Tag the release'] }],
+    ["I'm blocked. Staging is down.", { blockers: ['Staging is down'] }],
     ['My plan for today is to ship the beta.', { next: ['Ship the beta'] }],
     ['My only blocker is that staging is down.', { blockers: ['Staging is down'] }],
     ['The release is blocked by legal.', { blockers: ['The release is blocked by legal'] }],
@@ -57,6 +62,9 @@ describe('text without a cue is one Finished line', () => {
     'The team is not blocked by the outage',
     'Found out why the job was blocked by the firewall',
     'Cleared the blockers from the board',
+    'Reviewed open blockers with Sam',
+    'Discussed next steps with the client',
+    'The plan is approved',
     'Wrote and tested the importer',
     'Met Dr. Rao about version 2.5',
     'iOS build is green',
@@ -73,6 +81,10 @@ describe('each item gets a line', () => {
     [
       "Today I'll write the docs and then update the changelog.",
       { next: ['Write the docs', 'Update the changelog'] },
+    ],
+    [
+      "I'll finish the report, review two PRs, and call the vendor.",
+      { next: ['Finish the report', 'Review two PRs', 'Call the vendor'] },
     ],
     ['Next. Write the docs. Call the bank.', { next: ['Write the docs', 'Call the bank'] }],
     [

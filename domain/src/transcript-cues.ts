@@ -46,6 +46,8 @@ const PAST_VERB = `${createGroup(`finished, completed, fixed, shipped, merged, d
   made, did, met, ran, spent, worked, wrapped, implemented, refactored, migrated, created, drafted,
   prepared, investigated, debugged, paired, helped, attended, cleaned, published, submitted,
   delivered, launched, documented, designed, presented, interviewed, answered, started, sorted`)} `;
+const BASE_VERB = createGroup(`finish, fix, ship, merge, deploy, review, write, build, add, update,
+  test, send, call, meet, run, prepare, draft, start, check, book, pair, pick, look`);
 const BLOCKED = createGroup(
   'blocked\\b, stuck\\b, waiting (?:on|for) , held up\\b, unable to , struggling ',
 );
@@ -67,7 +69,7 @@ const STATEMENT_END = `(?=,|$| (?:and|but|so|i|we|today|yesterday|next|${CLOSING
 /** After these, "next" is an adjective or a name, as in "next week" and "Next JS". */
 const NEXT_NOUN =
   createGroup(`week, weekend, month, quarter, year, sprint, release, version, time, day,
-  few, couple, ${WEEKDAY}, to, door, js, dot, \\d+`);
+  few, couple, steps?, ${WEEKDAY}, to, door, js, dot, \\d+`);
 
 /** In order of priority: at each word, the first cue that matches is used. */
 export const CUES: Cue[] = [
@@ -86,6 +88,7 @@ export const CUES: Cue[] = [
     `(?:${GREETING}|${CLOSING}|(?:here's|here is) my update)${STATEMENT_END}`,
   ),
 
+  createCue('blockers', 'clause', `(?:${SUBJECT_IS})?blocked(?:[,:] |:?$)`),
   createCue('blockers', 'anywhere', `${TIME}${SUBJECT_IS}(?=${BLOCKED})`),
   createCue('blockers', 'anywhere', `${ADVERBS}(?=blocked (?:by|on) )`),
   createCue(
@@ -105,7 +108,8 @@ export const CUES: Cue[] = [
     `(?:${SUBJECT_HAS}(?:got )?)?(?:a|one|two|any) ${BLOCKER}(?:[,:] |[:?]?$)`,
   ),
   createCue('blockers', 'clause', `${TOPIC}${BLOCKER}${SEPARATOR}`),
-  createCue('blockers', 'anywhere', 'blockers[,:]? '),
+  createCue('blockers', 'anywhere', 'blockers[,:]? (?!with |in |from |for |on |that |and )'),
+  createCue('blockers', 'anywhere', `what(?:'s| is) blocking (?:me|us)${COPULA}${SEPARATOR}`),
 
   createCue(
     'next',
@@ -119,7 +123,8 @@ export const CUES: Cue[] = [
   ),
   createCue('next', 'clause', `${TIME}${SUBJECT} ${ADVERBS}(?:need|want|have|hope) to `),
 
-  createCue('finished', 'anywhere', `${PAST_TIME},? ${SUBJECT} `),
+  createCue('finished', 'anywhere', `${PAST_TIME},? ${SUBJECT} (?:have (?=${PAST_VERB}))?`),
+  createCue('finished', 'anywhere', `what ${SUBJECT} did (?:${PAST_TIME} )?(?:was|is) `),
   createCue(
     'finished',
     'anywhere',
@@ -142,13 +147,20 @@ export const CUES: Cue[] = [
   createCue(
     'next',
     'anywhere',
-    `(?:my|the|today's) (?:plan|focus|goal)(?: ${FUTURE_TIME})?${COPULA}${SEPARATOR}`,
+    `(?:my|today's) (?:plan|focus|goal)(?: ${FUTURE_TIME})?${COPULA}${SEPARATOR}`,
+  ),
+  createCue(
+    'next',
+    'clause',
+    `${TIME}(?:the )?(?:plan|goal)(?: ${FUTURE_TIME}${COPULA}| is to)${SEPARATOR}`,
   ),
   createCue(
     'next',
     'anywhere',
-    `(?:next up|up next|(?:my )?next steps?)(?:${COPULA})?${SEPARATOR}`,
+    `what ${SUBJECT_IS}(?:doing|working on) (?:${FUTURE_TIME}|next) is `,
   ),
+  createCue('next', 'anywhere', `(?:next up|up next)(?:${COPULA})?${SEPARATOR}`),
+  createCue('next', 'clause', `(?:my |the )?next steps?(?:${COPULA})?${SEPARATOR}`),
   createCue('next', 'anywhere', `next(?:[,:] |${COPULA} | (?!${NEXT_NOUN}\\b))`),
   createCue('next', 'clause', `${TOPIC}${FUTURE_TIME}(?:${COPULA})?${SEPARATOR}|next:?$`),
   createCue(
@@ -156,8 +168,10 @@ export const CUES: Cue[] = [
     'clause',
     `${TIME}${SUBJECT_IS}(?=(?:working|continuing|starting|focusing|picking|moving) )`,
   ),
+  createCue('next', 'clause', `${SUBJECT_IS}(?=\\w+ing [^,]{0,80}${FUTURE_TIME}(?:,|$))`),
   createCue('next', 'clause', '(?:going to|gonna|planning to) (?!the |an? )'),
 
   // Another item in the same field.
+  createCue(null, 'clause', `(?=${BASE_VERB} (?:the|an?|my|our|some|two|three|up|with|into) )`),
   createCue(null, 'clause', `(?:then|also|after that|plus),? (?:${SUBJECT} (?=\\w+ed ))?`),
 ];
