@@ -161,14 +161,17 @@ test('a forgotten password is replaced after a code', async ({ server, page }) =
   expect(result).toHaveProperty('token');
 });
 
-test('an expired setup link says what to do', async ({ server, page }) => {
+test('a new setup link opens in the tab that showed an expired one', async ({ server, page }) => {
   const { member, admin } = await createAccounts(server);
   const { url } = await admin.api.invitations.issueSetupLink({ id: member.id });
   await server.setTime('2027-01-11T12:00:00Z');
-
   await page.goto(url);
-
   await expect(page.getByRole('alert')).toContainText('Ask your organisation admin for a new one');
+
+  await page.goto((await admin.api.invitations.issueSetupLink({ id: member.id })).url);
+  await clickButton(page, 'Continue');
+
+  await expect(page.getByLabel('New password')).toBeVisible();
 });
 
 test("a setup link opened in the admin's own browser asks for a sign-out", async ({

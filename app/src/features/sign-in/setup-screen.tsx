@@ -2,7 +2,7 @@ import type { Outputs } from '@standup/contract';
 import { setupLinkForm, type SignInResult } from '@standup/contract/sign-in';
 import { formatSetupLink, parseSetupLink, type SetupLink } from '@standup/domain/setup-link';
 import { useQuery } from '@tanstack/react-query';
-import { openURL, useLinkingURL } from 'expo-linking';
+import { openURL } from 'expo-linking';
 import { useRef, useState } from 'react';
 import { useAccounts } from '../../data/accounts.ts';
 import { createCache } from '../../data/cache.ts';
@@ -17,6 +17,7 @@ import { Notice } from '../../ui/states.tsx';
 import { ChallengeStep } from './challenge-step.tsx';
 import { Entrance } from './entrance.tsx';
 import { useStrings } from './strings.ts';
+import { usePageUrl } from './use-page-url';
 import { useSignInErrorMessage, useSignInResult } from './use-sign-in.ts';
 
 type LinkOwner = Outputs['signIn']['checkSetupLink'];
@@ -125,9 +126,8 @@ function LinkCheck({ link }: { link: SetupLink }) {
 
 export function SetupScreen() {
   const t = useStrings();
-  const { ownServer } = useDevice();
   const [params] = useParams('Setup');
-  const pageUrl = useLinkingURL();
-  const link = parseSetupLink((ownServer ? pageUrl : params.link) ?? '');
-  return link ? <LinkCheck link={link} /> : <LinkError message={t('setupIncomplete')} />;
+  const link = parseSetupLink(usePageUrl() ?? params.link ?? '');
+  if (!link) return <LinkError message={t('setupIncomplete')} />;
+  return <LinkCheck key={link.token} link={link} />;
 }
