@@ -35,7 +35,7 @@ export const taskForm = v.object({
   priority: v.optional(priority, 'medium'),
 });
 
-const newTask = v.object({ id, ...taskForm.entries, deviceId: v.optional(id), ...queuedWrite });
+const newTask = v.object({ id, ...taskForm.entries, ...queuedWrite });
 export type NewTask = v.InferOutput<typeof newTask>;
 
 const taskPatch = v.object({
@@ -45,7 +45,6 @@ const taskPatch = v.object({
   due: v.nullish(calendarDate),
   priority: v.optional(priority),
   baseVersion: v.optional(recordVersion, 0),
-  deviceId: v.optional(id),
   ...queuedWrite,
 });
 export type TaskPatch = v.InferOutput<typeof taskPatch>;

@@ -4,7 +4,13 @@ import { Unreachable } from './connection.ts';
 import { backoffMs, isRefusal } from './failures.ts';
 import type { QueuedWrite, WaitingWrite, WriteContext } from './queued-write.ts';
 import type { Shelf } from './shelf.ts';
-import { type NewWrite, WriteQueue } from './write-queue.ts';
+import { WriteQueue } from './write-queue.ts';
+import {
+  findReadyWrite,
+  findReplacedWrite,
+  listCorrectedWrites,
+  type QueueState,
+} from './write-selection.ts';
 
 interface OutboxOptions {
   shelf: Shelf<WaitingWrite>;
@@ -14,6 +20,7 @@ interface OutboxOptions {
   deviceId: string;
   newId(): string;
   getDeviceTime(): number;
+  checkReachability(): Promise<boolean>;
 }
 
 interface Acknowledgement {
@@ -25,6 +32,7 @@ type Timer = ReturnType<typeof setTimeout>;
 
 /** How long another tab has to send its own writes, before this one assumes that it closed. */
 const TAKEOVER_DELAY_MS = 3000;
+const UNREPORTED_LOSS_COUNT = 2;
 const UNAUTHORISED = 401;
 const TOO_MANY_REQUESTS = 429;
 
@@ -75,7 +83,7 @@ export class Outbox {
       this.debounceTimer = setTimeout(() => void this.flush(), kind.debounceMs);
     }
     const write = { writeId, kind: kind.kind, record: kind.recordOf(input), input, queuedAt };
-    await this.queue.append(write, () => this.findReplacedWrite(write));
+    await this.queue.append(write, () => findReplacedWrite(this.state, write));
     this.notifyOtherTabs();
     if (!kind.debounceMs) void this.send();
   }
@@ -89,7 +97,7 @@ export class Outbox {
   }
 
   async retry({ writeId }: WaitingWrite): Promise<void> {
-    await this.queue.setFailure(writeId, undefined);
+    await this.queue.setFailureState(writeId, { failure: undefined });
     await this.send();
   }
 
@@ -106,7 +114,7 @@ export class Outbox {
       this.nextRound = undefined;
       // An error leaves the write in the queue, and the retry sends it again.
       await tabs.oneAtATime(shelf.prefix, () => this.sendReadyWrites()).catch(() => undefined);
-      if (this.findReadyWrite()) this.scheduleRetry(backoffMs(this.failedRoundCount++));
+      if (findReadyWrite(this.state)) this.scheduleRetry(backoffMs(this.failedRoundCount++));
       else this.failedRoundCount = 0;
     }));
   }
@@ -119,46 +127,17 @@ export class Outbox {
     return this.stopListening !== undefined;
   }
 
-  private canReplace(later: NewWrite, earlier: WaitingWrite): boolean {
-    if (later.kind !== earlier.kind || later.record !== earlier.record) return false;
-    return this.kindOf(earlier)?.canReplace?.(later.input, earlier.input) ?? false;
-  }
-
-  /** A record's first write may be in transit, so it stays: a late arrival must count as a replay. */
-  private findReplacedWrite(write: NewWrite): WaitingWrite | undefined {
-    const recordWrites = this.snapshot().filter(({ record }) => record === write.record);
-    const previous = recordWrites.at(-1);
-    if (!previous || !this.canReplace(write, previous)) return;
-    const isUnsent = recordWrites.length > 1 || this.debouncedWriteIds.has(previous.writeId);
-    return isUnsent ? previous : undefined;
-  }
-
-  /** A rejected write stops blocking its record once the user has queued a correction. */
-  private async removeCorrectedWrites(): Promise<void> {
-    const writes = this.snapshot();
-    for (const [index, write] of writes.entries()) {
-      if (!write.failure?.refused) continue;
-      const isCorrected = writes.slice(index + 1).some((later) => this.canReplace(later, write));
-      if (isCorrected) await this.queue.remove(write.writeId);
-    }
-  }
-
-  /** The first write that no earlier write of its record blocks. */
-  private findReadyWrite(failedRecords: string[] = []): WaitingWrite | undefined {
-    const blockedRecords = new Set(failedRecords);
-    for (const write of this.snapshot()) {
-      const isHeld = write.failure?.refused || this.debouncedWriteIds.has(write.writeId);
-      if (!isHeld && !blockedRecords.has(write.record)) return write;
-      blockedRecords.add(write.record);
-    }
+  private get state(): QueueState {
+    const { debouncedWriteIds, options } = this;
+    return { writes: this.snapshot(), kinds: options.kinds, debouncedWriteIds };
   }
 
   private async sendReadyWrites(): Promise<void> {
     await this.queue.reload();
     const failedRecords: string[] = [];
     while (this.isOpen) {
-      await this.removeCorrectedWrites();
-      const write = this.findReadyWrite(failedRecords);
+      for (const { writeId } of listCorrectedWrites(this.state)) await this.queue.remove(writeId);
+      const write = findReadyWrite(this.state, failedRecords);
       if (!write) return;
       if (!(await this.sendWrite(write))) failedRecords.push(write.record);
     }
@@ -177,10 +156,7 @@ export class Outbox {
       const queuedMs = Math.max(0, getDeviceTime() - write.queuedAt);
       reply = await kind.send(context.api, { ...(input as object), writeId, deviceId, queuedMs });
     } catch (error) {
-      const status = isRefusal(error) ? error.status : undefined;
-      if (error instanceof Unreachable || status === UNAUTHORISED) throw error;
-      const refused = status !== undefined && status !== TOO_MANY_REQUESTS;
-      await this.queue.setFailure(writeId, { refused, message: (error as Error).message });
+      await this.handleSendError(write, error as Error);
       return false;
     }
 
@@ -190,6 +166,21 @@ export class Outbox {
     await this.queue.remove(writeId);
     this.notifyOtherTabs({ write, reply });
     return true;
+  }
+
+  private async handleSendError({ writeId, failureCount = 0 }: WaitingWrite, error: Error) {
+    const status = isRefusal(error) ? error.status : undefined;
+    const hasNoResponse = error instanceof Unreachable;
+    if (status === UNAUTHORISED) throw error;
+    if (hasNoResponse && !(await this.options.checkReachability())) throw error;
+
+    // One lost request is normal. Several, from a reachable server, suggest a proxy that blocks it.
+    const isReported = !hasNoResponse || failureCount >= UNREPORTED_LOSS_COUNT;
+    const refused = status !== undefined && status !== TOO_MANY_REQUESTS;
+    await this.queue.setFailureState(writeId, {
+      failure: isReported ? { refused, message: error.message } : undefined,
+      failureCount: failureCount + 1,
+    });
   }
 
   private scheduleRetry(delayMs: number): void {
@@ -207,6 +198,6 @@ export class Outbox {
       await this.kindOf(write)?.confirm(this.options.context, write.input, reply);
     }
     await this.queue.reload();
-    if (this.findReadyWrite()) this.scheduleRetry(TAKEOVER_DELAY_MS);
+    if (findReadyWrite(this.state)) this.scheduleRetry(TAKEOVER_DELAY_MS);
   }
 }

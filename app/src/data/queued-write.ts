@@ -51,8 +51,10 @@ export interface WaitingWrite<Input = unknown> {
   /** On the device's own clock. */
   queuedAt: number;
   position: number;
-  /** A refusal waits for the person. A server error is also tried again by itself. */
+  /** A rejected write waits for the user. Any other failure is also retried automatically. */
   failure?: { refused: boolean; message: string };
+  /** Failed attempts while the server was reachable. */
+  failureCount?: number;
 }
 
 export function isWriteOf<Input>(

@@ -46,6 +46,10 @@ export async function openSession(
   let clockOffsetMs = storedOffsetMs ?? 0;
   let isOpen = true;
 
+  const { checkReachability, stopWatching } = watchReachability(
+    device,
+    connect({ serverUrl }).checkHealth,
+  );
   const connection = connect({
     serverUrl,
     headers: { 'x-user-id': me.id, ...(token && { authorization: `Bearer ${token}` }) },
@@ -56,7 +60,7 @@ export async function openSession(
       clockOffsetMs = offsetMs;
       onlineManager.setOnline(true);
     },
-    onUnreachable: () => isOpen && onlineManager.setOnline(false),
+    onUnreachable: () => void checkReachability(),
     onSessionEnded: (code) => isOpen && onEnded(code),
   });
 
@@ -77,6 +81,7 @@ export async function openSession(
     context,
     deviceId,
     newId,
+    checkReachability,
     getDeviceTime: () => Date.now(),
   });
   const [stopPersistingCache] = await Promise.all([
@@ -86,7 +91,7 @@ export async function openSession(
   const cleanups = [
     stopPersistingCache,
     onlineManager.subscribe((isOnline) => isOnline && void outbox.send()),
-    watchReachability(device, connection.checkHealth),
+    stopWatching,
     // Also on losing focus: a phone suspends the debounce timer in the background.
     focusManager.subscribe(() => void outbox.flush()),
   ];

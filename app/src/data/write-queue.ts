@@ -44,12 +44,15 @@ export class WriteQueue {
   }
 
   /** Not stored: after a restart the write is sent again, and fails again if the cause remains. */
-  setFailure(writeId: string, failure: WaitingWrite['failure']): Promise<void> {
+  setFailureState(
+    writeId: string,
+    state: Pick<WaitingWrite, 'failure' | 'failureCount'>,
+  ): Promise<void> {
     return this.enqueue(async () => {
       this.writes.set(
         this.writes
           .get()
-          .map((write) => (write.writeId === writeId ? { ...write, failure } : write)),
+          .map((write) => (write.writeId === writeId ? { ...write, ...state } : write)),
       );
     });
   }
