@@ -5,13 +5,15 @@ import { FLOATING_SHADOW, radius } from './tokens.ts';
 import { useLayout } from './use-layout.ts';
 import { useShortcuts } from './use-shortcuts';
 
-/** Holds a screen whose place is `dialog`: all of a phone's window, and a 640-wide dialog elsewhere. */
+/** Renders a `dialog` screen: full size on a phone, otherwise at most 640 by `maxHeight`. */
 export function DialogFrame({
   label,
+  maxHeight = 860,
   onClose,
   children,
 }: {
   label: string;
+  maxHeight?: number;
   onClose: () => void;
   children: ReactNode;
 }) {
@@ -29,7 +31,7 @@ export function DialogFrame({
         role="dialog"
         aria-label={label}
         accessibilityViewIsModal
-        style={[styles.frame, floating && styles.floating]}
+        style={[styles.frame, floating && [styles.floating, { maxHeight }]]}
       >
         {children}
       </View>
@@ -45,7 +47,6 @@ const useStyles = themedStyles((colors) => ({
     width: '94%',
     maxWidth: 640,
     height: '92%',
-    maxHeight: 860,
     overflow: 'hidden',
     borderRadius: radius.sheet,
     borderWidth: StyleSheet.hairlineWidth,
