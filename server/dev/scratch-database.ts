@@ -33,10 +33,12 @@ async function ensureTemplate(client: pg.Client): Promise<string> {
   return name;
 }
 
-/** An empty, migrated, throw-away database on the dev PostgreSQL server. */
-export async function createScratchDatabase() {
+/** Creates a temporary database on the dev PostgreSQL server. Unless `migrated`, it has no tables. */
+export async function createScratchDatabase({ migrated = true } = {}) {
   const name = `standup_scratch_${randomUUID().replaceAll('-', '')}`;
-  await onPostgres(async (client) => createDatabase(client, name, await ensureTemplate(client)));
+  await onPostgres(async (client) =>
+    createDatabase(client, name, migrated ? await ensureTemplate(client) : undefined),
+  );
   return {
     url: urlOfDatabase(name),
     drop: () => onPostgres((client) => dropDatabase(client, name)),

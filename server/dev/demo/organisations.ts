@@ -1,8 +1,9 @@
 import { weekdayOf } from '@standup/domain/calendar-date';
 import type { Instant } from '@standup/domain/time';
-import { localDateAt, localTimeAt } from '@standup/domain/zone';
+import { localDateAt } from '@standup/domain/zone';
 import type { Scope } from '../../src/services.ts';
 import { buildOrganisation } from '../build-organisation.ts';
+import { findMorningZone, getWorkWeek } from '../working-morning.ts';
 import {
   DEMO_PASSWORD,
   DEMO_PEOPLE,
@@ -11,46 +12,6 @@ import {
   getDemoEmail,
   isInBasicOrganisation,
 } from './people.ts';
-
-const PREFERRED_ZONES = [
-  'Europe/London',
-  'Europe/Berlin',
-  'Europe/Helsinki',
-  'Europe/Istanbul',
-  'Asia/Dubai',
-  'Asia/Karachi',
-  'Asia/Dhaka',
-  'Asia/Bangkok',
-  'Asia/Singapore',
-  'Asia/Tokyo',
-  'Australia/Brisbane',
-  'Australia/Sydney',
-  'Pacific/Auckland',
-  'America/Los_Angeles',
-  'America/Denver',
-  'America/Chicago',
-  'America/New_York',
-  'America/Halifax',
-  'America/Sao_Paulo',
-];
-
-/**
- * A zone whose local time at `instant` is 09:00-09:59: after the early shifts' deadlines and
- * before the demo member's.
- */
-function findMorningZone(instant: Instant): string {
-  const zones = [...PREFERRED_ZONES, ...Intl.supportedValuesOf('timeZone')];
-  const zone = zones.find((candidate) => localTimeAt(candidate, instant).startsWith('09'));
-  if (!zone) throw new Error(`No time zone has local hour 09 at instant ${instant}`);
-  return zone;
-}
-
-/** A five-day week that includes `weekday`. */
-function getWorkWeek(weekday: number): number[] {
-  if (weekday === 6) return [2, 3, 4, 5, 6];
-  if (weekday === 7) return [7, 1, 2, 3, 4];
-  return [1, 2, 3, 4, 5];
-}
 
 function getPersonInput(key: DemoUserKey, firstStartWeekday: number) {
   const person = DEMO_PEOPLE[key];

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type CalendarDate, daysBetween } from '@standup/domain/calendar-date';
-import { type Instant, MINUTES_PER_DAY, minutesOf } from '@standup/domain/time';
+import { HOUR, type Instant, MINUTES_PER_DAY, minutesOf } from '@standup/domain/time';
 import { instantAt } from '@standup/domain/zone';
 import { getHome } from '../../../src/features/home/service.ts';
 import { postUpdate } from '../../../src/features/updates/posting-service.ts';
@@ -34,10 +34,18 @@ const OPEN_BLOCKERS: Partial<Record<DemoUserKey, { text: string; ageInDays: numb
   amara: { text: 'Cannot log in to the device farm', ageInDays: 0 },
 };
 
+/** A week before the first start, an outage delayed two posts beyond the offline allowance. */
+function getQueuedMs(context: DemoContext, key: DemoUserKey, date: CalendarDate): number {
+  const isDelayed =
+    ['kenji', 'amara'].includes(key) && daysBetween(date, context.firstStartDate) === 7;
+  return isDelayed ? 3 * HOUR : 0;
+}
+
 function getOutcome(context: DemoContext, key: DemoUserKey, date: CalendarDate): PostOutcome {
   const ageInDays = daysBetween(date, context.firstStartDate);
   if (ageInDays === 0) return FIRST_START_OUTCOMES[key] ?? 'on_time';
   if (INTERACTIVE_USERS.includes(key) && ageInDays <= GUARANTEED_STREAK_DAYS) return 'on_time';
+  if (getQueuedMs(context, key, date) > 0) return 'on_time';
   const fraction = getSeededFraction(`outcome/${key}/${date}`);
   if (fraction < 0.03) return 'missed';
   return fraction < 0.14 ? 'late' : 'on_time';
@@ -86,7 +94,7 @@ async function postDemoUpdate(
       state: doneItems.includes(item) ? 'done' : 'carried',
     })),
     viaVoice: false,
-    queuedMs: 0,
+    queuedMs: getQueuedMs(context, key, date),
   });
 }
 
@@ -98,7 +106,7 @@ export function listUpdateEvents(context: DemoContext): DemoEvent[] {
       events.push({
         key: `update/${key}/${date}`,
         actor: key,
-        at: getPostTime(context, key, date),
+        at: getPostTime(context, key, date) + getQueuedMs(context, key, date),
         dueAt: INTERACTIVE_USERS.includes(key) ? instantAt(zone, date, MINUTES_PER_DAY) : undefined,
         run: (scope) => postDemoUpdate(scope, context, key, date),
       });
