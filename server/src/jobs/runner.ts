@@ -52,7 +52,8 @@ async function runQueueUntilAborted(
   );
   const aborted = once(signal, 'abort');
 
-  // graphile-worker stops when a job finishes during a database outage, so it is started again.
+  // In a database outage graphile-worker can stop, or cache its failed first query and never
+  // fetch a job again. A new runner recovers from both.
   while (!signal.aborted) {
     try {
       const runner = await run({
@@ -60,8 +61,8 @@ async function runQueueUntilAborted(
         parsedCronItems,
         concurrency: CONCURRENT_JOBS,
       });
-      await Promise.race([runner.promise, aborted]);
-      if (signal.aborted) await runner.stop();
+      await Promise.race([runner.promise, once(runner.events, 'worker:getJob:error'), aborted]);
+      await runner.stop();
     } catch (error) {
       services.logger.warn({ reason: (error as Error).message }, 'The job runner failed');
     }
