@@ -7,7 +7,7 @@ import { createApiClient } from '../test-user.ts';
 import { startDatabaseProxy } from './database-proxy.ts';
 import { buildTestRelease, startReleaseProcess } from './processes.ts';
 
-const POLL_OPTIONS = { timeout: 90_000, interval: 100 };
+const POLL_OPTIONS = { timeout: 40_000, interval: 100 };
 
 // This server only creates and reads data. Release processes on its database serve the requests.
 const server = await startSuiteServer();

@@ -1,11 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import {
-  createDatabase,
-  dropDatabase,
-  onPostgres,
-  urlOfDatabase,
-} from '../../dev/postgres-server.ts';
+import { createScratchDatabase } from '../../dev/scratch-database.ts';
 import { DEVELOPMENT_MARK } from '../../src/db/development-mark.ts';
 import { startTestServer } from '../test-server.ts';
 import { buildTestRelease, runReleaseCommand, startReleaseProcess } from './processes.ts';
@@ -14,10 +8,9 @@ const release = await buildTestRelease();
 afterAll(release.remove);
 
 async function createEmptyDatabase() {
-  const name = `standup_scratch_${randomUUID().replaceAll('-', '')}`;
-  await onPostgres((client) => createDatabase(client, name));
-  onTestFinished(() => onPostgres((client) => dropDatabase(client, name)));
-  return urlOfDatabase(name);
+  const database = await createScratchDatabase({ migrated: false });
+  onTestFinished(database.drop);
+  return database.url;
 }
 
 async function startProcess(env) {
