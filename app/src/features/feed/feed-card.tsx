@@ -89,7 +89,7 @@ export function FeedCard({
         ))}
       </Column>
       <Divider />
-      <Row wrap gap={4} padding={4} justify="space-between">
+      <Row wrap gap={4} padding={8} justify="space-between">
         <Button
           small
           ground="clear"
@@ -97,6 +97,7 @@ export function FeedCard({
           icon={MessageSquare}
           label={t('comments', { count: comments.length })}
           onPress={onOpen}
+          style={{ paddingHorizontal: 8 }}
         />
         {isUnreadByViewer(update) && (
           <Button

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@standup/domain/time';
+import { DAY } from '@standup/domain/time';
 import { updateDigestSettings } from '../../../src/features/digest/settings-service.ts';
 import { updateSharing } from '../../../src/features/feed/service.ts';
 import { reachable } from '../../../src/refusal.ts';
@@ -19,9 +19,9 @@ export function listFeedEvents({ users, createdAt, firstStartAt }: DemoContext):
     {
       key: `digest/${actor}`,
       actor,
-      at: firstStartAt - 90 * MINUTE,
+      at: firstStartAt - DAY,
       run: (scope) =>
-        updateDigestSettings(scope, teamId, { sendTime: '09:00', emailEnabled: true }),
+        updateDigestSettings(scope, teamId, { sendTime: '11:00', emailEnabled: true }),
     },
   ];
 }

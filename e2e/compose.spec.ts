@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { expect, expectNoAccessibilityViolations, test } from './support/fixtures.ts';
+
+/** Creates a member who posted on Friday 15 January. */
+async function createMemberWithUpdate(server) {
+  const { member } = await server.createOrganisation({ member: {} });
+  await server.setTime('2027-01-15T09:05:00Z');
+  const update = await member.postUpdate({ next: 'Write the migration' });
+  return { member, update };
+}
+
+test('suggested lines fill an update without typing', async ({ server, page, openAs }) => {
+  const { member } = await createMemberWithUpdate(server);
+  await server.setTime('2027-01-18T09:05:00Z');
+  await member.api.tasks.create({ id: randomUUID(), title: 'Review the PR', status: 'done' });
+  await member.api.tasks.create({ id: randomUUID(), title: 'Load test', status: 'in_progress' });
+  await openAs(member, '/compose');
+
+  await page.getByRole('checkbox', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Add to Finished: Write the migration' }).click();
+  await page.getByRole('button', { name: 'Add to Finished: Review the PR' }).click();
+  await expectNoAccessibilityViolations(page);
+  await page.getByRole('button', { name: 'Add to Next: Load test' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Finished' })).toHaveValue(
+    'Write the migration\nReview the PR',
+  );
+  await expect(page.getByRole('textbox', { name: 'Next' })).toHaveValue('Load test');
+});
+
+test('a draft started on Friday is still unposted on Monday', async ({ server, page, openAs }) => {
+  const { member, update } = await createMemberWithUpdate(server);
+  await openAs(member, `/updates/${update.id}`);
+  await page.getByRole('button', { name: 'Draft your next update' }).click();
+  await expect(page.getByRole('dialog')).toContainText('Monday 18 January');
+  await page.getByRole('textbox', { name: 'Finished' }).fill('Friday afternoon work');
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  await page.getByRole('button', { name: 'Keep draft' }).click();
+
+  await server.setTime('2027-01-18T09:05:00Z');
+  await page.goto('/compose');
+
+  await expect(page.getByRole('textbox', { name: 'Finished' })).toHaveValue(
+    'Friday afternoon work',
+  );
+  expect((await member.api.home.get()).update).toBeNull();
+});
