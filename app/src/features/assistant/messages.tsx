@@ -12,6 +12,8 @@ import { themedStyles } from '../../ui/theme.ts';
 import { radius, TOUCH_TARGET } from '../../ui/tokens.ts';
 import { useStrings } from './strings.ts';
 
+const BEFORE_FINAL_BRACKETS = /(?=\([^()]*\)$)/;
+
 export function QuestionBubble({ text }: { text: string }) {
   return (
     <View style={useStyles().question}>
@@ -28,13 +30,19 @@ function AnswerLine({ line }: { line: string }) {
       </Text>
     );
   }
+  const [item, details] = line.slice(LIST_BULLET.length).split(BEFORE_FINAL_BRACKETS);
   return (
     <Row gap={4} align="flex-start">
       <Text color="textFaint" aria-hidden>
         {LIST_BULLET}
       </Text>
       <Text selectable grow>
-        {line.slice(LIST_BULLET.length)}
+        {item}
+        {details !== undefined && (
+          <Text preset="secondary" color="textMuted">
+            {details}
+          </Text>
+        )}
       </Text>
     </Row>
   );

@@ -12,7 +12,7 @@ export const useStrings = defineStrings('game', {
   check: 'Check solution',
   checkNeedsConnection: 'All filled in. It will be checked when you are back online.',
   solved: 'Solved',
-  solvedDetail: 'There is a new puzzle tomorrow',
+  solvedDetail: 'New puzzle tomorrow',
   xpGained: '+{{xp}} XP',
   openLeaderboard: 'See the leaderboard',
 

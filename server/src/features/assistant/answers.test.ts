@@ -151,6 +151,7 @@ describe('work_day', () => {
 
 describe('next_holiday', () => {
   testAnswers([
+    [asha, 'is tomorrow a holiday', 'Wednesday 13 January is not a holiday for you.'],
     [
       asha,
       'next holiday',
@@ -198,7 +199,7 @@ describe('who_is_off', () => {
       'Dmitri is off today, Tuesday 12 January.',
       'Their next working day is Thursday 14 January.',
     ],
-    [asha, 'is Bruno on leave', 'Bruno is not off today, Tuesday 12 January.'],
+    [asha, 'is Bruno on leave', 'Bruno is due to work today, Tuesday 12 January.'],
   ]);
 });
 

@@ -68,6 +68,14 @@ export async function answerNextHoliday(request: AnswerRequest): Promise<Answer>
   const isOngoing = period && period.from < today && today <= period.to;
   const range = isOngoing && has('pending', 'next') ? { ...period, from: today } : period;
   const holidays = await listHolidays(request, range);
+  if (period && period.from === period.to) {
+    const verdict = holidays[0] ? `a holiday: ${holidays[0].name}` : 'not a holiday for you';
+    return {
+      lines: [`${formatDay(period.from, today)} is ${verdict}.`],
+      link: createTimesheetLink(weekOf(period.from)),
+    };
+  }
+
   const amount = holidays.length === 0 ? 'no holidays' : formatCount(holidays.length, 'holiday');
   const rangeText = range
     ? formatPeriod(range, today)

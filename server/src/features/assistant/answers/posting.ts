@@ -30,14 +30,16 @@ const MAX_DAYS = 7;
 interface Selection {
   groups: BoardGroup[];
   /** Completes "2 people in Core …". */
-  formatPredicate(count: number): string;
+  formatPredicate(count: number, isPast: boolean): string;
 }
 
 const SELECTIONS = {
   notPosted: {
     groups: ['notPosted'],
-    formatPredicate: (count) =>
-      count === 0 ? 'is missing an update' : `${count === 1 ? 'has' : 'have'} not posted`,
+    formatPredicate(count, isPast) {
+      if (count === 0) return `${isPast ? 'was' : 'is'} missing an update`;
+      return isPast ? 'did not post' : `${count === 1 ? 'has' : 'have'} not posted`;
+    },
   },
   posted: { groups: ['onTime', 'late'], formatPredicate: () => 'posted' },
   late: { groups: ['late'], formatPredicate: () => 'posted late' },
@@ -81,7 +83,8 @@ async function describeTeam(
   const rows = boards.flatMap((board) => selection.groups.flatMap((group) => board[group]));
   const count = new Set(rows.map(({ userId }) => userId)).size;
 
-  const heading = `${formatPeopleCount(count)} in ${team.name} ${selection.formatPredicate(count)} ${formatPeriod(period, today)}`;
+  const predicate = selection.formatPredicate(count, period.from < today);
+  const heading = `${formatPeopleCount(count)} in ${team.name} ${predicate} ${formatPeriod(period, today)}`;
   const items = rows.map((row) => {
     const needsDay = period.from !== period.to || row.workDate !== period.from;
     return formatRow(row, needsDay && formatDay(row.workDate, today, 'short'));
@@ -126,12 +129,12 @@ export function answerNotPosted(request: AnswerRequest): Promise<Answer> {
   const { has } = request;
   const asksWhoPosted =
     has('who', 'count') &&
-    !has('negation', 'pending', 'missed', 'nonPoster', 'overdue', 'must', 'yesNo');
+    !has('negation', 'pending', 'missed', 'nonPoster', 'overdue', 'must', 'yesNo', 'everyone');
   return answerPosting(request, asksWhoPosted ? SELECTIONS.posted : SELECTIONS.notPosted);
 }
 
 export function answerPostedLate(request: AnswerRequest): Promise<Answer> {
   const { has } = request;
-  const asksWhoWasOnTime = has('onTime') && !has('negation', 'missed', 'late', 'yesNo');
+  const asksWhoWasOnTime = has('onTime') && !has('negation', 'missed', 'late', 'yesNo', 'everyone');
   return answerPosting(request, asksWhoWasOnTime ? SELECTIONS.onTime : SELECTIONS.late);
 }

@@ -81,7 +81,10 @@ async function describePerson({ scope, today }: AnswerRequest, userId: string, p
   const periodText = formatPeriod(period, today);
   const verb = period.to < today ? 'was' : 'is';
   const spans = listTimeOff(scope, schedule, period);
-  if (!spans[0]) return [`${name} ${verb} not off ${periodText}.`];
+  if (!spans[0]) {
+    const isWorkingDay = period.from === period.to && workDayOn(schedule, period.from).shift;
+    return [`${name} ${isWorkingDay ? `${verb} due to work` : 'has no time off'} ${periodText}.`];
+  }
   if (period.from !== period.to) {
     return formatList(
       `Time off for ${name} ${periodText}`,

@@ -58,6 +58,19 @@ function isImperative(terms: Term[]): boolean {
   );
 }
 
+/** False for a word that only describes a known noun, as in "my billable hours". */
+function isNounPosition(terms: Term[], index: number): boolean {
+  if (index === 0) return true;
+  const isModifier = hasConcept(
+    terms.slice(index + 1, index + 2),
+    'task',
+    'holiday',
+    'hours',
+    'shift',
+  );
+  return !isModifier && WORDS_BEFORE_NOUN.includes(getWords(terms[index - 1]).at(-1) ?? '');
+}
+
 /**
  * True when unrecognised words may be what the question is about: "is my train late". One or two
  * are ignored in a question about people or dates, unless they stand where a noun would.
@@ -66,9 +79,7 @@ function hasUnknownSubject(terms: Term[]): boolean {
   const unknownIndexes = terms.flatMap((term, index) =>
     isKnownTerm(term) || term === PERSON_TERM || term === DATE_TERM ? [] : [index],
   );
-  const hasUnknownNoun = unknownIndexes.some(
-    (index) => index === 0 || WORDS_BEFORE_NOUN.includes(getWords(terms[index - 1]).at(-1) ?? ''),
-  );
+  const hasUnknownNoun = unknownIndexes.some((index) => isNounPosition(terms, index));
   const isAboutPeopleOrDates =
     hasConcept(terms, 'self', 'we', 'who', 'team') || terms.includes(DATE_TERM);
   const allowedCount = isAboutPeopleOrDates ? MAX_UNKNOWN_WORD_COUNT : 0;
@@ -99,7 +110,7 @@ export function listConcepts(
       hasConcept(terms, 'what') &&
       !hasConcept(terms, 'hours', 'shift'),
     // As in "is Tom in today" or "am I in on Friday".
-    available: lastTerm === 'in' && period?.from === period?.to,
+    available: (lastTerm === 'in' || lastTerm === 'there') && period?.from === period?.to,
     period: period !== null,
     singleDay: period !== null && period.from === period.to,
     today: period?.from === today && period.to === today,

@@ -62,7 +62,7 @@ export const INTENT_RULES: IntentRule[] = [
     weak: {
       'what am I blocked on': 'stuck',
       'is anyone facing issues': 'trouble others|we',
-      'any open issues': 'trouble taskState|pending -self',
+      'any open issues': 'trouble taskState|pending|questionTag|status -self',
     },
   },
   {
@@ -84,9 +84,9 @@ export const INTENT_RULES: IntentRule[] = [
   },
   {
     intent: 'my_tasks',
-    strong: { 'my tasks': 'task|workload self|taskState|pending -shift -hours' },
+    strong: { 'my tasks': 'task|workload self|taskState|pending -who -shift -hours' },
     weak: {
-      'task list': 'task|workload -shift -hours',
+      'task list': 'task|workload -others -shift -hours',
       'anything in review':
         'inProgress|inReview|notStarted|priority|highPriority -others -standup -when',
       'what do I need to do': 'toDo self|pending|what -others -standup -when -shift -hours -work',
@@ -164,7 +164,7 @@ export const INTENT_RULES: IntentRule[] = [
     weak: {
       'holidays in March': 'holiday|publicHoliday -work -shift',
       'when is Easter': 'festival when|off|leave -work -shift',
-      'when is the office next closed': 'office closed next|when|festival',
+      'when is the office next closed': 'office|we closed next|when|festival',
     },
   },
   {
@@ -174,7 +174,7 @@ export const INTENT_RULES: IntentRule[] = [
       'my shift': 'shift|saturdays',
       'by when do I have to post': 'postingDuty',
       'when do I start': 'shiftEdge when|period',
-      'my timings on Friday': 'when self period',
+      'when am I on tomorrow': 'when self period',
       'are we open on Saturday': 'we taskState|closed period',
       'is Saturday off':
         'work|off|leave|office|available|hours period|next|when|self|we|anyHoliday -sick',

@@ -1,5 +1,6 @@
 import { DATE_WORDS } from './date-words.ts';
 import { FILLER_WORDS, OPENERS } from './neutral-words.ts';
+import { createSpellingCorrector } from './spelling.ts';
 import { VOCABULARY } from './vocabulary.ts';
 
 export type VocabularyConcept = keyof typeof VOCABULARY;
@@ -48,6 +49,12 @@ const KNOWN_TERMS = new Set([
 
 /** Every word of every known term, in the order in which spelling correction prefers them. */
 export const KNOWN_WORDS = new Set([...KNOWN_TERMS].flatMap((term) => term.split('_')));
+
+export const findVocabularyCorrection = createSpellingCorrector(KNOWN_WORDS);
+
+export function correctSpelling(word: string): string {
+  return KNOWN_WORDS.has(word) ? word : (findVocabularyCorrection(word) ?? word);
+}
 
 export function getConcepts(term: Term): VocabularyConcept[] {
   return CONCEPTS_BY_TERM.get(term) ?? [];

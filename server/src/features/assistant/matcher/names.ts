@@ -1,4 +1,10 @@
-import { getConcepts, isKnownTerm, KNOWN_WORDS } from './lexicon.ts';
+import {
+  correctSpelling,
+  findVocabularyCorrection,
+  getConcepts,
+  isKnownTerm,
+  KNOWN_WORDS,
+} from './lexicon.ts';
 import { createSpellingCorrector } from './spelling.ts';
 import { splitIntoWords } from './words.ts';
 
@@ -18,24 +24,30 @@ const WORDS_AFTER_NAME = ["'s", 'sir', 'madam', 'maam', 'ji', 'bhai'];
 // A shorter unknown word in a name's position is read as a name, so that Tim does not become "time".
 const MIN_TYPO_LENGTH_IN_NAME_POSITION = 5;
 
-const findVocabularyCorrection = createSpellingCorrector(KNOWN_WORDS);
-
-export function correctSpelling(word: string): string {
-  return KNOWN_WORDS.has(word) ? word : (findVocabularyCorrection(word) ?? word);
-}
-
 function isSubjectPosition(words: string[], index: number): boolean {
   const nextWord = words[index + 1] ?? '';
   if (WORDS_AFTER_NAME.includes(nextWord)) return true;
   return VERBS_BEFORE_NAME.includes(words[index - 1] ?? '') && !/^\d/.test(nextWord);
 }
 
+function hasWhoWord(words: string[]): boolean {
+  return words.some((word) => getConcepts(word).includes('who'));
+}
+
+/** For a member called Max or Summer. Two-letter names such as My or An need their surname. */
+function isKnownWordUsedAsName(words: string[], index: number, firstNames: string[]): boolean {
+  const word = words[index] ?? '';
+  if (word.length <= 2 || !firstNames.includes(word)) return false;
+  return isSubjectPosition(words, index) && !hasWhoWord(words.toSpliced(index, 1));
+}
+
 /** Detects a name from its position alone, so that the intent does not reveal who exists. */
 function isUnlistedName(words: string[], index: number): boolean {
   const word = words[index] ?? '';
-  if (/\d/.test(word) || words.some((other) => getConcepts(other).includes('who'))) return false;
-  if (word.length >= MIN_TYPO_LENGTH_IN_NAME_POSITION && findVocabularyCorrection(word))
-    return false;
+  if (/\d/.test(word) || hasWhoWord(words)) return false;
+  const correction = findVocabularyCorrection(word);
+  if (correction === 'what' || correction === 'who') return false;
+  if (correction && word.length >= MIN_TYPO_LENGTH_IN_NAME_POSITION) return false;
   return (
     isSubjectPosition(words, index) || OTHER_WORDS_BEFORE_NAME.includes(words[index - 1] ?? '')
   );
@@ -52,6 +64,7 @@ function isUnlistedSurname(word: string): boolean {
 export function extractPeople<Person extends Named>(words: string[], candidates: Person[]) {
   const namePartLists = candidates.map(({ name }) => splitIntoWords(name));
   const nameParts = new Set(namePartLists.flat());
+  const firstNames = namePartLists.flatMap((parts) => parts.slice(0, 1));
   const findNameCorrection = createSpellingCorrector(nameParts);
 
   function findNamePart(word: string, index: number): string | undefined {
@@ -59,7 +72,8 @@ export function extractPeople<Person extends Named>(words: string[], candidates:
       const followsFrom = words[index - 1] === 'from' && nameParts.has(word);
       return followsFrom || isSubjectPosition(words, index) ? word : undefined;
     }
-    if (isKnownTerm(word)) return undefined;
+    if (isKnownTerm(word))
+      return isKnownWordUsedAsName(words, index, firstNames) ? word : undefined;
     if (nameParts.has(word)) return word;
     if (KNOWN_WORDS.has(word)) return undefined;
     const withoutPossessive = word.replace(/s$/, '');

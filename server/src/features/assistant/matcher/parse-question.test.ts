@@ -149,6 +149,12 @@ describe('names', () => {
     expect(parseText('what did Priya Kapoor post').namedPeople).toEqual([]);
   });
 
+  test('a first name that is a known word is found', () => {
+    const teams = [createTeam('Core', ['Summer Jones'])];
+
+    expect(parseText('is Summer off today', { teams }).namedPeople).toHaveLength(1);
+  });
+
   test('a name in another script is found', () => {
     const teams = [createTeam('Core', ['Олена Коваль'])];
 
@@ -182,4 +188,11 @@ describe('typos', () => {
       expect(parseText(text).intent).toBe('unknown');
     },
   );
+});
+
+test.each([
+  ["Sorry to interrupt, what's due?", 'tasks_due'],
+  ['Howdy partner! Resolve all blockers', 'unknown'],
+])('the small talk in "%s" does not change the intent', (text, intent) => {
+  expect(parseText(text).intent).toBe(intent);
 });

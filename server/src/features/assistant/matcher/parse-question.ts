@@ -2,10 +2,11 @@ import type { Intent } from '@standup/contract/assistant';
 import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { type HasConcept, listConcepts } from './concepts.ts';
 import type { DateReference } from './date-resolvers.ts';
-import { getConcepts, groupIntoTerms } from './lexicon.ts';
+import { correctSpelling, getConcepts, groupIntoTerms } from './lexicon.ts';
 import { matchIntent } from './match-intent.ts';
-import { correctSpelling, extractPeople, extractTeams, type Named } from './names.ts';
+import { extractPeople, extractTeams, type Named } from './names.ts';
 import { extractPeriod } from './period.ts';
+import { removeSmallTalk } from './small-talk.ts';
 import { splitIntoWords } from './words.ts';
 
 export interface Member extends Named {
@@ -57,7 +58,7 @@ function getDateReference(
 
 export function parseQuestion(text: string, context: QuestionContext): Question {
   const members = context.teams.flatMap((team) => team.members);
-  const teamMatch = extractTeams(splitIntoWords(text), context.teams);
+  const teamMatch = extractTeams(splitIntoWords(removeSmallTalk(text)), context.teams);
   const peopleMatch = extractPeople(teamMatch.words, members);
   const terms = groupIntoTerms(peopleMatch.words.map(correctSpelling));
 

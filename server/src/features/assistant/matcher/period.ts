@@ -1,4 +1,10 @@
-import { addDays, type DateRange, isCalendarDate, utcDateOf } from '@standup/domain/calendar-date';
+import {
+  addDays,
+  type CalendarDate,
+  type DateRange,
+  isCalendarDate,
+  utcDateOf,
+} from '@standup/domain/calendar-date';
 import type { ParsedComponents } from 'chrono-node';
 import { GB as chronoParser } from 'chrono-node/en';
 import { COUNTED_PHRASES, type DatePhrase, NAMED_PHRASES } from './date-phrases.ts';
@@ -19,6 +25,7 @@ type DateFinder = (text: string, reference: DateReference) => DateMatch | undefi
 export const DATE_TERM = '<date>';
 
 const MAX_DATE_PHRASE_COUNT = 3;
+const RECENT_PAST_DAYS = 31;
 
 function createPhraseFinder([source, resolve]: DatePhrase): DateFinder {
   const pattern = new RegExp(`(?<!\\S)(?:${source})(?!\\S)`);
@@ -30,23 +37,28 @@ function createPhraseFinder([source, resolve]: DatePhrase): DateFinder {
 }
 
 /** chrono-node works in the process's zone, so its dates are read with the local getters. */
-function getCalendarDate(components: ParsedComponents): string {
+function getCalendarDate(components: ParsedComponents): CalendarDate {
   const date = components.date();
   return utcDateOf(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
 }
 
-/** Finds "26 jan", "26/01/2027", "4 to 8 jan" or "in 3 days". The day comes before the month. */
-const findExplicitDate: DateFinder = (text, { today, direction }) => {
+/** Reads "26 jan", "26/01/2027", "4 to 8 jan" or "in 3 days". The day comes before the month. */
+function parseExplicitDate(text: string, today: CalendarDate, forwardDate: boolean) {
   const result = chronoParser
-    .parse(text, new Date(`${today}T12:00:00`), { forwardDate: direction === 'future' })
-    .find(
-      ({ start, text: phrase }) =>
-        start.isCertain('day') && /\d|^in | ago$/.test(phrase) && !phrase.includes('hour'),
-    );
+    .parse(text, new Date(`${today}T12:00:00`), { forwardDate })
+    .filter(({ text: phrase }) => /\d|^in | ago$/.test(phrase) && !phrase.includes('hour'))
+    .find(({ start }) => start.isCertain('day'));
   if (!result) return undefined;
   const { start, end } = result;
   const range = { from: getCalendarDate(start), to: getCalendarDate(end ?? start) };
   return { index: result.index, text: result.text, range };
+}
+
+/** A date without a year is the closest one, or the coming one if the closest is long past. */
+const findExplicitDate: DateFinder = (text, { today, direction }) => {
+  const closest = parseExplicitDate(text, today, false);
+  const isLongPast = closest && closest.range.to < addDays(today, -RECENT_PAST_DAYS);
+  return isLongPast && direction === 'future' ? parseExplicitDate(text, today, true) : closest;
 };
 
 const DATE_FINDERS = [

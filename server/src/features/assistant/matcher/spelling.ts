@@ -32,9 +32,14 @@ function getMinLength(typed: string, candidate: string): number {
   return areVowels ? MIN_LENGTH_FOR_WRONG_VOWEL : MIN_LENGTH_FOR_WRONG_LETTER;
 }
 
+/** Lower for the more common kinds of typo. Swapped and missing letters rank the same. */
+function getEditRank({ minLength }: { minLength: number }): number {
+  return Math.max(minLength, MIN_LENGTH_FOR_MISSING_OR_EXTRA_LETTER);
+}
+
 /**
  * Returns a function that finds the word of `dictionary` that a typo stands for, if any. Of
- * several, it prefers one with the same first letter, and then the earliest in `dictionary`.
+ * several, it prefers the same first letter, then the more common typo, then the earlier word.
  */
 export function createSpellingCorrector(dictionary: Iterable<string>) {
   const entriesByKey = new Map<string, { word: string; index: number }[]>();
@@ -48,9 +53,12 @@ export function createSpellingCorrector(dictionary: Iterable<string>) {
     if (!/^[a-z]{3,}$/.test(typed)) return undefined;
     const candidates = listLookupKeys(typed)
       .flatMap((key) => entriesByKey.get(key) ?? [])
-      .sort((first, second) => first.index - second.index)
-      .map(({ word }) => word)
-      .filter((word) => word.length >= getMinLength(typed, word));
+      .map((entry) => ({ ...entry, minLength: getMinLength(typed, entry.word) }))
+      .filter(({ word, minLength }) => word.length >= minLength)
+      .sort(
+        (first, second) => getEditRank(first) - getEditRank(second) || first.index - second.index,
+      )
+      .map(({ word }) => word);
     return candidates.find((word) => word[0] === typed[0]) ?? candidates[0];
   };
 }

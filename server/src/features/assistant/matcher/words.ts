@@ -21,6 +21,7 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   // "Remind me" is a command, except before a question word.
   [/\bremind me(?=,? (who|what|when|which|how|if|whether)\b)/g, ''],
   [/\b(\d\d?)[.-](\d\d?)[.-](\d{4})\b/g, '$1/$2/$3'],
+  [/\b(between|btw|from) now (and|to|till|until)\b/g, 'until'],
   // No answer depends on the value of a time of day.
   [/\b\d\d?([:.]\d\d ?([ap]m)?| ?[ap]m)\b/g, ' oclock '],
 ];
