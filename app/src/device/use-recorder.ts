@@ -20,10 +20,12 @@ const RECORDING_OPTIONS: RecordingOptions = {
 };
 const KEEP_AWAKE_TAG = 'voice-recording';
 
-function createRecorder(audioRecorder: AudioRecorder): Recorder & { release(): Promise<void> } {
+function createRecorder(
+  audioRecorder: AudioRecorder,
+): Recorder & { releaseResources(): Promise<void> } {
   let outputFile: File | null = null;
 
-  async function release(): Promise<void> {
+  async function releaseResources(): Promise<void> {
     if (!outputFile) return;
     if (outputFile.exists) outputFile.delete();
     outputFile = null;
@@ -34,8 +36,19 @@ function createRecorder(audioRecorder: AudioRecorder): Recorder & { release(): P
     ]);
   }
 
+  async function stopRecording(): Promise<string> {
+    const file = outputFile;
+    if (!file) throw new Error('stop() was called with no recording in progress');
+    try {
+      await audioRecorder.stop();
+      return await file.base64();
+    } finally {
+      await releaseResources();
+    }
+  }
+
   return {
-    release,
+    releaseResources,
     async start() {
       const { granted } = await requestRecordingPermissionsAsync();
       if (!granted) return 'denied';
@@ -49,31 +62,28 @@ function createRecorder(audioRecorder: AudioRecorder): Recorder & { release(): P
       await audioRecorder.prepareToRecordAsync(RECORDING_OPTIONS);
       if (!audioRecorder.uri) throw new Error('The prepared recorder has no uri');
       outputFile = new File(audioRecorder.uri);
-      // expo-audio pauses the recording when the screen locks.
-      await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
-      audioRecorder.record();
+      try {
+        // expo-audio pauses the recording when the screen locks.
+        await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+        audioRecorder.record();
+      } catch (error) {
+        // Android cannot prepare the recorder again until it has been stopped.
+        await stopRecording();
+        throw error;
+      }
       return 'started';
     },
     getStatus() {
       const { durationMillis, metering = -Infinity } = audioRecorder.getStatus();
       return { durationMs: durationMillis, decibels: metering };
     },
-    async stop() {
-      const file = outputFile;
-      if (!file) throw new Error('stop() was called with no recording in progress');
-      try {
-        await audioRecorder.stop();
-        return await file.base64();
-      } finally {
-        await release();
-      }
-    },
+    stop: stopRecording,
   };
 }
 
 export function useRecorder(): Recorder {
   const audioRecorder = useAudioRecorder(RECORDING_OPTIONS);
   const recorder = useMemo(() => createRecorder(audioRecorder), [audioRecorder]);
-  useEffect(() => () => void recorder.release(), [recorder]);
+  useEffect(() => () => void recorder.releaseResources(), [recorder]);
   return recorder;
 }

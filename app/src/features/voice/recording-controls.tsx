@@ -2,11 +2,13 @@ import { LIMITS } from '@standup/domain/limits';
 import { SECOND } from '@standup/domain/time';
 import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { ActivityIndicator, type View } from 'react-native';
 import type { RecorderStatus } from '../../device/recorder.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useColors } from '../../ui/theme.ts';
 import { BAR_COUNT, LevelMeter } from './level-meter.tsx';
 import { useStrings } from './strings.ts';
 
@@ -33,11 +35,29 @@ function formatDuration(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
+function CancelButton({ onPress }: { onPress: (() => void) | undefined }) {
+  const t = useStrings();
+  return (
+    <IconButton
+      label={t('cancel')}
+      icon={Trash}
+      ground="fill"
+      pressedGround="hairline"
+      disabled={!onPress}
+      onPress={onPress}
+    />
+  );
+}
+
 /** Mounted for one recording. It calls `onFinish` by itself at the duration limit. */
 export function RecordingControls({ getStatus, onFinish, onCancel }: Props) {
   const t = useStrings();
   const [{ elapsedSeconds, levels, isSilent }, setProgress] = useState(INITIAL_PROGRESS);
   const remainingSeconds = LIMITS.recordingSeconds - elapsedSeconds;
+
+  // The mic button that had the keyboard focus is unmounted.
+  const stopButtonRef = useRef<View>(null);
+  useEffect(() => stopButtonRef.current?.focus(), []);
 
   useEffect(() => {
     const timer = setInterval(() => {
@@ -59,13 +79,7 @@ export function RecordingControls({ getStatus, onFinish, onCancel }: Props) {
 
   return (
     <Row gap={12} role="group" aria-label={t('recording')}>
-      <IconButton
-        label={t('cancel')}
-        icon={Trash}
-        ground="fill"
-        pressedGround="hairline"
-        onPress={onCancel}
-      />
+      <CancelButton onPress={onCancel} />
       <LevelMeter levels={levels} />
       <Text
         role="timer"
@@ -80,11 +94,26 @@ export function RecordingControls({ getStatus, onFinish, onCancel }: Props) {
         })}
       </Text>
       <Button
+        ref={stopButtonRef}
         kind="primary"
         icon={Square}
         label={t('stop')}
         onPress={() => onFinish({ isSilent })}
       />
+    </Row>
+  );
+}
+
+/** Has no button in the position of Stop, so that a double tap on Stop cannot post the update. */
+export function TranscribingControls({ onCancel }: { onCancel: (() => void) | undefined }) {
+  const t = useStrings();
+  return (
+    <Row gap={12}>
+      <CancelButton onPress={onCancel} />
+      <Text role="status" preset="secondary" weight="medium" color="textMuted" grow>
+        {t('transcribing')}
+      </Text>
+      <ActivityIndicator aria-hidden color={useColors().accent} />
     </Row>
   );
 }

@@ -10,8 +10,8 @@ export const useStrings = defineStrings('voice', {
   cancel: 'Cancel recording',
   transcribing: 'Turning your recording into text…',
   drafted_zero: 'There was nothing to add from your recording.',
-  drafted_one: '1 line added. Check it before you post.',
-  drafted_other: '{{count}} lines added. Check them before you post.',
+  drafted_one: '1 line added for you to check.',
+  drafted_other: '{{count}} lines added for you to check.',
   notConfigured:
     'Voice is not set up on this server. Ask your organisation admin, or type your update.',
   deniedOnPhone:

@@ -15,7 +15,9 @@ export function useRecording(transcription: Transcription) {
   const { useRecorder } = useDevice();
   const recorder = useRecorder();
   const navigation = useNavigator();
-  const [state, setState] = useState<'idle' | 'starting' | 'recording' | 'stopping'>('idle');
+  const [state, setState] = useState<'idle' | 'starting' | 'recording' | 'saving' | 'cancelling'>(
+    'idle',
+  );
   const [error, setError] = useState<RecorderError | null>(null);
 
   const { cache, queries } = useSession();
@@ -47,7 +49,7 @@ export function useRecording(transcription: Transcription) {
   }
 
   async function stopRecording(handleAudio?: (audioBase64: string) => Promise<void>) {
-    setState('stopping');
+    setState(handleAudio ? 'saving' : 'cancelling');
     try {
       const audioBase64 = await recorder.stop();
       await handleAudio?.(audioBase64);

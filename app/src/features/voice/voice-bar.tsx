@@ -7,7 +7,7 @@ import { isOnPro } from '../../navigation/feature.ts';
 import { IconButton } from '../../ui/button.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { RecordingControls } from './recording-controls.tsx';
+import { RecordingControls, TranscribingControls } from './recording-controls.tsx';
 import { useStrings } from './strings.ts';
 import { useRecording } from './use-recording.ts';
 import { useTranscription } from './use-transcription.ts';
@@ -31,6 +31,13 @@ function RecorderBar({ onDraft, children }: Props) {
         getStatus={recording.getStatus}
         onFinish={recording.finishRecording}
         onCancel={recording.cancelRecording}
+      />
+    );
+  }
+  if (recording.state === 'saving' || transcription.isUploading) {
+    return (
+      <TranscribingControls
+        onCancel={transcription.isUploading ? transcription.discardRecording : undefined}
       />
     );
   }
@@ -58,7 +65,7 @@ function RecorderBar({ onDraft, children }: Props) {
           icon={Mic}
           color="accent"
           ground="accentSoft"
-          disabled={!isOnline || recording.state !== 'idle' || transcription.isUploading}
+          disabled={!isOnline || recording.state !== 'idle'}
           onPress={recording.startRecording}
         />
         {children}

@@ -66,12 +66,11 @@ function RecordingActions({
   );
 }
 
-/** Shows the progress or the result of the last recording. */
+/** Shows the result of the last recording. */
 export function TranscriptionNotice({ transcription }: { transcription: Transcription }) {
   const t = useStrings();
-  const { recording, isUploading, error, draft } = transcription;
+  const { recording, error, draft } = transcription;
 
-  if (isUploading) return <Notice tone="accent" icon={AudioLines} message={t('transcribing')} />;
   if (draft) {
     const count = Object.values(draft).flat().length;
     return <Notice tone="success" icon={Check} message={t('drafted', { count })} />;
