@@ -4,7 +4,7 @@ import { askQuestion } from '../../../src/features/assistant/service.ts';
 import { DEMO_ACCOUNTS } from '../people.ts';
 import type { DemoContext, DemoEvent } from '../seeder.ts';
 
-const LEAD_QUESTIONS = ["What's holding the team up?", 'what is kenji working on'];
+const LEAD_QUESTIONS = ['Is anyone stuck?', 'what is kenji working on'];
 
 /** Only the lead has a history, so that the other accounts open on the suggested questions. */
 export function listAssistantEvents({ firstStartAt }: DemoContext): DemoEvent[] {
