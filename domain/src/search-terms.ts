@@ -21,6 +21,7 @@ const WORD_PATTERN = String.raw`${SPACED_CHARACTER}+(?=([-.]\d+)?)`;
 const TRIGRAM_PATTERN = `${UNSPACED_CHARACTER}(?=(${UNSPACED_CHARACTER}{0,2}))`;
 const TOKEN_PATTERN = new RegExp(`${WORD_PATTERN}|${TRIGRAM_PATTERN}`, 'gu');
 
+const ASCII_TEXT = /^\p{ASCII}*$/u;
 const HEBREW_AND_ARABIC_VOWEL_MARKS = /(?=\p{Mn})[\u0590-\u06ff]/gu;
 
 /** Letters that Unicode normalisation does not decompose into a base letter. */
@@ -38,6 +39,9 @@ const BASE_LETTERS: Record<string, string> = {
 
 /** The result holds only letters, digits, marks, `-` and `.`. */
 function normaliseTerm(text: string): string {
+  // Fast path: a page of results normalises about a thousand words.
+  if (ASCII_TEXT.test(text)) return text.toLowerCase().slice(0, MAX_TERM_LENGTH);
+
   const term = searchKey(text.normalize('NFKC'))
     .replace(HEBREW_AND_ARABIC_VOWEL_MARKS, '')
     .replace(/[^\p{L}\p{N}\p{M}.-]/gu, '')

@@ -100,7 +100,7 @@ test('Compose adds a focus item marked done to Finished', async () => {
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Done' }));
   await pressButton('Add to Finished: Write the migration');
 
-  expect(screen.getByLabelText('Finished')).toHaveDisplayValue('Write the migration');
+  expect(await screen.findByLabelText('Finished')).toHaveDisplayValue('Write the migration');
 });
 
 test("the next day's draft has no Post button", async () => {

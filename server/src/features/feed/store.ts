@@ -1,4 +1,5 @@
 import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
+import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { selectUpdateDetails } from '../updates/detail-store.ts';
@@ -17,17 +18,19 @@ export const findFeedContext = prepared(
       .where('users.id', '=', params.viewerId),
 );
 
+const lastClosedDate = sql<CalendarDate>`(
+  select closed_through from standings where user_id = updates.user_id)`;
+
 /** A team's updates of `date`, and those in the range whose date the sweep has not closed. */
 export const findFeedUpdates = prepared(
   (db, params: Params<DateRange & { teamId: string; date: CalendarDate }>) =>
     selectUpdateDetails(db)
-      .innerJoin('standings', 'standings.user_id', 'updates.user_id')
       .where('updates.team_id', '=', params.teamId)
       .where((eb) => eb.between('updates.work_date', params.from, params.to))
       .where((eb) =>
         eb.or([
           eb('updates.work_date', '=', params.date),
-          eb('updates.work_date', '>', eb.ref('standings.closed_through')),
+          eb('updates.work_date', '>', lastClosedDate),
         ]),
       )
       .orderBy('users.name')

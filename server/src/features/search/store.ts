@@ -55,11 +55,11 @@ export function findReadableUpdates(db: Db, viewer: Viewer, filter: UpdateFilter
 
   return db
     .selectFrom(selectPage(ownRange).union(teamRanges.map(selectPage)).as('matches'))
-    .innerJoin('users', 'users.id', 'matches.user_id')
     .select([
       'matches.id',
       'matches.user_id as userId',
-      'users.name as authorName',
+      // A join here is planned as a scan of all users.
+      sql<string>`(select name from users where id = matches.user_id)`.as('authorName'),
       'matches.work_date as workDate',
       'matches.finished',
       'matches.next',
