@@ -25,7 +25,7 @@ test("Summary copies the team's week as text", async () => {
   expect(device.copiedTexts[0].split('\n')).toEqual([
     'Core, 11 Jan – 17 Jan 2027',
     'On time: 1 · Late: 0 · Missed: 1 · Leave: 0',
-    'Hours: 8 · XP: 10 · Focus done: 0 · Carried: 0',
+    'Hours: 8 · XP: 10 · Focus done: 0 · Focus carried: 0',
     '',
     '- Lead: 0 on time, 0 late, 0 missed, 0 leave, 0 h',
     '- Member: 1 on time, 0 late, 1 missed, 0 leave, 8 h',

@@ -32,7 +32,7 @@ export function StatGrid({ groups }: { groups: Stat[][] }) {
         {groups.map((stats, index) => (
           <Row
             key={index}
-            gap={4}
+            gap={12}
             align="flex-start"
             style={{ flexGrow: 1, flexBasis: stats.length * MIN_CELL_WIDTH }}
           >

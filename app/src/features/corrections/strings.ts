@@ -37,7 +37,7 @@ export const useStrings = defineStrings('corrections', {
   lockedThrough: 'Locked up to {{date}}',
   lockIntro: 'Locked statuses and hours cannot change, so an export stays true to what was paid.',
   beforeLocking: 'Before you lock',
-  reviewTimesheets: 'Review and export the timesheets',
+  reviewTimesheets: 'Review the timesheets',
   lockDate: 'Lock up to and including',
   lockDateHint: 'Days have closed for everyone up to {{date}}.',
   lock: 'Lock attendance',

@@ -17,8 +17,8 @@ const LEGEND_ORDER = Object.keys(STATUS_LOOKS) as DisplayStatus[];
 
 function getStatusColors(status: DisplayStatus) {
   if (status === 'off') return { ink: 'outline', tint: 'clear' } as const;
-  // Late and absent share a tone, so an absence is inverted to stand out in the grid.
-  if (status === 'absent') return { ink: 'surface', tint: 'warning' } as const;
+  // Late and absent share a tone, so an absence takes the trend chart's solid grey.
+  if (status === 'absent') return { ink: 'surface', tint: 'outline' } as const;
   return tones[STATUS_LOOKS[status].tone];
 }
 
@@ -33,10 +33,11 @@ export function StatusCell({ day, height }: CellProps) {
   if (!day) return <View style={{ height }} />;
   const status = getDisplayStatus(day);
   const { ink, tint } = getStatusColors(status);
+  const isHalfDay = getLeaveFraction(day) === 0.5;
   return (
     <View style={[styles.cell, { height, backgroundColor: colors[tint] }]}>
-      <Icon glyph={STATUS_LOOKS[status].icon} size={16} color={ink} />
-      {getLeaveFraction(day) === 0.5 && (
+      <Icon glyph={STATUS_LOOKS[status].icon} size={isHalfDay ? 12 : 16} color={ink} />
+      {isHalfDay && (
         <Text preset="caption" color={ink} allowFontScaling={false}>
           ½
         </Text>

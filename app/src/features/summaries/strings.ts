@@ -9,7 +9,7 @@ export const useStrings = defineStrings('summaries', {
   hours: 'Hours',
   xp: 'XP',
   focusDone: 'Focus done',
-  focusCarried: 'Carried',
+  focusCarried: 'Focus carried',
   days: 'Day by day',
   noDays: 'No attendance in this week',
   trend: 'On time over eight weeks',

@@ -176,6 +176,6 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1 },
   days: { flex: 2.2 },
-  total: { width: 74, textAlign: 'right' },
+  total: { width: 56, textAlign: 'right' },
   day: { flex: 1, gap: 4, padding: 4, borderRadius: radius.control },
 });

@@ -6,6 +6,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
@@ -76,30 +77,46 @@ function CorrectionHistory({ corrections }: Pick<DayDetail, 'corrections'>) {
 
 function DayActions({ day, today }: { day: DayDetail; today: CalendarDate }) {
   const t = useStrings();
-  const navigation = useNavigator();
-  const online = useOnline();
   const [openSheet, setOpenSheet] = useState<'correction' | 'leave' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const { can, updateId } = day;
+  const buttonProps = { small: true, disabled: !useOnline(), style: styles.action };
 
   return (
-    <Column gap={8}>
-      {can.correct && (
+    <Row wrap>
+      {day.can.correct && (
         <Button
+          {...buttonProps}
           icon={PenLine}
           label={t('correctDay')}
-          disabled={!online}
           onPress={() => setOpenSheet('correction')}
         />
       )}
-      {can.enterLeave && (
+      {day.can.enterLeave && (
         <Button
+          {...buttonProps}
           icon={CalendarOff}
           label={t('enterLeave')}
-          disabled={!online}
           onPress={() => setOpenSheet('leave')}
         />
       )}
+      {openSheet === 'correction' && <CorrectionSheet day={day} onClose={closeSheet} />}
+      {openSheet === 'leave' && (
+        <LeaveSheet person={day.person} date={day.date} today={today} onClose={closeSheet} />
+      )}
+    </Row>
+  );
+}
+
+function DayContent({ day }: { day: DayDetail }) {
+  const t = useStrings();
+  const navigation = useNavigator();
+  const { person, date, corrections, updateId } = day;
+  return (
+    <Column gap={16}>
+      <DayOutcome day={day} />
+      {day.can.acceptDeviceTime && <AcceptDeviceTimeNotice userId={person.id} date={date} />}
+      {corrections.length > 0 && <CorrectionHistory corrections={corrections} />}
+      <DayFacts day={day} />
       {updateId !== null && (
         <Button
           kind="quiet"
@@ -107,10 +124,6 @@ function DayActions({ day, today }: { day: DayDetail; today: CalendarDate }) {
           label={t('openUpdate')}
           onPress={() => navigation.push('Update', { id: updateId })}
         />
-      )}
-      {openSheet === 'correction' && <CorrectionSheet day={day} onClose={closeSheet} />}
-      {openSheet === 'leave' && (
-        <LeaveSheet person={day.person} date={day.date} today={today} onClose={closeSheet} />
       )}
     </Column>
   );
@@ -126,23 +139,19 @@ export function DayDetailPane({ userId, date, today }: Props) {
   const query = useScreenQuery(
     useSession().queries.timesheets.getDay.queryOptions({ input: { userId, date } }),
   );
+  const day = query.data;
   return (
     <Screen
       title={formatDate(date, 'long')}
-      subtitle={query.data?.person.name}
+      subtitle={day?.person.name}
+      footer={
+        day && (day.can.correct || day.can.enterLeave) && <DayActions day={day} today={today} />
+      }
       onRefresh={query.refetch}
     >
-      <Loaded query={query}>
-        {(day) => (
-          <Column gap={16}>
-            <DayOutcome day={day} />
-            {day.can.acceptDeviceTime && <AcceptDeviceTimeNotice userId={userId} date={date} />}
-            {day.corrections.length > 0 && <CorrectionHistory corrections={day.corrections} />}
-            <DayFacts day={day} />
-            <DayActions day={day} today={today} />
-          </Column>
-        )}
-      </Loaded>
+      <Loaded query={query}>{(loadedDay) => <DayContent day={loadedDay} />}</Loaded>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -67,7 +67,7 @@ export function DayRow({ day, isToday, selected, onPress }: Props) {
       <Row wrap style={columns.status}>
         <StatusBadge status={status} />
         {note !== null && (
-          <Text preset="caption" color="textMuted" numberOfLines={1}>
+          <Text preset="caption" color="textMuted">
             {note}
           </Text>
         )}

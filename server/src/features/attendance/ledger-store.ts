@@ -68,6 +68,21 @@ export async function findPeopleDue(db: Db, now: Date): Promise<string[]> {
   return rows.map((row) => row.user_id);
 }
 
+/** Those of `userIds` with closed dates that have no record: due for the sweep, or past their last day. */
+export async function findUnsettledUserIds(
+  db: Db,
+  userIds: string[],
+  now: Date,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('standings')
+    .select('user_id')
+    .where('user_id', '=', anyOf(userIds))
+    .where((eb) => eb('next_close_at', 'is', null).or('next_close_at', '<=', now))
+    .execute();
+  return rows.map((row) => row.user_id);
+}
+
 export function findStreakDays(db: Db, userIds: string[]) {
   return db
     .selectFrom('users')

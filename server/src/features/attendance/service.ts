@@ -10,7 +10,7 @@ import { transact } from '../../db/transaction.ts';
 import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
 import { datesAround } from '../schedules/service.ts';
-import { lockStandings } from './ledger-store.ts';
+import { findUnsettledUserIds, lockStandings } from './ledger-store.ts';
 import { inBatches, loadLedgers, settleLedgers } from './settle.ts';
 import { insertGameXp, insertStandings, type PersonLedger } from './store.ts';
 
@@ -51,18 +51,29 @@ export function settleDays(scope: Scope, userIds: string[], range: DateRange): P
   return settleEach(scope, userIds, range.from, () => ({ dates }));
 }
 
-/** Rewrites absent and pending day records as days with no work due. The caller locks the users. */
+/**
+ * Rewrites the day records that have no work in them as days with no work due. Pending days and
+ * leave are included, since either could still become an absence. The caller locks the users.
+ */
 export function excuseAbsences(
   scope: Scope,
   userIds: string[],
   range: DateRange,
   reason: { kind: 'holiday'; holidayName: string } | { kind: 'outside_employment' },
 ): Promise<void> {
-  // A recorded pending day would otherwise close as an absence on a date with no work due.
-  const listExcusedPlans = (record: DayRecord | undefined): DayPlan[] =>
-    record?.status === 'absent' || record?.status === 'pending'
-      ? [{ ...record, ...reason, shift: null, deadline: null, deadlineAfterMorningOff: null }]
+  const excusedPlan = {
+    holidayName: null,
+    shift: null,
+    deadline: null,
+    deadlineAfterMorningOff: null,
+    ...reason,
+  };
+  function listExcusedPlans(record: DayRecord | undefined): DayPlan[] {
+    if (!record || record.status === 'present' || record.xp > 0) return [];
+    return record.shift || reason.kind === 'outside_employment'
+      ? [{ ...record, ...excusedPlan }]
       : [];
+  }
   const dates = datesIn(range);
   return settleEach(scope, userIds, range.from, ({ recorded }) => ({
     plans: dates.flatMap((date) => listExcusedPlans(recorded[date])),
@@ -81,18 +92,18 @@ export function changeSchedules<Outer extends Scope>(
   const nearFuture = { to: addDays(datesAround(outer.now).to, 4) };
   return withPeopleLocked(outer, userIds, async (scope) => {
     // Dates that the sweep has not reached yet must close as they were.
-    await settleEach(scope, userIds);
-    const before = new Map(
+    await settleEach(scope, await findUnsettledUserIds(scope.db, userIds, new Date(scope.now)));
+    const ledgersBefore = new Map(
       (await loadLedgers(scope, userIds, nearFuture)).map((ledger) => [ledger.userId, ledger]),
     );
     await edit(scope);
 
     const firstDates = new Set<CalendarDate>();
     for (const batch of inBatches(userIds)) {
-      await settleLedgers(scope, await loadLedgers(scope, batch, nearFuture), (after) => {
+      await settleLedgers(scope, await loadLedgers(scope, batch, nearFuture), (ledger) => {
         const { appliesFrom, plansToKeep } = reachOfEdit(
-          reachable(before.get(after.userId)),
-          after,
+          reachable(ledgersBefore.get(ledger.userId)),
+          ledger,
           scope.now,
         );
         firstDates.add(appliesFrom);

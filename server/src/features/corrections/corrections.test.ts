@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import {
   correctDay,
   createAttendanceTeam,
+  enterLeave,
   getDay,
   getStreak,
   listAuditSummaries,
@@ -161,6 +162,15 @@ describe('declaring a past date a holiday', () => {
     await admin.api.holidays.add({ date: MISSED_DATE, name: 'Snow day' });
 
     expect(await getStreak(member)).toBe(2);
+  });
+
+  test('turns leave on that date into a holiday', async () => {
+    const { member, admin } = await createTeamWithAbsence();
+    await enterLeave(admin, member, MISSED_DATE);
+
+    await admin.api.holidays.add({ date: MISSED_DATE, name: 'Snow day' });
+
+    expect(await getDay(member, MISSED_DATE)).toMatchObject({ status: 'holiday', leave: null });
   });
 
   test('keeps the hours of someone who worked', async () => {

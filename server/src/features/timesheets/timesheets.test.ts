@@ -41,6 +41,17 @@ test('dates before the account existed are not absences', async () => {
   expect(totals).toMatchObject({ absent: 0, off: 0 });
 });
 
+test('a back-dated last day drops the later dates from the totals', async () => {
+  const { member, admin } = await createAttendanceTeam(server);
+  await enterLeave(member, member, '2027-01-14');
+  await server.setTime('2027-01-18T08:00:00Z');
+
+  await admin.api.people.deactivate({ id: member.id, lastDay: '2027-01-11' });
+
+  const { totals } = await admin.api.timesheets.get({ ...WEEK, userId: member.id });
+  expect(totals).toMatchObject({ absent: 1, leave: 0, off: 0 });
+});
+
 test('a range of 366 days is served', async () => {
   const { member } = await server.createOrganisation({ member: {} });
 
