@@ -29,6 +29,7 @@ export async function generateServiceWorker(outputDirectory: string): Promise<vo
     ],
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [SERVER_PATHS],
+    importScripts: ['/service-worker-routes.js'],
     // A new worker waits for the page's request, since open pages need their own release's chunks.
     skipWaiting: false,
     clientsClaim: true,

@@ -2,13 +2,18 @@ import { HOUR } from '@standup/domain/time';
 import { Observable } from '../../data/observable.ts';
 import type { Releases } from './releases.ts';
 
+const ACTIVATION_TIMEOUT_MS = 15_000;
+
 const isUpdateReady = new Observable(false);
 let registration: ServiceWorkerRegistration | undefined;
 
 function applyUpdate(): void {
   // No worker is waiting if another tab has already activated it.
   if (!registration?.waiting) return location.reload();
-  navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+  // The browser can defer the activation by minutes, and a reload that late would interrupt the user.
+  const signal = AbortSignal.timeout(ACTIVATION_TIMEOUT_MS);
+  navigator.serviceWorker.addEventListener('controllerchange', () => location.reload(), { signal });
+  signal.addEventListener('abort', () => isUpdateReady.set(true));
   registration.waiting.postMessage({ type: 'SKIP_WAITING' });
 }
 
