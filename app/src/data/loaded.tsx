@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../ui/button.tsx';
 import { EmptyState, Notice, Skeleton } from '../ui/states.tsx';
 import { isRefusal } from './failures.ts';
@@ -10,33 +11,44 @@ import { useDataStrings, useFailureMessage } from './strings.ts';
 interface Props<Data> {
   query: { data: Data | undefined; error: Error | null; refetch(): unknown };
   skeleton?: ReactNode;
+  /** Pads the skeleton and the error notice, for a `Screen` with `scroll={false}`. */
+  inset?: boolean;
   children: (data: Data) => ReactNode;
 }
 
-/** Shows a query's data, or why there is none yet. Cached data stays through failures. */
-export function Loaded<Data>({ query: { data, error, refetch }, skeleton, children }: Props<Data>) {
+/** Shows a query's data, or why there is none yet. Cached data stays visible after an error. */
+export function Loaded<Data>({ query, skeleton, inset, children }: Props<Data>) {
+  const { data, error, refetch } = query;
   const t = useDataStrings();
-  const online = useOnline();
-  const messageFor = useFailureMessage();
-  const retry = <Button small label={t('retry')} onPress={() => void refetch()} />;
+  const isOnline = useOnline();
+  const getFailureMessage = useFailureMessage();
+  const retryButton = <Button small label={t('retry')} onPress={() => void refetch()} />;
 
   if (isRefusal(error)) return <EmptyState icon={CircleAlert} message={error.message} />;
   if (data !== undefined) {
     return (
       <>
-        {error && online && (
-          <Notice tone="danger" message={t('notRefreshed')}>
-            {retry}
-          </Notice>
+        {error && isOnline && (
+          <View style={inset && styles.inset}>
+            <Notice tone="danger" message={t('notRefreshed')}>
+              {retryButton}
+            </Notice>
+          </View>
         )}
         {children(data)}
       </>
     );
   }
-  if (!online) return <EmptyState icon={CloudOff} message={t('needsConnection')} />;
-  if (error)
-    return (
-      <EmptyState icon={CircleAlert} tone="danger" message={messageFor(error)} action={retry} />
-    );
-  return <Skeleton>{skeleton}</Skeleton>;
+  if (!isOnline) return <EmptyState icon={CloudOff} message={t('needsConnection')} />;
+  if (error) {
+    const message = getFailureMessage(error);
+    return <EmptyState icon={CircleAlert} tone="danger" message={message} action={retryButton} />;
+  }
+  return (
+    <View style={inset && styles.inset}>
+      <Skeleton>{skeleton}</Skeleton>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ inset: { paddingHorizontal: 16, paddingBottom: 8 } });

@@ -38,7 +38,7 @@ export function NoteRow({ note, search, now, isSelected, onOpen }: Props) {
       selected={isSelected}
       onPress={() => onOpen(note.id)}
     >
-      <Row wrap gap={4} style={styles.details}>
+      <Row wrap style={styles.details}>
         <Text preset="caption" color="textFaint">
           {dateWords.ago(note.editedAt, now)}
         </Text>
@@ -51,4 +51,4 @@ export function NoteRow({ note, search, now, isSelected, onOpen }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ details: { paddingTop: 4, columnGap: 8 } });
+const styles = StyleSheet.create({ details: { paddingTop: 4 } });

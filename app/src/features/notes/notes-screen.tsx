@@ -14,8 +14,7 @@ import { Button } from '../../ui/button.tsx';
 import { LongList } from '../../ui/long-list.tsx';
 import { Panes } from '../../ui/panes.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { Column } from '../../ui/stack.tsx';
-import { EmptyState, RowBones } from '../../ui/states.tsx';
+import { EmptyState } from '../../ui/states.tsx';
 import { SearchField } from '../../ui/text-field.tsx';
 import { useToast } from '../../ui/toast.tsx';
 import { FailedWrites } from '../home/failed-writes.tsx';
@@ -25,12 +24,6 @@ import { filterNotes } from './note-search.ts';
 import { applyQueuedNoteWrites, type LocalNote } from './queued-notes.ts';
 import { useStrings } from './strings.ts';
 import { deleteNote, type NoteDraft, saveNote } from './writes.ts';
-
-const skeleton = (
-  <Column padding={16}>
-    <RowBones />
-  </Column>
-);
 
 interface ListProps {
   notes: LocalNote[];
@@ -106,7 +99,7 @@ export function NotesScreen() {
         </>
       }
     >
-      <Loaded query={query} skeleton={skeleton}>
+      <Loaded query={query} inset>
         {(notes) => (
           <NoteList
             notes={notes}

@@ -108,5 +108,5 @@ export function AddTaskForm({ today, onAdd }: Props) {
 
 const styles = StyleSheet.create({
   input: { flex: 1, minWidth: 120 },
-  chips: { flexShrink: 1, rowGap: 0 },
+  chips: { flexShrink: 1 },
 });

@@ -81,9 +81,16 @@ export function TaskCard({ task, today, isInColumn, onMove, onOpenMenu }: TaskCa
           >
             {task.title}
           </Text>
-          <Row wrap gap={4} style={[styles.attributes, isInColumn && styles.attributesBesideMenu]}>
+          <Row wrap gap={4} style={isInColumn && styles.columnAttributes}>
             {attributes.map(({ glyph, color, text }, index) => (
-              <Row key={index} gap={4} style={styles.attribute}>
+              <Row
+                key={index}
+                gap={4}
+                style={[
+                  styles.attribute,
+                  isInColumn && index === attributes.length - 1 && styles.attributeBesideMenu,
+                ]}
+              >
                 <Icon glyph={glyph} size={14} color={color} />
                 <Text preset={isInColumn ? 'caption' : 'label'} weight="medium" color={color}>
                   {text}
@@ -108,9 +115,9 @@ const styles = StyleSheet.create({
   card: { marginBottom: 8 },
   content: { flexDirection: 'row', gap: 12, padding: 12, borderRadius: radius.card },
   contentBesideMenu: { paddingRight: TOUCH_TARGET },
-  attributes: { columnGap: 12 },
-  attributesBesideMenu: { paddingRight: 32, paddingBottom: 4 },
-  attribute: { maxWidth: '100%' },
+  columnAttributes: { paddingBottom: 4 },
+  attribute: { maxWidth: '100%', paddingRight: 8 },
+  attributeBesideMenu: { paddingRight: 28 },
   menu: { position: 'absolute', right: 0, borderRadius: radius.card },
   menuAtTop: { top: 0 },
   menuAtBottom: { bottom: 0 },

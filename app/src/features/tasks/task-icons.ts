@@ -1,5 +1,5 @@
 import type { TaskPriority, TaskStatus } from '@standup/domain/task';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -22,7 +22,7 @@ export const STATUS_ICONS: Record<TaskStatus, IconProps> = {
 };
 
 export const PRIORITY_ICONS: Record<TaskPriority, IconProps> = {
-  low: { glyph: ChevronDown, color: 'textFaint' },
+  low: { glyph: ChevronsDown, color: 'textFaint' },
   medium: { glyph: Equal, color: 'textFaint' },
   high: { glyph: ChevronsUp, color: 'warning' },
 };

@@ -9,8 +9,6 @@ import { POLLED, useScreenQuery } from '../../data/use-screen-query.ts';
 import { useParams } from '../../navigation/hooks.ts';
 import { Screen } from '../../ui/screen.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
-import { Column } from '../../ui/stack.tsx';
-import { RowBones } from '../../ui/states.tsx';
 import { useLayout } from '../../ui/use-layout.ts';
 import { FailedWrites } from '../home/failed-writes.tsx';
 import { useToday } from '../home/use-today.ts';
@@ -24,12 +22,6 @@ import { useTasks } from './use-tasks.ts';
 
 const COLUMNS_MIN_WIDTH = 760;
 const COLUMNS_MAX_WIDTH = 1400;
-
-const skeleton = (
-  <Column padding={16}>
-    <RowBones />
-  </Column>
-);
 
 export function TasksScreen() {
   const t = useStrings();
@@ -81,7 +73,7 @@ export function TasksScreen() {
       scroll={false}
       maxWidth={hasColumns ? COLUMNS_MAX_WIDTH : undefined}
     >
-      <Loaded query={query} skeleton={skeleton}>
+      <Loaded query={query} inset>
         {(data) =>
           hasColumns ? (
             <TaskColumns {...data} {...handlers} />
