@@ -5,8 +5,7 @@ import { createFileError, quoteCell } from './errors.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROWS = 50;
-/** The width of an Excel sheet. */
-const MAX_COLUMNS = 16_384;
+const HEADER_SEARCH_CHARACTERS = 100_000;
 
 /** The other fields are codes, in which full-width letters and digits are folded to ASCII. */
 const NAME_FIELDS: Field[] = ['name', 'firstName', 'lastName', 'team', 'location'];
@@ -48,10 +47,11 @@ function cleanCell(cell: string): string {
 
 /** The header is the first row, under any delimiter, that names the most fields. */
 function findHeader(text: string) {
+  const prefix = text.slice(0, HEADER_SEARCH_CHARACTERS);
   const candidates = DELIMITERS.flatMap((delimiter) => {
-    const { data } = Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROWS });
+    const { data } = Papa.parse<string[]>(prefix, { delimiter, preview: HEADER_SEARCH_ROWS });
     return data.map((cells, index) => {
-      const headers = cells.length > MAX_COLUMNS ? [] : cells.map(cleanCell);
+      const headers = cells.map(cleanCell);
       const columns = matchColumns(headers);
       const fieldCount = Object.keys(columns.indexes).length;
       return { ...columns, headers, delimiter, rowNumber: index + 1, fieldCount };
