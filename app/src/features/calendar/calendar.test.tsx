@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton, renderAppAs, server } from '../../../test/render-app.tsx';
 
 async function renderAsAdmin(path, options = {}) {
@@ -10,7 +10,8 @@ async function renderAsAdmin(path, options = {}) {
 async function pickFile(device, text, size = text.length) {
   const read = async () => new TextEncoder().encode(text);
   device.files.pick = async () => ({ name: 'people.csv', size, read });
-  await pressButton('Choose a file');
+  const button = await screen.findByRole('button', { name: 'Choose a file' });
+  await act(async () => fireEvent.press(button));
 }
 
 test('Holidays marks a public holiday as not observed', async () => {

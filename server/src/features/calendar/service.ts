@@ -1,5 +1,6 @@
 import type { CalendarChange } from '@standup/contract/calendar';
 import type { CalendarDate } from '@standup/domain/calendar-date';
+import type { DayStatus } from '@standup/domain/vocabulary';
 import { localDateAt } from '@standup/domain/zone';
 import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
@@ -7,9 +8,9 @@ import { changeSchedules, excuseAbsences, withPeopleLocked } from '../attendance
 import { datesAround } from '../schedules/service.ts';
 import {
   type Coverage,
-  findAbsentUserIds,
   findCalendarSettings,
   findCoveredUserIds,
+  findExcusableDays,
   findUsedLocationIds,
 } from './store.ts';
 
@@ -70,20 +71,25 @@ export async function changeCalendarDates(
   return { appliesFrom: unrecordedDates.sort()[0] ?? null };
 }
 
-/** Turns the covered absences on the holiday's date into holidays. Returns how many changed. */
+function countAbsences(days: { status: DayStatus }[]): number {
+  return days.filter(({ status }) => status === 'absent').length;
+}
+
+/** Turns the date's recorded absences and leave into holidays. Returns the number of absences. */
 export async function excuseHolidayAbsences(
   outer: Scope,
   coverage: Coverage,
   { date, name }: { date: CalendarDate; name: string },
 ): Promise<number> {
   if (date > datesAround(outer.now).to) return 0;
-  const userIds = await findAbsentUserIds(outer.db, coverage, date);
+  const days = await findExcusableDays(outer.db, coverage, date);
+  const userIds = days.map(({ userId }) => userId);
 
   return withPeopleLocked(outer, userIds, async (scope) => {
     const range = { from: date, to: date };
     await excuseAbsences(scope, userIds, range, { kind: 'holiday', holidayName: name });
     // A day that was corrected to absent keeps its correction.
-    const stillAbsentIds = await findAbsentUserIds(scope.db, coverage, date);
-    return userIds.length - stillAbsentIds.length;
+    const remainingDays = await findExcusableDays(scope.db, coverage, date);
+    return countAbsences(days) - countAbsences(remainingDays);
   });
 }

@@ -68,19 +68,14 @@ export async function findUsedLocationIds(db: Db, coverage: Coverage) {
 }
 
 /** Matches the location in the day record, so it includes users who have since moved or left. */
-export async function findAbsentUserIds(
-  db: Db,
-  coverage: Omit<Coverage, 'teamId'>,
-  date: CalendarDate,
-): Promise<string[]> {
-  const rows = await db
+export function findExcusableDays(db: Db, coverage: Omit<Coverage, 'teamId'>, date: CalendarDate) {
+  return db
     .selectFrom('users')
     .innerJoin('day_records', 'day_records.user_id', 'users.id')
-    .select('users.id')
+    .select(['users.id as userId', 'day_records.status'])
     .where('users.org_id', '=', coverage.orgId)
     .where('day_records.date', '=', date)
-    .where('day_records.status', '=', 'absent')
+    .where('day_records.status', 'in', ['absent', 'leave', 'pending'])
     .where((eb) => isInLocations(eb.ref('day_records.location_id'), coverage))
     .execute();
-  return rows.map(({ id }) => id);
 }
