@@ -111,6 +111,15 @@ describe('an export of several batches', () => {
     expect([rows.length, distinctRows.size]).toEqual([USER_COUNT * 365, USER_COUNT * 365]);
   });
 
+  test('continues after a batch that has no rows', async () => {
+    const { zoe } = await server.createOrganisation({
+      futureJoiner: { startDate: '2030-01-01' },
+      zoe: { role: 'admin' },
+    });
+
+    expect(await fetchCsvRows(zoe, '/api/organisation/timesheet.csv', YEAR)).toHaveLength(365);
+  });
+
   test('runs one statement for each chunk that is read', async () => {
     const chunks = await startExport();
 

@@ -17,6 +17,9 @@ import {
 
 type ExportOptions = DateRange & { layout: CsvLayout };
 
+/** Small enough that a batch is freed by minor garbage collections, which keeps the heap flat. */
+const MAX_DAYS_PER_BATCH = 400;
+
 function formatCsvRows(rows: CsvRow[], { bom = false } = {}): string {
   return stringify(rows, {
     bom,
@@ -28,16 +31,19 @@ function formatCsvRows(rows: CsvRow[], { bom = false } = {}): string {
   });
 }
 
+function formatTimesheets(timesheets: UserTimesheet[], layout: CsvLayout): string {
+  return formatCsvRows(timesheets.flatMap(LAYOUTS[layout].listRows));
+}
+
 function createCsvDownload(
   subjectName: string,
   options: ExportOptions,
-  batches: AsyncIterable<UserTimesheet[]> | UserTimesheet[][],
+  rowChunks: AsyncIterable<string> | string[],
 ): Download {
-  const { headers, listRows } = LAYOUTS[options.layout];
   async function* generateChunks() {
     // Excel reads UTF-8 only after a byte-order mark.
-    yield formatCsvRows([headers], { bom: true });
-    for await (const batch of batches) yield formatCsvRows(batch.flatMap(listRows));
+    yield formatCsvRows([LAYOUTS[options.layout].headers], { bom: true });
+    yield* rowChunks;
   }
   const fileName = getTimesheetFileName(subjectName, options);
   return new Download(fileName, 'text/csv; charset=utf-8', generateChunks());
@@ -49,7 +55,7 @@ export async function exportPersonCsv(
 ): Promise<Download> {
   const { user, entries } = await loadVisibleTimesheet(scope, input, input);
   const timesheet = { user, entries: entries.filter(({ tracked }) => tracked) };
-  return createCsvDownload(user.name, input, [[timesheet]]);
+  return createCsvDownload(user.name, input, [formatTimesheets([timesheet], input.layout)]);
 }
 
 /**
@@ -64,11 +70,18 @@ export async function exportGroupCsv(
   const group = await getGroup(scope, teamId);
   // Listed once, so that a rename during the export cannot skip or repeat a user.
   const userIds = await listGroupUserIds(scope, group, options);
-  const batchSize = getBatchSize(options);
-  async function* loadBatches() {
+  const batchSize = getBatchSize(options, MAX_DAYS_PER_BATCH);
+
+  async function loadChunk(batch: string[]): Promise<string> {
+    return formatTimesheets(
+      await loadGroupTimesheets(scope, group, batch, options),
+      options.layout,
+    );
+  }
+  async function* generateRowChunks() {
     for (let start = 0; start < userIds.length; start += batchSize) {
-      yield loadGroupTimesheets(scope, group, userIds.slice(start, start + batchSize), options);
+      yield loadChunk(userIds.slice(start, start + batchSize));
     }
   }
-  return createCsvDownload(group.name, options, loadBatches());
+  return createCsvDownload(group.name, options, generateRowChunks());
 }

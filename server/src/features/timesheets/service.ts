@@ -17,8 +17,8 @@ import { findGroup, findGroupUserIds, findTimesheetUsers, type UserGroup } from 
 
 export type { UserGroup };
 
-/** Bounds the memory and event-loop time of one page or export batch, whatever the range. */
-const MAX_DAYS_PER_BATCH = 1200;
+/** Bounds the response time of a page of totals, whatever the range. */
+const MAX_DAYS_PER_PAGE = 1100;
 const MAX_USERS_PER_BATCH = 50;
 
 /** `userId` defaults to the actor. `teamId` keeps only the days recorded with that team. */
@@ -27,9 +27,9 @@ export interface PersonFilter {
   teamId?: string;
 }
 
-export function getBatchSize({ from, to }: DateRange): number {
-  const dayCount = daysBetween(from, to) + 1;
-  return Math.min(MAX_USERS_PER_BATCH, Math.ceil(MAX_DAYS_PER_BATCH / dayCount));
+/** How many users' timesheets for the range fit in `maxDayCount` days, which is at least a year. */
+export function getBatchSize({ from, to }: DateRange, maxDayCount: number): number {
+  return Math.min(MAX_USERS_PER_BATCH, Math.floor(maxDayCount / (daysBetween(from, to) + 1)));
 }
 
 async function loadTimesheets(
@@ -44,7 +44,10 @@ async function loadTimesheets(
     to: addDays(range.to, 1),
   });
   const dates = datesIn(range);
+  // `splice` empties pg's result array, which survives minor garbage collections. Left in it, every
+  // batch of an export is promoted to the old generation, and the heap grows by over 100 MB.
   return rows
+    .splice(0)
     .map(scheduleOf)
     .map((user) => ({ user, entries: dates.map((date) => getTimesheetEntry(user, date, now)) }));
 }
@@ -154,7 +157,7 @@ export async function listGroupTotals(
   { after, ...range }: DateRange & { after?: string },
 ): Promise<TotalsPage> {
   const group = await getGroup(scope, teamId);
-  const pageSize = getBatchSize(range);
+  const pageSize = getBatchSize(range, MAX_DAYS_PER_PAGE);
   const userIds = await findGroupUserIds(scope.db, group, range, { after, limit: pageSize + 1 });
   const pageUserIds = userIds.slice(0, pageSize);
   return {
