@@ -8,11 +8,14 @@ export function DetailRow({ label, value }: { label: string; value: string }) {
       <Text preset="secondary" color="textMuted">
         {label}
       </Text>
-      <Text selectable>{value}</Text>
+      <Text selectable style={styles.value}>
+        {value}
+      </Text>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 16, paddingVertical: 12, columnGap: 16 },
+  value: { maxWidth: '100%' },
 });

@@ -3,7 +3,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useParams } from '../../navigation/hooks.ts';
 import { Chip } from '../../ui/chip.tsx';
 import type { Glyph } from '../../ui/icon.tsx';
@@ -69,39 +69,35 @@ export function PeopleFilters() {
   const [params, setParams] = useParams('People');
   const { teamOptions, locationOptions } = useGroupOptions();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-    >
-      <Row gap={4}>
+    <Row wrap gap={4} style={styles.filters}>
+      <FilterChip
+        label={t('show')}
+        clearLabel={t('active')}
+        icon={ListFilter}
+        options={PRESETS.map(({ value, label }) => ({ value, label: t(label) }))}
+        value={params.show}
+        onChange={(show) => setParams({ show })}
+      />
+      <FilterChip
+        label={t('team')}
+        clearLabel={t('allTeams')}
+        icon={Users}
+        options={teamOptions}
+        value={params.team}
+        onChange={(team) => setParams({ team })}
+      />
+      {locationOptions.length > 0 && (
         <FilterChip
-          label={t('show')}
-          clearLabel={t('active')}
-          icon={ListFilter}
-          options={PRESETS.map(({ value, label }) => ({ value, label: t(label) }))}
-          value={params.show}
-          onChange={(show) => setParams({ show })}
+          label={t('location')}
+          clearLabel={t('allLocations')}
+          icon={MapPin}
+          options={locationOptions}
+          value={params.location}
+          onChange={(location) => setParams({ location })}
         />
-        <FilterChip
-          label={t('team')}
-          clearLabel={t('allTeams')}
-          icon={Users}
-          options={teamOptions}
-          value={params.team}
-          onChange={(team) => setParams({ team })}
-        />
-        {locationOptions.length > 0 && (
-          <FilterChip
-            label={t('location')}
-            clearLabel={t('allLocations')}
-            icon={MapPin}
-            options={locationOptions}
-            value={params.location}
-            onChange={(location) => setParams({ location })}
-          />
-        )}
-      </Row>
-    </ScrollView>
+      )}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ filters: { rowGap: 0 } });

@@ -1,11 +1,33 @@
+import { contract } from '@standup/contract';
 import { describe, expect, test } from 'vitest';
+import { ACCESS_RULES } from '../../../test/access/access-rules.ts';
+import { createAccessFixture } from '../../../test/access/fixture.ts';
 import { ADMIN, createWeekdayShifts, listAuditSummaries } from '../../../test/administration.ts';
+import { ROUTES, sendRouteRequest } from '../../../test/routes.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
 import { audit } from './service.ts';
 
 const server = await startSuiteServer();
 
 const NO_HOLIDAYS = { holidayCountry: null, holidayRegion: null };
+
+/** A preview is a POST that changes nothing. */
+function isAdminWrite({ name, method }) {
+  const [featureName, procedureName] = name.split('.');
+  const { access } = contract[featureName][procedureName]['~orpc'].meta;
+  return access === 'admin' && method !== 'GET' && !procedureName.startsWith('preview');
+}
+
+test.each(ROUTES.filter(isAdminWrite))('$name adds an entry', async (route) => {
+  const fixture = await createAccessFixture(server);
+  const { admin } = fixture;
+  const input = await ACCESS_RULES[route.name].getInput(fixture, admin);
+  const previousCount = (await listAuditSummaries(admin)).length;
+
+  await sendRouteRequest(server.url, route, input, await admin.getToken());
+
+  expect((await listAuditSummaries(admin)).length).toBeGreaterThan(previousCount);
+});
 
 test.each([
   ["Changed Example's plan from pro to basic", (api) => api.organisation.update({ plan: 'basic' })],

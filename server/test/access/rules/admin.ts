@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createEmail } from '../../administration.ts';
 import { type AccessRules, ADMINS, SIGNED_IN } from '../fixture.ts';
 
 const getOwnerId = ({ owner }) => ({ id: owner.id });
@@ -15,6 +16,14 @@ function getLocationFields() {
 const createLocation = ({ admin }) => admin.api.locations.create(getLocationFields());
 const createTeam = ({ admin }) => admin.api.teams.create({ name: randomUUID() });
 
+const getInviteeFields = () => ({ name: 'Invitee', email: createEmail() });
+
+async function createDeactivatedPerson({ admin }) {
+  const { id } = await admin.api.people.invite(getInviteeFields());
+  await admin.api.people.deactivate({ id });
+  return { id };
+}
+
 export const rules: AccessRules = {
   'organisation.get': { allowed: ADMINS },
   'organisation.update': { allowed: ADMINS, getInput: () => ({ name: 'Renamed' }) },
@@ -25,7 +34,7 @@ export const rules: AccessRules = {
   'people.get': { allowed: ['admin'], getInput: getOwnerId },
   'people.invite': {
     allowed: ADMINS,
-    getInput: () => ({ name: 'Invitee', email: `${randomUUID()}@example.com` }),
+    getInput: getInviteeFields,
   },
   'people.update': {
     allowed: ['admin'],
@@ -36,7 +45,7 @@ export const rules: AccessRules = {
     getInput: ({ owner }) => ({ userIds: [owner.id], teamId: null }),
   },
   'people.deactivate': { allowed: ['admin'], getInput: getOwnerId },
-  'people.reactivate': { allowed: ['admin'], getInput: getOwnerId },
+  'people.reactivate': { allowed: ['admin'], getInput: createDeactivatedPerson },
 
   'teams.list': { allowed: SIGNED_IN },
   'teams.create': { allowed: ADMINS, getInput: () => ({ name: 'Support' }) },
@@ -48,7 +57,10 @@ export const rules: AccessRules = {
 
   'locations.list': { allowed: ADMINS },
   'locations.create': { allowed: ADMINS, getInput: getLocationFields },
-  'locations.update': { allowed: ['admin'], getInput: createLocation },
+  'locations.update': {
+    allowed: ['admin'],
+    getInput: async (fixture) => ({ ...(await createLocation(fixture)), name: 'Renamed' }),
+  },
   'locations.remove': { allowed: ['admin'], getInput: createLocation },
 
   'shifts.set': {
