@@ -34,7 +34,7 @@ test('Tasks says that a task is overdue', async () => {
 test('a tap advances a task', async () => {
   fireEvent.press(await renderTasksWith({}));
 
-  expect(await screen.findByRole('radio', { name: /In progress\s*1/ })).toBeOnTheScreen();
+  expect(await screen.findByText('Moved to In progress')).toBeOnTheScreen();
 });
 
 test('a long press sets any status', async () => {
