@@ -92,6 +92,17 @@ test("a lead goes from the team's grid to the reason for a member's day", async 
   await expect(getFact(page, 'Deadline: 09:30')).toBeVisible();
 });
 
+test("Back returns from a member's timesheet to the team's", async ({ server, page, openAs }) => {
+  const { lead } = await createTeamWithAbsence(server);
+  await openAs(lead, '/timesheet');
+  await pressButton(page, /^Member, 1 present/);
+  await expect(page.getByRole('button', { name: 'Tue 12 Jan, Absent, 0 h' })).toBeVisible();
+
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: /^Lead, 0 present/ })).toBeVisible();
+});
+
 test('a member shows the timesheet of any range', async ({ server, page, openAs }) => {
   const { member } = await createTeamWithAbsence(server);
   await openAs(member, '/timesheet');
@@ -109,7 +120,7 @@ test('a member shows the timesheet of any range', async ({ server, page, openAs 
 test('a lead corrects a day, and the table beside it changes', async ({ server, page, openAs }) => {
   const { member, lead } = await createTeamWithAbsence(server);
   await page.setViewportSize(TABLET_VIEWPORT);
-  await openAs(lead, `/timesheet?person=${member.id}`);
+  await openAs(lead, `/timesheet/${member.id}`);
   await pressButton(page, 'Tue 12 Jan, Absent, 0 h');
   await expect(getFact(page, 'Deadline: 09:30')).toBeVisible();
   await expectNoAccessibilityViolations(page);

@@ -64,7 +64,7 @@ test("Timesheet passes the team's CSV to the share sheet with its byte-order mar
 
 test('a correction needs a reason', async () => {
   const { member, lead } = await createTeamWithAbsence();
-  await renderAppAs(lead, { path: `timesheet?person=${member.id}&day=2027-01-12` });
+  await renderAppAs(lead, { path: `timesheet/${member.id}?day=2027-01-12` });
 
   await pressButton('Correct this day');
   await fillField('Hours', '6');

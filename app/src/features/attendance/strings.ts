@@ -20,6 +20,7 @@ export const useAttendanceStrings = defineStrings('attendance', {
   mine: 'Mine',
   team: 'Team',
   organisation: 'Organisation',
+  needsConnection: 'Changing or exporting attendance needs a connection.',
   showMore: 'Show more',
   posted: 'Posted {{time}}',
   postedAndSynced: 'Posted {{time}} · synced {{synced}}',

@@ -18,6 +18,7 @@ import { ConfirmSheet } from '../../ui/sheet.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
+import { OfflineNotice } from '../attendance/offline-notice.tsx';
 import { getDayParams } from '../timesheets/day-params.ts';
 import { useStrings } from './strings.ts';
 import { useAcceptAction } from './use-accept-action.ts';
@@ -35,7 +36,7 @@ function DeviceTimeRow({ person, date, postedTime, received }: DeviceTime) {
       <ListRow
         title={person.name}
         leading={<Avatar name={person.name} />}
-        onPress={() => navigation.push('Timesheet', getDayParams(person.id, date))}
+        onPress={() => navigation.push('PersonTimesheet', getDayParams(person.id, date))}
         style={styles.summary}
       >
         <Text preset="caption" color="textMuted">
@@ -114,6 +115,7 @@ export function DeviceTimesScreen() {
               <Text preset="secondary" color="textMuted">
                 {t('deviceTimesIntro')}
               </Text>
+              <OfflineNotice />
               <Section title={t('toReview', { count: totalCount })}>
                 <RowGroup>
                   {items.map((item) => (

@@ -19,6 +19,7 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { ConfirmSheet } from '../../ui/sheet.tsx';
 import { Column } from '../../ui/stack.tsx';
+import { OfflineNotice } from '../attendance/offline-notice.tsx';
 import { ORGANISATION_SCOPE } from '../attendance/scope.ts';
 import { useAttendanceKeys } from '../attendance/use-attendance-keys.ts';
 import { WithWorkDate } from '../attendance/with-work-date.tsx';
@@ -84,6 +85,7 @@ function LockForm({ lock, today }: { lock: AttendanceLock; today: CalendarDate }
 
   return (
     <>
+      <OfflineNotice />
       <LockStatus lockedThrough={lockedThrough} />
       <ReviewLinks date={date} />
       <Column gap={12}>

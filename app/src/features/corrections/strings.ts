@@ -2,7 +2,7 @@ import { defineStrings } from '../../ui/define-strings.ts';
 
 export const useStrings = defineStrings('corrections', {
   inDoubt:
-    'This update waited on a device for longer than the offline allowance. Accept the device time to count it from when it was submitted.',
+    'This update synced late. Accept the device time to count it from when it was submitted.',
   acceptDeviceTime: 'Accept device time',
   accept: 'Accept',
   acceptFor: 'Accept: {{name}}, {{date}}',

@@ -9,6 +9,7 @@ import { useParams } from '../../navigation/hooks.ts';
 import { Button } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { FilterBar } from '../attendance/filter-bar.tsx';
+import { OfflineNotice } from '../attendance/offline-notice.tsx';
 import { ScopePicker } from '../attendance/scope-picker.tsx';
 import { getDefaultScope, getScopeTeamId, OWN_SCOPE } from '../attendance/scope.ts';
 import { useRefreshAttendance } from '../attendance/use-attendance-keys.ts';
@@ -49,6 +50,7 @@ function LeaveLists({ today }: { today: CalendarDate }) {
       }
       onRefresh={refreshAttendance}
     >
+      <OfflineNotice />
       {LEAVE_PERIODS.map((period) => (
         <LeaveSection
           key={period}

@@ -38,7 +38,7 @@ export function useOpenNotification(openUpdate: (updateId: string) => void) {
         navigation.push('Leave', { of: getLeaveScope(me, notification) });
         return;
       case 'day_corrected':
-        if (date) navigation.push('Timesheet', getDayParams(me.id, date));
+        if (date) navigation.push('PersonTimesheet', getDayParams(me.id, date));
         return;
       case 'digest_failed':
         if (isLead(me)) navigation.push('TeamSettings');

@@ -38,9 +38,9 @@ function WeekDays({ summary: { subject, people, week }, today }: ContentProps) {
 
   const person = people.find(({ id }) => id === subject.id);
   const openDay = (date: CalendarDate) =>
-    navigation.push('Timesheet', getDayParams(subject.id, date));
+    navigation.push('PersonTimesheet', getDayParams(subject.id, date));
   const openPerson = (userId: string) =>
-    navigation.push('Summary', { of: subject.id, person: userId, week });
+    navigation.push('PersonSummary', { of: subject.id, person: userId, week });
   return (
     <Section title={t('days')}>
       {person ? (

@@ -56,7 +56,7 @@ export function GroupTimesheet({ scope, range, filters }: Props) {
   const query = useGroupTotals(teamId, range);
   const people = query.data?.pages.flatMap(({ items }) => items) ?? [];
   const openPerson = ({ id }: { id: string }) =>
-    navigation.push('Timesheet', { of: scope, person: id, ...range });
+    navigation.push('PersonTimesheet', { of: scope, person: id, ...range });
   const loadNextPage = () => {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   };

@@ -6,6 +6,7 @@ import { Badge } from '../../ui/badge.tsx';
 import { formatDate } from '../../ui/dates.ts';
 import { Column, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
+import { OfflineNotice } from '../attendance/offline-notice.tsx';
 import { StatGrid } from '../attendance/stat-grid.tsx';
 import { useAttendanceStrings } from '../attendance/strings.ts';
 import { useStrings } from './strings.ts';
@@ -32,6 +33,7 @@ export function TimesheetTotals({ totals, range, lockedThrough }: Props) {
 
   return (
     <Column gap={8}>
+      <OfflineNotice />
       {stats && <StatGrid groups={[stats.slice(0, 3), stats.slice(3)]} />}
       <Row wrap justify="space-between" style={styles.notes}>
         <Text preset="caption" color="textFaint">

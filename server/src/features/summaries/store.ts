@@ -1,4 +1,4 @@
-import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
+import type { DateRange } from '@standup/domain/calendar-date';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { anyOf, countAll, epochMs } from '../../db/expressions.ts';
