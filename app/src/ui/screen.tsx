@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, use, useState } from 'react';
+import { type ReactNode, use, useEffect, useState } from 'react';
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
@@ -19,15 +19,24 @@ interface Props extends HeaderProps {
   children?: ReactNode;
 }
 
+// While offline, a refetch stays pending until the connection returns.
+const REFRESH_SPINNER_TIMEOUT_MS = 5000;
+
 /** Pull to refresh, for a scroll view's `refreshControl`. */
 export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefined) {
   const [refreshing, setRefreshing] = useState(false);
+  useEffect(() => {
+    if (!refreshing) return;
+    const timer = setTimeout(() => setRefreshing(false), REFRESH_SPINNER_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [refreshing]);
+
   if (!onRefresh || Platform.OS === 'web') return undefined;
-  const refresh = () => {
+  const handleRefresh = () => {
     setRefreshing(true);
     void onRefresh().finally(() => setRefreshing(false));
   };
-  return <RefreshControl refreshing={refreshing} onRefresh={refresh} />;
+  return <RefreshControl refreshing={refreshing} onRefresh={handleRefresh} />;
 }
 
 /** Every screen and pane: it owns the header, the title, the insets, scrolling and the keyboard. */
