@@ -14,11 +14,15 @@ declare module 'fastify' {
   }
 }
 
-function callerOf({ settings }: Scope, request: FastifyRequest, reply: FastifyReply): Caller {
+function createCaller({ settings }: Scope, request: FastifyRequest, reply: FastifyReply): Caller {
   return {
     address: () => request.ip,
     userAgent: request.headers['user-agent'] ?? '',
-    setSessionCookie: (token) => void reply.header('set-cookie', sessionCookie(settings, token)),
+    setSessionCookie(token) {
+      reply.header('set-cookie', sessionCookie(settings, token));
+      // The browser's HTTP cache holds the user's notes and updates.
+      if (token === null) reply.header('clear-site-data', '"cache"');
+    },
   };
 }
 
@@ -48,7 +52,11 @@ function mount(
     },
     async handler(request, reply) {
       const scope = beginScope(services);
-      const context = { ...scope, actor: request.actor, caller: callerOf(scope, request, reply) };
+      const context = {
+        ...scope,
+        actor: request.actor,
+        caller: createCaller(scope, request, reply),
+      };
       return sendReply(request, reply, await call(inputOf(request), { context }));
     },
   });
