@@ -1,4 +1,5 @@
-/* global jest */
+/* global beforeEach, clearInterval, clearTimeout, jest, setInterval, setTimeout */
+const { timeoutManager } = require('@tanstack/react-query');
 const { configure } = require('@testing-library/react-native');
 
 globalThis.fetch = globalThis.nodeFetch;
@@ -20,3 +21,16 @@ jest.mock('expo-constants', () => ({
 
 // The timeout only stops a hung test.
 configure({ asyncUtilTimeout: 20_000 });
+
+// An unmounted query starts a five-minute garbage collection timer, which must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+// Responses from the real server update state at any time, so they cannot be wrapped in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
