@@ -16,6 +16,9 @@ import { isUnreadByViewer, useMarkRead } from '../updates/use-mark-read.ts';
 import { FeedCard } from './feed-card.tsx';
 import { useStrings } from './strings.ts';
 
+/** Renders a few cards ahead, so that scrolling to the next one uses measured heights. */
+const DRAW_DISTANCE = 1200;
+
 interface Props {
   feed: Feed;
   isUnreadOnly: boolean;
@@ -74,6 +77,7 @@ export function FeedList({ feed, isUnreadOnly, onRefresh }: Props) {
     <LongList
       ref={listRef}
       look="plain"
+      drawDistance={DRAW_DISTANCE}
       items={updates}
       keyExtractor={({ id }) => id}
       onRefresh={onRefresh}
