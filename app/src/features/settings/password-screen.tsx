@@ -69,7 +69,7 @@ function PasswordForm({ settings }: { settings: UserSettings }) {
 export function PasswordScreen() {
   const t = useStrings();
   return (
-    <SettingsDialog title={t('passwordTitle')}>
+    <SettingsDialog title={t('passwordTitle')} maxHeight={480}>
       {(settings) => <PasswordForm settings={settings} />}
     </SettingsDialog>
   );

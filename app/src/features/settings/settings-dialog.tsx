@@ -8,13 +8,14 @@ import { useSettingsQuery } from './use-settings.ts';
 
 interface Props {
   title: string;
+  maxHeight?: number;
   children: (settings: UserSettings) => ReactNode;
 }
 
-export function SettingsDialog({ title, children }: Props) {
+export function SettingsDialog({ title, maxHeight, children }: Props) {
   const { goBack } = useNavigator();
   return (
-    <DialogFrame label={title} onClose={goBack}>
+    <DialogFrame label={title} maxHeight={maxHeight} onClose={goBack}>
       <Screen title={title} onClose={goBack}>
         <Loaded query={useSettingsQuery()}>{children}</Loaded>
       </Screen>

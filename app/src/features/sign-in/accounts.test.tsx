@@ -22,6 +22,9 @@ function createAccounts(memberFields = {}) {
 
 const findHomeButton = () => screen.findByRole('button', { name: "Today's update" });
 
+// This button is the last to render, after the server has listed its channels.
+const waitForSignInScreen = () => screen.findByRole('button', { name: 'Forgot password?' });
+
 async function connectTo(address) {
   const device = renderApp();
   await fillField('Server address', address);
@@ -31,6 +34,7 @@ async function connectTo(address) {
 
 async function signInWithPassword(user) {
   const device = await connectTo(server.url);
+  await waitForSignInScreen();
   await fillField('Work email or phone', user.email);
   await fillField('Password', PASSWORD);
   await pressButton('Sign in');
@@ -124,7 +128,7 @@ test('signing out removes the token from the secure store', async () => {
 
   await pressButton('Sign out');
 
-  await screen.findByLabelText('Work email or phone');
+  await waitForSignInScreen();
   expect(device.secureStore.entries.size).toBe(0);
 });
 
