@@ -18,7 +18,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import type { ScreenName, TabName } from '../navigation/feature.ts';
 import type { Glyph } from '../ui/icon.tsx';
-import { screensFor } from './screens.ts';
+import { features } from './features.ts';
 import type { useStrings } from './strings.ts';
 
 export interface Destination {
@@ -60,8 +60,11 @@ const UNDER_MORE: Destination[][] = [
   ],
 ];
 
+const featureScreens = features.flatMap(({ screens = [] }) => screens);
+
 function canOpenDestination(me: Me, { screen }: Destination): boolean {
-  return screensFor(me).some(({ name }) => name === screen);
+  const definition = featureScreens.find(({ name }) => name === screen);
+  return definition?.isFor?.(me) ?? true;
 }
 
 export function tabsFor(me: Me) {
