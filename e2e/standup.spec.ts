@@ -172,7 +172,7 @@ test('polling finds a new comment, and its notification opens the update', async
   const { member, lead, update } = await createMemberWithStreak(server);
   await page.clock.install();
   await openAs(member, '/notifications');
-  await expect(page.getByText('Reminders and comments will appear here')).toBeVisible();
+  await expect(page.getByText('Time to post your update')).toBeVisible();
 
   await lead.api.comments.add({ id: randomUUID(), updateId: update.id, body: 'Nice work' });
   await page.clock.fastForward(15_000);
