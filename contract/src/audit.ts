@@ -1,9 +1,8 @@
 import { LIMITS } from '@standup/domain/limits';
 import * as v from 'valibot';
 import { id, text } from './fields.ts';
-import { ADMIN_ONLY } from './organisation.ts';
 import { date, instant, localTime, named } from './replies.ts';
-import { route } from './route.ts';
+import { ADMIN_ONLY, route } from './route.ts';
 
 const auditEntry = v.object({
   id: v.string(),

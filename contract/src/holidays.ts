@@ -1,9 +1,8 @@
 import * as v from 'valibot';
 import { calendarChange } from './calendar.ts';
 import { byId, calendarDate, id, name, noInput } from './fields.ts';
-import { ADMIN_ONLY } from './organisation.ts';
 import { date, listOf, named, uuid } from './replies.ts';
-import { route } from './route.ts';
+import { ADMIN_ONLY, route } from './route.ts';
 
 /** A query parameter, and therefore a string. */
 const year = v.pipe(v.string(), v.regex(/^(19|20|21)\d\d$/, 'Use a year from 1900 to 2199'));

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { byId, id, name, noInput } from './fields.ts';
-import { ADMIN_ONLY, regionalSettings, scheduleChange } from './organisation.ts';
+import { regionalSettings, scheduleChange } from './organisation.ts';
 import { done, listOf, named } from './replies.ts';
-import { route } from './route.ts';
+import { ADMIN_ONLY, route } from './route.ts';
 
 const location = v.object({
   ...named.entries,

@@ -4,9 +4,7 @@ import { PLANS } from '@standup/domain/vocabulary';
 import * as v from 'valibot';
 import { name, noInput, requiredText, text } from './fields.ts';
 import { date, listOf } from './replies.ts';
-import { route } from './route.ts';
-
-export const ADMIN_ONLY = { access: 'admin' } as const;
+import { ADMIN_ONLY, route } from './route.ts';
 
 /** The first date on which an edit holds for everybody. Null if it changed nobody's schedule. */
 export const scheduleChange = v.object({ appliesFrom: v.nullable(date) });

@@ -3,9 +3,8 @@ import { ROLES } from '@standup/domain/vocabulary';
 import { DEFAULT_WEEKLY_SHIFTS } from '@standup/domain/weekly-shifts';
 import * as v from 'valibot';
 import { noInput } from './fields.ts';
-import { ADMIN_ONLY } from './organisation.ts';
 import { date, download } from './replies.ts';
-import { route } from './route.ts';
+import { ADMIN_ONLY, route } from './route.ts';
 import { weeklyShifts } from './shifts.ts';
 
 /** These routes carry files, so the app calls them by path and not through the JSON client. */

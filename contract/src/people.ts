@@ -3,9 +3,9 @@ import { ROLES } from '@standup/domain/vocabulary';
 import { DEFAULT_WEEKLY_SHIFTS } from '@standup/domain/weekly-shifts';
 import * as v from 'valibot';
 import { byId, calendarDate, id, name, text } from './fields.ts';
-import { ADMIN_ONLY, scheduleChange } from './organisation.ts';
+import { scheduleChange } from './organisation.ts';
 import { date, named, shift } from './replies.ts';
-import { route } from './route.ts';
+import { ADMIN_ONLY, route } from './route.ts';
 import { selectedUserIds, weeklyShifts } from './shifts.ts';
 
 const MAX_EMAIL_LENGTH = 254;

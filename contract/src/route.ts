@@ -9,6 +9,8 @@ export interface RouteMeta {
   upload?: { maxBytes: number };
 }
 
+export const ADMIN_ONLY = { access: 'admin' } as const;
+
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 export function route(

@@ -3,9 +3,8 @@ import { isAllowedShift, LATEST_OVERNIGHT_END } from '@standup/domain/shift';
 import * as v from 'valibot';
 import { calendarChange } from './calendar.ts';
 import { calendarDate, id, wallTime } from './fields.ts';
-import { ADMIN_ONLY } from './organisation.ts';
 import { date, listOf, named, shift, uuid } from './replies.ts';
-import { route } from './route.ts';
+import { ADMIN_ONLY, route } from './route.ts';
 
 export const SATURDAY_PERIODS = ['upcoming', 'past'] as const;
 export type SaturdayPeriod = (typeof SATURDAY_PERIODS)[number];

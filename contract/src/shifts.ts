@@ -1,8 +1,8 @@
 import { isAllowedShift, LATEST_OVERNIGHT_END } from '@standup/domain/shift';
 import * as v from 'valibot';
 import { id, wallTime } from './fields.ts';
-import { ADMIN_ONLY, scheduleChange } from './organisation.ts';
-import { route } from './route.ts';
+import { scheduleChange } from './organisation.ts';
+import { ADMIN_ONLY, route } from './route.ts';
 
 const weeklyShift = v.object({
   weekday: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(7)),

@@ -1,8 +1,7 @@
 import * as v from 'valibot';
 import { byId, id, name, noInput } from './fields.ts';
-import { ADMIN_ONLY } from './organisation.ts';
 import { done, listOf, named } from './replies.ts';
-import { route } from './route.ts';
+import { ADMIN_ONLY, route } from './route.ts';
 
 const team = v.object({ ...named.entries, lead: v.nullable(named), memberCount: v.number() });
 export type Team = v.InferOutput<typeof team>;

@@ -5,7 +5,7 @@ import { PLANS } from '@standup/domain/vocabulary';
 import { isTimeZone } from '@standup/domain/zone';
 import pg from 'pg';
 import * as v from 'valibot';
-import { audit } from '../../src/features/audit/service.ts';
+import { recordAuditEvents } from '../../src/features/audit/service.ts';
 import { createOrganisation } from '../../src/features/organisation/service.ts';
 import { addPeople } from '../../src/features/people/service.ts';
 import { createSetupLink } from '../../src/features/sign-in/tokens.ts';
@@ -67,7 +67,7 @@ export async function runCreateOrganisation(scope: Scope, args: string[]): Promi
   const admin = await createFirstAdmin(scope, orgId, { name: adminName, email });
 
   const summary = `Created ${organisation.name} with ${admin.name} as its admin`;
-  await audit(
+  await recordAuditEvents(
     { ...scope, actor: { id: null, orgId } },
     { action: 'organisation.created', summary, subjectId: admin.id },
   );

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { audit } from '../../src/features/audit/service.ts';
+import { recordAuditEvents } from '../../src/features/audit/service.ts';
 import { notifySetupLinkIssued } from '../../src/features/invitations/service.ts';
 import { getAccountDetails } from '../../src/features/sign-in/account-details.ts';
 import { findAccount } from '../../src/features/sign-in/find-account.ts';
@@ -35,7 +35,7 @@ export async function runRescueAdmin(scope: Scope, args: string[]): Promise<Comm
   await clearFailures(scope, id);
   const setupLink = await createSetupLink(scope, id);
   await notifySetupLinkIssued(scope, id);
-  await audit(auditScope, { action: 'account.rescued', summary, subjectId: id });
+  await recordAuditEvents(auditScope, { action: 'account.rescued', summary, subjectId: id });
   if (!hasTwoStep) return { message: `${summary}.`, setupLink };
   if (!resetTwoStep) {
     return {
@@ -45,7 +45,7 @@ export async function runRescueAdmin(scope: Scope, args: string[]): Promise<Comm
   }
 
   await removeTwoStep(scope, id);
-  await audit(auditScope, {
+  await recordAuditEvents(auditScope, {
     action: 'account.two_step_reset',
     summary: `Reset two-step sign-in for ${name}`,
     subjectId: id,

@@ -5,7 +5,7 @@ import { createAccessFixture } from '../../../test/access/fixture.ts';
 import { ADMIN, createWeekdayShifts, listAuditSummaries } from '../../../test/administration.ts';
 import { ROUTES, sendRouteRequest } from '../../../test/routes.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
-import { audit } from './service.ts';
+import { recordAuditEvents } from './service.ts';
 
 const server = await startSuiteServer();
 
@@ -136,7 +136,10 @@ test('entries of the same instant are paged newest first', async () => {
   const { admin, orgId } = await server.createOrganisation({ admin: ADMIN });
   const summaries = Array.from({ length: 70 }, (_, index) => `Event ${index}`);
   const scope = { ...server.createScope(), actor: { id: null, orgId } };
-  await audit(scope, ...summaries.map((summary) => ({ action: 'test.event', summary })));
+  await recordAuditEvents(
+    scope,
+    ...summaries.map((summary) => ({ action: 'test.event', summary })),
+  );
 
   const firstPage = await admin.api.audit.list({});
   const secondPage = await admin.api.audit.list({ before: firstPage.items.at(-1).id });

@@ -17,7 +17,7 @@ const PAGE_SIZE = 50;
  * Records `events` in the transaction of `scope`. A summary is the sentence that admins read, such
  * as "Moved Priya Nair to Platform". `actor.id` is null for a server command.
  */
-export async function audit(
+export async function recordAuditEvents(
   { db, now, actor }: Scope & { actor: { id: string | null; orgId: string } },
   ...events: AuditEvent[]
 ): Promise<void> {
@@ -36,3 +36,5 @@ export async function listAuditEntries({ db, actor }: ActorScope, filter: AuditF
   }));
   return { items, more: rows.length > PAGE_SIZE, timezone };
 }
+
+export { recordAuditEvents as audit };

@@ -5,7 +5,7 @@ import { formatDateText } from '@standup/domain/date-text';
 import { isLocked } from '@standup/domain/settlement';
 import type { ActorScope } from '../../http/context.ts';
 import { reachable, Refusal } from '../../refusal.ts';
-import { audit } from '../audit/service.ts';
+import { recordAuditEvents } from '../audit/service.ts';
 import {
   changeCalendarDates,
   excuseHolidayAbsences,
@@ -38,7 +38,7 @@ export function declareHoliday(outer: ActorScope, holiday: NewHoliday) {
 
     const change = await addHoliday(scope, orgId, holiday);
     const audience = site.id ? site.name : 'everyone';
-    await audit(scope, {
+    await recordAuditEvents(scope, {
       action: 'holiday.added',
       summary: `Added the holiday ${formatHoliday(holiday)} for ${audience}${formatExcusedSuffix(change.excusedCount)}`,
     });
@@ -63,7 +63,7 @@ export function setHolidayObserved(
 
     const excusedCount = observed ? await excuseHolidayAbsences(scope, coverage, holiday) : 0;
     const state = observed ? 'observed' : 'not observed';
-    await audit(scope, {
+    await recordAuditEvents(scope, {
       action: observed ? 'holiday.observed' : 'holiday.not_observed',
       summary: `Marked ${formatHoliday(holiday)} as ${state}${formatExcusedSuffix(excusedCount)}`,
     });
@@ -85,7 +85,7 @@ export function removeHoliday(outer: ActorScope, id: string): Promise<CalendarCh
     const change = await changeCalendarDates(scope, coverage, [holiday.date], ({ db }) =>
       deleteHoliday(db, id),
     );
-    await audit(scope, {
+    await recordAuditEvents(scope, {
       action: 'holiday.removed',
       summary: `Removed the holiday ${formatHoliday(holiday)}`,
     });

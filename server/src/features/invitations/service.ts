@@ -6,7 +6,7 @@ import { transact } from '../../db/transaction.ts';
 import type { ActorScope } from '../../http/context.ts';
 import { reachable, Refusal } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
-import { audit } from '../audit/service.ts';
+import { recordAuditEvents } from '../audit/service.ts';
 import { deliverNotices } from '../notifications/service.ts';
 import { endAllSessions, listSessions } from '../sessions/service.ts';
 import { type AccountDetails, getAccountDetails } from '../sign-in/account-details.ts';
@@ -68,7 +68,7 @@ function runAccountAction<Result>(
     if (!account.active)
       throw new Refusal(409, 'ACCOUNT_INACTIVE', 'Reactivate this account first');
     const result = await run(scope, account);
-    await audit(scope, {
+    await recordAuditEvents(scope, {
       action: auditAction,
       summary: formatSummary(account.name),
       subjectId: userId,

@@ -6,7 +6,7 @@ import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
 import { changeSchedules } from '../attendance/service.ts';
 import { describeFieldChanges } from '../audit/field-changes.ts';
-import { audit } from '../audit/service.ts';
+import { recordAuditEvents } from '../audit/service.ts';
 import { loadProviderHolidays } from '../holidays/service.ts';
 import { rethrowDuplicateError, rethrowInUseError } from '../organisation/constraint-errors.ts';
 import { withOrganisationLock } from '../organisation/lock.ts';
@@ -49,7 +49,7 @@ export function createLocationAsAdmin(outer: ActorScope, fields: LocationFields)
   return withOrganisationLock(outer, async (scope) => {
     const id = await createLocation(scope, scope.actor.orgId, fields);
     const summary = `Added the location ${fields.name} in ${fields.timezone}`;
-    await audit(scope, { action: 'location.created', summary });
+    await recordAuditEvents(scope, { action: 'location.created', summary });
     return { id, name: fields.name };
   });
 }
@@ -66,7 +66,7 @@ export function updateLocation(
     await assertRegionalSettings(updatedLocation);
 
     for (const summary of describeFieldChanges(location.name, AUDIT_LABELS, location, changes)) {
-      await audit(scope, { action: 'location.updated', summary });
+      await recordAuditEvents(scope, { action: 'location.updated', summary });
     }
     const people = hasRegionalChange(changes) ? await listActivePeople(scope, { locationId }) : [];
     const userIds = people.map(({ id }) => id);
@@ -81,6 +81,9 @@ export function removeLocation(outer: ActorScope, locationId: string): Promise<v
   return withOrganisationLock(outer, async (scope) => {
     const { name } = await getLocation(scope, locationId);
     await deleteLocation(scope.db, locationId).catch((error) => rethrowInUseError(error, name));
-    await audit(scope, { action: 'location.deleted', summary: `Deleted the location ${name}` });
+    await recordAuditEvents(scope, {
+      action: 'location.deleted',
+      summary: `Deleted the location ${name}`,
+    });
   });
 }

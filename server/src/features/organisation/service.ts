@@ -10,7 +10,7 @@ import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
 import { changeSchedules } from '../attendance/service.ts';
 import { describeFieldChanges } from '../audit/field-changes.ts';
-import { audit } from '../audit/service.ts';
+import { recordAuditEvents } from '../audit/service.ts';
 import { loadProviderHolidays } from '../holidays/service.ts';
 import { listActivePeople } from '../people/directory-service.ts';
 import { withOrganisationLock } from './lock.ts';
@@ -58,7 +58,7 @@ export function updateOrganisation(
     await assertRegionalSettings({ ...settings, ...changes });
 
     for (const summary of describeFieldChanges(settings.name, AUDIT_LABELS, settings, changes)) {
-      await audit(scope, { action: 'organisation.updated', summary });
+      await recordAuditEvents(scope, { action: 'organisation.updated', summary });
     }
     const userIds = (await listAffectedPeople(scope, changes)).map(({ id }) => id);
     return changeSchedules(scope, userIds, async () => {

@@ -9,7 +9,7 @@ import type { WeeklyShift } from '@standup/domain/shift';
 import { stringify } from 'csv-stringify/sync';
 import type { ActorScope } from '../../http/context.ts';
 import { Refusal } from '../../refusal.ts';
-import { audit } from '../audit/service.ts';
+import { recordAuditEvents } from '../audit/service.ts';
 import { getCalendarSettings } from '../calendar/service.ts';
 import { sendInvitations } from '../invitations/service.ts';
 import { withOrganisationLock } from '../organisation/lock.ts';
@@ -76,7 +76,7 @@ async function auditImport(
     newTeamCount > 0 ? ` and created ${teamsText}` : '',
     adminNames.length > 0 ? `. New admins: ${adminNames.join(', ')}` : '',
   ].join('');
-  await audit(scope, { action: 'people.imported', summary });
+  await recordAuditEvents(scope, { action: 'people.imported', summary });
 }
 
 /** Validates the file again and adds its new people in one transaction. */

@@ -9,7 +9,7 @@ import { getChangedFields, hasAnyField } from '@standup/domain/changed-fields';
 import type { ActorScope } from '../../http/context.ts';
 import { reachable } from '../../refusal.ts';
 import { changeSchedules } from '../attendance/service.ts';
-import { audit } from '../audit/service.ts';
+import { recordAuditEvents } from '../audit/service.ts';
 import { sendInvitations } from '../invitations/service.ts';
 import { rethrowDuplicateError } from '../organisation/constraint-errors.ts';
 import { withOrganisationLock } from '../organisation/lock.ts';
@@ -37,7 +37,7 @@ export function invitePerson(outer: ActorScope, input: Invitee) {
     const { id, name, email, phone, role } = reachable(added);
 
     const summary = `Invited ${name} (${email ?? phone}) as ${role}`;
-    await audit(scope, { action: 'person.invited', summary, subjectId: id });
+    await recordAuditEvents(scope, { action: 'person.invited', summary, subjectId: id });
     await syncLeadership(scope, { id, ledTeams: [] }, invitee);
     await sendInvitations(scope, [id]);
     const person = await getPerson(scope, id);
@@ -65,7 +65,7 @@ export function updatePerson(
       updatePeople(scope.db, [userId], fields).catch(rethrowDuplicateError),
     );
     const moveEvents = await listMoveEvents(scope, [person], changes);
-    await audit(scope, ...listEditEvents(person, changes), ...moveEvents);
+    await recordAuditEvents(scope, ...listEditEvents(person, changes), ...moveEvents);
     if (changes.role) await syncLeadership(scope, person, fields);
     if (hasDateChange) await excuseAbsencesOutsideEmployment(scope, { ...person, ...fields });
     if (hasAnyField(changes, ['email', 'phone'])) await handleAddressChange(scope, person, fields);
@@ -81,7 +81,7 @@ export function movePeople(
 ): Promise<ScheduleChange> {
   return withOrganisationLock(outer, async (scope) => {
     const people = await listActivePeople(scope, { userIds });
-    await audit(scope, ...(await listMoveEvents(scope, people, destination)));
+    await recordAuditEvents(scope, ...(await listMoveEvents(scope, people, destination)));
     return changeSchedules(scope, userIds, () => updatePeople(scope.db, userIds, destination));
   });
 }

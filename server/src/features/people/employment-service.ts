@@ -5,7 +5,7 @@ import { formatDateText } from '@standup/domain/date-text';
 import { getDefaultLastDay, listRangesOutsideEmployment } from '@standup/domain/employment';
 import type { ActorScope } from '../../http/context.ts';
 import { changeSchedules, excuseAbsences } from '../attendance/service.ts';
-import { audit } from '../audit/service.ts';
+import { recordAuditEvents } from '../audit/service.ts';
 import { revokeSignInSecrets } from '../invitations/service.ts';
 import { withOrganisationLock } from '../organisation/lock.ts';
 import { endSessionsOnDeactivation } from '../sessions/service.ts';
@@ -47,7 +47,7 @@ export function deactivatePerson(
     await revokeSignInSecrets(scope, userId);
     await endSessionsOnDeactivation(scope, userId);
     const summary = `Deactivated ${person.name}, with ${formatDateText(lastDay)} as the last day`;
-    await audit(scope, { action: 'person.deactivated', summary, subjectId: userId });
+    await recordAuditEvents(scope, { action: 'person.deactivated', summary, subjectId: userId });
     return change;
   });
 }
@@ -57,7 +57,7 @@ export function reactivatePerson(outer: ActorScope, userId: string): Promise<Sch
     const person = await getPerson(scope, userId);
     if (person.active) return { appliesFrom: null };
     const summary = `Reactivated ${person.name}`;
-    await audit(scope, { action: 'person.reactivated', summary, subjectId: userId });
+    await recordAuditEvents(scope, { action: 'person.reactivated', summary, subjectId: userId });
     // `changeSchedules` first closes the dates since `lastDay` as outside employment.
     return changeSchedules(scope, [userId], () =>
       updatePeople(scope.db, [userId], { active: true, lastDay: null }),

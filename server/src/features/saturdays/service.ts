@@ -13,7 +13,7 @@ import { listPatternDates } from '@standup/domain/saturday-pattern';
 import type { ActorScope } from '../../http/context.ts';
 import { invalidField, reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
-import { audit } from '../audit/service.ts';
+import { recordAuditEvents } from '../audit/service.ts';
 import {
   changeCalendarDates,
   createCoverage,
@@ -115,7 +115,7 @@ export function scheduleSaturdays(outer: ActorScope, input: NewSaturdays): Promi
 
     const change = await saveSaturdays(scope, scope.actor.orgId, { ...input, dates });
     const hours = input.shift ? `${input.shift.start}–${input.shift.end}` : 'usual hours';
-    await audit(scope, {
+    await recordAuditEvents(scope, {
       action: 'saturday.added',
       summary: `Set ${formatSaturdays(dates)} for ${audienceName}, ${hours}`,
     });
@@ -142,7 +142,7 @@ export function removeSaturdays(
     const change = await changeCalendarDates(scope, coverage, dates, ({ db }) =>
       deleteSaturdays(db, ids),
     );
-    await audit(scope, {
+    await recordAuditEvents(scope, {
       action: 'saturday.removed',
       summary: `Removed ${formatSaturdays(dates)} for ${audienceName}`,
     });

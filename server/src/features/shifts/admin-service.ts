@@ -2,7 +2,7 @@ import type { ShiftTarget } from '@standup/contract/shifts';
 import type { WeeklyShift } from '@standup/domain/shift';
 import { groupShifts } from '@standup/domain/weekly-shifts';
 import type { ActorScope } from '../../http/context.ts';
-import { audit, type AuditEvent } from '../audit/service.ts';
+import { recordAuditEvents, type AuditEvent } from '../audit/service.ts';
 import { getLocation } from '../locations/service.ts';
 import { withOrganisationLock } from '../organisation/lock.ts';
 import { listActivePeople } from '../people/directory-service.ts';
@@ -38,7 +38,7 @@ export function setShiftsAsAdmin(outer: ActorScope, target: ShiftTarget, shifts:
       kind === 'people'
         ? people.map(({ id, name }) => createShiftEvent(name, shifts, id))
         : [createShiftEvent(`everyone in ${await getGroupName(scope, target)}`, shifts)];
-    await audit(scope, ...events);
+    await recordAuditEvents(scope, ...events);
 
     const assignments = people.map(({ id }) => ({ id, shifts }));
     return { ...(await setShifts(scope, assignments)), peopleCount: people.length };

@@ -1,7 +1,7 @@
 import type { TeamFields } from '@standup/contract/teams';
 import type { ActorScope } from '../../http/context.ts';
 import { invalidField } from '../../refusal.ts';
-import { audit } from '../audit/service.ts';
+import { recordAuditEvents } from '../audit/service.ts';
 import { rethrowDuplicateError, rethrowInUseError } from '../organisation/constraint-errors.ts';
 import { withOrganisationLock } from '../organisation/lock.ts';
 import { getPerson } from '../people/directory-service.ts';
@@ -22,18 +22,22 @@ export async function changeLead(
   await appointLead(scope, teamId, leadId);
   if (previousLead) {
     const summary = `Removed ${previousLead.name} as lead of ${teamName}`;
-    await audit(scope, { action: 'team.lead_removed', summary, subjectId: previousLead.id });
+    await recordAuditEvents(scope, {
+      action: 'team.lead_removed',
+      summary,
+      subjectId: previousLead.id,
+    });
   }
   if (lead) {
     const summary = `Made ${lead.name} lead of ${teamName}`;
-    await audit(scope, { action: 'team.lead_appointed', summary, subjectId: lead.id });
+    await recordAuditEvents(scope, { action: 'team.lead_appointed', summary, subjectId: lead.id });
   }
 }
 
 export function createTeamAsAdmin(outer: ActorScope, { name, leadId = null }: TeamFields) {
   return withOrganisationLock(outer, async (scope) => {
     const id = await createTeam(scope, scope.actor.orgId, name).catch(rethrowDuplicateError);
-    await audit(scope, { action: 'team.created', summary: `Created the team ${name}` });
+    await recordAuditEvents(scope, { action: 'team.created', summary: `Created the team ${name}` });
     await changeLead(scope, id, leadId);
     return { id, name };
   });
@@ -49,7 +53,7 @@ export function updateTeam(
     if (name !== undefined && name !== team.name) {
       await saveTeamName(scope.db, teamId, name).catch(rethrowDuplicateError);
       const summary = `Renamed the team ${team.name} to ${name}`;
-      await audit(scope, { action: 'team.renamed', summary });
+      await recordAuditEvents(scope, { action: 'team.renamed', summary });
     }
     if (leadId !== undefined) await changeLead(scope, teamId, leadId);
   });
@@ -60,6 +64,6 @@ export function removeTeam(outer: ActorScope, teamId: string): Promise<void> {
     const { name } = await getTeam(scope, teamId);
     await changeLead(scope, teamId, null);
     await deleteTeam(scope.db, teamId).catch((error) => rethrowInUseError(error, name));
-    await audit(scope, { action: 'team.deleted', summary: `Deleted the team ${name}` });
+    await recordAuditEvents(scope, { action: 'team.deleted', summary: `Deleted the team ${name}` });
   });
 }
