@@ -1,9 +1,8 @@
-import type { Instant } from '@standup/domain/time';
 import GitFork from 'lucide-react-native/icons/git-fork';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../data/reachability.ts';
 import { Badge } from '../../ui/badge.tsx';
-import { useDateWords } from '../../ui/dates.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -15,14 +14,14 @@ import { useStrings } from './strings.ts';
 interface Props {
   note: LocalNote;
   search: string;
-  now: Instant;
+  /** Such as "2 h ago". */
+  age: string;
   isSelected: boolean;
   onOpen: (id: string) => void;
 }
 
-export function NoteRow({ note, search, now, isSelected, onOpen }: Props) {
+export const NoteRow = memo(function NoteRow({ note, search, age, isSelected, onOpen }: Props) {
   const t = useStrings();
-  const dateWords = useDateWords();
   const { title, preview } = summariseNote(note, search);
   const status = getSaveStatus({
     hasFailed: note.failureMessage !== undefined,
@@ -40,7 +39,7 @@ export function NoteRow({ note, search, now, isSelected, onOpen }: Props) {
     >
       <Row wrap style={styles.details}>
         <Text preset="caption" color="textFaint">
-          {dateWords.ago(note.editedAt, now)}
+          {age}
         </Text>
         {note.isConflictedCopy && (
           <Badge tone="warning" icon={GitFork} label={t('conflictedCopy')} />
@@ -49,6 +48,6 @@ export function NoteRow({ note, search, now, isSelected, onOpen }: Props) {
       </Row>
     </ListRow>
   );
-}
+});
 
 const styles = StyleSheet.create({ details: { paddingTop: 4 } });

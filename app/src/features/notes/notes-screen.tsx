@@ -11,12 +11,14 @@ import { POLLED, useScreenQuery } from '../../data/use-screen-query.ts';
 import { useDevice } from '../../device/device.ts';
 import { useSelection } from '../../navigation/hooks.ts';
 import { Button } from '../../ui/button.tsx';
+import { useDateWords } from '../../ui/dates.ts';
 import { LongList } from '../../ui/long-list.tsx';
 import { Panes } from '../../ui/panes.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { SearchField } from '../../ui/text-field.tsx';
 import { useToast } from '../../ui/toast.tsx';
+import { useStableCallback } from '../../ui/use-stable-callback.ts';
 import { FailedWrites } from '../home/failed-writes.tsx';
 import { NoteEditor } from './note-editor.tsx';
 import { NoteRow } from './note-row.tsx';
@@ -35,6 +37,8 @@ interface ListProps {
 function NoteList({ notes, search, selection, onRefresh }: ListProps) {
   const t = useStrings();
   const now = useNow();
+  const dateWords = useDateWords();
+  const openNote = useStableCallback(selection.select);
   const matches = useMemo(() => filterNotes(notes, search), [notes, search]);
 
   if (notes.length === 0) return <EmptyState icon={NotebookPen} message={t('none')} />;
@@ -47,9 +51,9 @@ function NoteList({ notes, search, selection, onRefresh }: ListProps) {
         <NoteRow
           note={note}
           search={search}
-          now={now}
+          age={dateWords.ago(note.editedAt, now)}
           isSelected={note.id === selection.selected}
-          onOpen={selection.select}
+          onOpen={openNote}
         />
       )}
       onRefresh={onRefresh}

@@ -4,6 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../data/reachability.ts';
 import { IconButton } from '../../ui/button.tsx';
@@ -58,7 +59,13 @@ export interface TaskCardProps {
   onOpenMenu: (task: LocalTask) => void;
 }
 
-export function TaskCard({ task, today, isInColumn, onMove, onOpenMenu }: TaskCardProps) {
+export const TaskCard = memo(function TaskCard({
+  task,
+  today,
+  isInColumn,
+  onMove,
+  onOpenMenu,
+}: TaskCardProps) {
   const t = useStrings();
   const attributes = useAttributes(task, today);
   const nextStatus = getNextStatus(task.status);
@@ -109,7 +116,7 @@ export function TaskCard({ task, today, isInColumn, onMove, onOpenMenu }: TaskCa
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { marginBottom: 8 },

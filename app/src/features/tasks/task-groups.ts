@@ -12,10 +12,13 @@ function compareTasks(first: LocalTask, second: LocalTask): number {
   );
 }
 
-/** Open groups have the most urgent task first, and Done the most recently completed. */
+/** Open tasks have the most urgent first, and done tasks the most recently completed. */
+export function sortTasks(tasks: LocalTask[]): LocalTask[] {
+  return [...tasks].sort(compareTasks);
+}
+
 export function groupTasksByStatus(tasks: LocalTask[]): TaskGroups {
   const groups: TaskGroups = { todo: [], in_progress: [], review: [], done: [] };
   for (const task of tasks) groups[task.status].push(task);
-  for (const group of Object.values(groups)) group.sort(compareTasks);
   return groups;
 }

@@ -1,4 +1,5 @@
 import { TASK_STATUSES, type TaskStatus } from '@standup/domain/task';
+import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../ui/icon.tsx';
 import { LongList } from '../../ui/long-list.tsx';
@@ -7,7 +8,7 @@ import { EmptyState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useStrings } from './strings.ts';
 import { TaskCard, type TaskCardProps } from './task-card.tsx';
-import type { TaskGroups } from './task-groups.ts';
+import { sortTasks, type TaskGroups } from './task-groups.ts';
 import { STATUS_ICONS } from './task-icons.ts';
 
 interface Props extends Omit<TaskCardProps, 'task' | 'isInColumn'> {
@@ -15,7 +16,7 @@ interface Props extends Omit<TaskCardProps, 'task' | 'isInColumn'> {
   onRefresh: () => Promise<unknown>;
 }
 
-export function TaskList({
+export const TaskList = memo(function TaskList({
   groups,
   status,
   isInColumn = false,
@@ -23,7 +24,7 @@ export function TaskList({
   ...cardProps
 }: Props & { status: TaskStatus; isInColumn?: boolean }) {
   const t = useStrings();
-  const tasks = groups[status];
+  const tasks = useMemo(() => sortTasks(groups[status]), [groups, status]);
   return (
     <Column grow role="group" aria-label={t(status)}>
       {isInColumn && (
@@ -50,7 +51,7 @@ export function TaskList({
       />
     </Column>
   );
-}
+});
 
 export function TaskColumns(props: Props) {
   return (
