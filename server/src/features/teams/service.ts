@@ -42,6 +42,6 @@ export function appointLead(scope: Scope, teamId: string, leadId: string | null)
   return appointLeads(scope, [{ teamId, leadId }]);
 }
 
-export function setSharing({ db }: Scope, teamId: string, shares: boolean): Promise<void> {
-  return saveSharing(db, teamId, shares);
+export function setSharing({ db, now }: Scope, teamId: string, shares: boolean): Promise<void> {
+  return saveSharing(db, teamId, shares, new Date(now));
 }

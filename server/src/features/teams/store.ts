@@ -63,8 +63,17 @@ export function saveLeads(db: Db, leads: TeamLead[]) {
     .execute();
 }
 
-export async function saveSharing(db: Db, teamId: string, shares: boolean): Promise<void> {
-  await db.updateTable('teams').set({ shares }).where('id', '=', teamId).execute();
+export async function saveSharing(
+  db: Db,
+  teamId: string,
+  shares: boolean,
+  now: Date,
+): Promise<void> {
+  await db
+    .updateTable('teams')
+    .set({ shares, sharing_changed_at: now })
+    .where('id', '=', teamId)
+    .execute();
 }
 
 export async function deleteTeam(db: Db, teamId: string): Promise<void> {
