@@ -1,3 +1,5 @@
+import { memoize } from './memoize.ts';
+
 /** A day on the calendar, written `YYYY-MM-DD`. Dates compare correctly as strings. */
 export type CalendarDate = string;
 
@@ -10,12 +12,17 @@ export const SATURDAY = 6;
 
 const DAY_MS = 86_400_000;
 
-const dayNumber = (date: CalendarDate) => Date.parse(date) / DAY_MS;
-const twoDigits = (value: number) => String(value).padStart(2, '0');
+const padToTwoDigits = (value: number) => String(value).padStart(2, '0');
+
+// A day number counts days since 1970. One response converts the same dates hundreds of times.
+const getDayNumber = memoize((date: CalendarDate) => Date.parse(date) / DAY_MS);
+const formatDayNumber = memoize((dayNumber: number): CalendarDate => {
+  const date = new Date(dayNumber * DAY_MS);
+  return `${date.getUTCFullYear()}-${padToTwoDigits(date.getUTCMonth() + 1)}-${padToTwoDigits(date.getUTCDate())}`;
+});
 
 export function utcDateOf(instant: number): CalendarDate {
-  const moment = new Date(instant);
-  return `${moment.getUTCFullYear()}-${twoDigits(moment.getUTCMonth() + 1)}-${twoDigits(moment.getUTCDate())}`;
+  return formatDayNumber(Math.floor(instant / DAY_MS));
 }
 
 /** True for real dates from 1900 to 2199. */
@@ -24,11 +31,11 @@ export function isCalendarDate(text: string): boolean {
 }
 
 export function addDays(date: CalendarDate, days: number): CalendarDate {
-  return utcDateOf((dayNumber(date) + days) * DAY_MS);
+  return formatDayNumber(getDayNumber(date) + days);
 }
 
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {
-  return dayNumber(to) - dayNumber(from);
+  return getDayNumber(to) - getDayNumber(from);
 }
 
 /** Every date of the range, both ends included. */
@@ -42,7 +49,7 @@ export function isWithin({ from, to }: DateRange, date: CalendarDate): boolean {
 
 /** Monday is 1 and Sunday is 7. */
 export function weekdayOf(date: CalendarDate): number {
-  return new Date(date).getUTCDay() || 7;
+  return new Date(getDayNumber(date) * DAY_MS).getUTCDay() || 7;
 }
 
 /** A week is named by its Monday. */

@@ -5,6 +5,17 @@ import type { DB } from './tables.ts';
 /** For `where('id', '=', anyOf(ids))`: one parameter, however long the list. */
 export const anyOf = <Value>(values: Expression<Value[]> | Value[]) => sql<Value>`any(${values})`;
 
+/**
+ * Wraps a `prepared` parameter in a subquery. When the planner can see that an array is short or a
+ * date recent, it prefers to plan the statement again on every call, which costs more than it saves.
+ */
+export function hideFromPlanner<Value>(parameter: Expression<Value>, type: 'uuid[]' | 'date') {
+  return sql<Value>`(select ${parameter}::${sql.raw(type)})::${sql.raw(type)}`;
+}
+
+/** `anyOf` for an id list in a `prepared` statement. */
+export const matchAnyId = (ids: Expression<string[]>) => anyOf(hideFromPlanner(ids, 'uuid[]'));
+
 /** A timestamp as an `Instant`, which unlike a Date survives being nested in JSON. */
 export const epochMs = <Value>(timestamp: Expression<Value>) =>
   sql<

@@ -2,7 +2,7 @@ import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
-import { anyOf, epochMs } from '../../db/expressions.ts';
+import { anyOf, matchAnyId, epochMs } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { selectSchedules } from '../schedules/store.ts';
 
@@ -11,7 +11,7 @@ export const lockStandings = prepared((db, p: Params<{ userIds: string[] }>) =>
   db
     .selectFrom('standings')
     .select('user_id')
-    .where('user_id', '=', anyOf(p.userIds))
+    .where('user_id', '=', matchAnyId(p.userIds))
     .orderBy('user_id')
     .forUpdate(),
 );
@@ -56,7 +56,7 @@ export const findLedgers = prepared((db, p: Params<DateRange & { userIds: string
           .orderBy('arrival', 'desc'),
       ).as('corrections'),
     ])
-    .where('users.id', '=', anyOf(p.userIds));
+    .where('users.id', '=', matchAnyId(p.userIds));
 });
 
 export async function findPeopleDue(db: Db, now: Date): Promise<string[]> {

@@ -4,7 +4,7 @@ import type { Ledger, Settlement } from '@standup/domain/settlement';
 import type { Streak } from '@standup/domain/streak';
 import { type Instant, isoOf } from '@standup/domain/time';
 import type { Db } from '../../db/database.ts';
-import { fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
+import { fromExcluded, matchAnyId, packRows, unpackRows } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 
 export interface PersonLedger extends Ledger {
@@ -88,7 +88,7 @@ const standingRow = ({ ledger, streak, xpGained, closedThrough, nextCloseAt }: S
 });
 
 const writeSettlements = prepared(
-  (db, p: Params<{ records: string; xpEvents: string; standings: string }>) =>
+  (db, p: Params<{ records: string; xpEvents: string; standings: string; userIds: string[] }>) =>
     db
       .with('records', (query) =>
         query
@@ -122,7 +122,9 @@ const writeSettlements = prepared(
         closed_through: eb.ref('given.closed_through'),
         next_close_at: eb.ref('given.next_close_at'),
       }))
-      .whereRef('standings.user_id', '=', 'given.user_id'),
+      .whereRef('standings.user_id', '=', 'given.user_id')
+      // Without this, the planner expects 100 given rows and scans the whole table.
+      .where('standings.user_id', '=', matchAnyId(p.userIds)),
 );
 
 export async function saveSettlements(db: Db, settled: Settled[]): Promise<void> {
@@ -133,6 +135,7 @@ export async function saveSettlements(db: Db, settled: Settled[]): Promise<void>
     ),
     xpEvents: packRows('xp_events', settled.flatMap(xpRows)),
     standings: packRows('standings', settled.map(standingRow)),
+    userIds: settled.map(({ ledger }) => ledger.userId),
   });
 }
 

@@ -1,14 +1,16 @@
 import type { BlockerPlan } from '@standup/domain/blocker-plan';
 import type { InferResult } from 'kysely';
 import type { Db } from '../../db/database.ts';
-import { anyOf, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
+import { matchAnyId, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 
 const COLUMNS = ['id', 'user_id', 'update_id', 'text', 'raised_at'] as const;
 
 const writeBlockers = prepared((db, p: Params<{ save: string; withdraw: string[] }>) =>
   db
-    .with('withdrawn', (query) => query.deleteFrom('blockers').where('id', '=', anyOf(p.withdraw)))
+    .with('withdrawn', (query) =>
+      query.deleteFrom('blockers').where('id', '=', matchAnyId(p.withdraw)),
+    )
     .insertInto('blockers')
     .columns(COLUMNS)
     .expression(db.selectFrom(unpackRows('blockers', p.save)).select(COLUMNS))

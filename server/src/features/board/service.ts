@@ -4,29 +4,37 @@ import { addDays, type CalendarDate } from '@standup/domain/calendar-date';
 import { standingOf } from '@standup/domain/day-record';
 import { linesOf } from '@standup/domain/lines';
 import { leads, mayOverseeTeam, mayReadUpdate, type Viewer } from '@standup/domain/permissions';
-import { workDayAt, workDayOn } from '@standup/domain/work-day';
+import type { Schedule } from '@standup/domain/schedule';
+import type { Instant } from '@standup/domain/time';
+import { type WorkDay, workDayAt, workDayOn } from '@standup/domain/work-day';
 import { localDateAt } from '@standup/domain/zone';
 import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
 import { presentDuty } from '../schedules/present.ts';
 import { datesAround, scheduleOf } from '../schedules/service.ts';
 import { presentPosting, readStateOf } from '../updates/present.ts';
-import { findBoard } from './store.ts';
+import { findBoardForRange, findCurrentBoard } from './store.ts';
 
-/** Without a date, each person stands on their own current work date. */
+/** The current work day of a member whose closed day records are not loaded. */
+function getOpenWorkDay(member: Schedule & { closedThrough: CalendarDate }, now: Instant): WorkDay {
+  const day = workDayAt(member, now);
+  return day.date > member.closedThrough
+    ? day
+    : workDayOn(member, addDays(member.closedThrough, 1));
+}
+
+/** Without `date`, each member's row is for their own current work date. */
 export async function getBoard(
   { db, actor, now }: Scope & { actor: Viewer },
   teamId: string,
   date?: CalendarDate,
 ): Promise<Board> {
-  const [found] = await findBoard(db, {
-    teamId,
-    ...(date ? { from: date, to: addDays(date, 1) } : datesAround(now)),
-  });
+  const [found] = date
+    ? await findBoardForRange(db, { teamId, from: date, to: addDays(date, 1) })
+    : await findCurrentBoard(db, { teamId, ...datesAround(now) });
   const team = reachable(found, (candidate) => mayOverseeTeam(actor, candidate));
-  const updates = new Map(team.updates.map((update) => [update.userId + update.workDate, update]));
   const today = localDateAt(
-    team.people.find(({ userId }) => userId === actor.id)?.zone ?? team.zone,
+    team.members.find(({ userId }) => userId === actor.id)?.zone ?? team.zone,
     now,
   );
 
@@ -41,36 +49,36 @@ export async function getBoard(
     off: [],
     openBlockers: leads(actor, teamId) ? team.openBlockers : null,
   };
-  for (const person of team.people.map(scheduleOf)) {
-    const day = date ? workDayOn(person, date) : workDayAt(person, now);
-    const standing = standingOf(person, day, now);
-    const update = updates.get(person.userId + day.date);
-    const notYetHere = day.date < person.createdOn && standing.status !== 'pending';
+  for (const member of team.members.map(scheduleOf)) {
+    const day = date ? workDayOn(member, date) : getOpenWorkDay(member, now);
+    const record = standingOf(member, day, now);
+    const update = member.updates.find(({ workDate }) => workDate === day.date);
+    const isBeforeAccount = day.date < member.createdOn && record.status !== 'pending';
     if (
-      standing.teamId !== teamId ||
-      (!update && (standing.kind === 'outside_employment' || notYetHere))
+      record.teamId !== teamId ||
+      (!update && (record.kind === 'outside_employment' || isBeforeAccount))
     )
       continue;
 
     const row: BoardRow = {
-      userId: person.userId,
-      name: person.name,
+      userId: member.userId,
+      name: member.name,
       workDate: day.date,
-      status: standing.status,
+      status: record.status,
       ...presentDuty(day),
-      ...presentPosting(standing, day),
+      ...presentPosting(record, day),
       update:
-        update && mayReadUpdate(actor, { ...update, teamId })
+        update && mayReadUpdate(actor, { ...update, userId: member.userId })
           ? {
               id: update.id,
-              firstLine: linesOf(update.opening)[0] ?? '',
+              firstLine: linesOf(update.excerpt)[0] ?? '',
               openBlockers: update.openBlockers,
               readState: readStateOf(update),
             }
           : null,
     };
-    if (person.userId === team.leadId) board.lead = row;
-    else board[boardGroupOf(standing)].push(row);
+    if (member.userId === team.leadId) board.lead = row;
+    else board[boardGroupOf(record)].push(row);
   }
   return board;
 }

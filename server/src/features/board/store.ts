@@ -1,39 +1,55 @@
-import type { DateRange } from '@standup/domain/calendar-date';
-import { sql } from 'kysely';
+import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
+import { type Expression, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Db } from '../../db/database.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { selectSchedules } from '../schedules/store.ts';
 
-export const findBoard = prepared((db, p: Params<DateRange & { teamId: string }>) => {
-  // Whoever is in the team now, and whoever has a day recorded with it.
-  const people = db
+type BoardParams = Params<DateRange & { teamId: string }>;
+
+/** The team's current members, and users who have a day in the range recorded with it. */
+function selectMemberIds(db: Db, { teamId, from, to }: BoardParams) {
+  return db
     .selectFrom('users')
     .select('id')
-    .where('team_id', '=', p.teamId)
-    .where((eb) => eb('last_day', 'is', null).or('last_day', '>=', p.from))
+    .where('team_id', '=', teamId)
+    .where((eb) => eb('last_day', 'is', null).or('last_day', '>=', from))
     .union(
       db
         .selectFrom('day_records')
         .select('user_id as id')
-        .where('team_id', '=', p.teamId)
-        .where((eb) => eb.between('date', p.from, p.to)),
+        .where('team_id', '=', teamId)
+        .where((eb) => eb.between('date', from, to)),
     );
+}
+
+/** Loads each member's rows from `firstDate`, which can refer to their `standings` row. */
+function selectBoard(db: Db, params: BoardParams, firstDate: Expression<CalendarDate>) {
   const updates = db
     .selectFrom('updates')
     .select([
       'id',
-      'user_id as userId',
+      'team_id as teamId',
       'work_date as workDate',
       'shared',
       'revision',
       'read_revision as readRevision',
-      sql<string>`left(coalesce(nullif(finished, ''), next), 160)`.as('opening'),
-      sql<number>`(select count(*) from blockers where id = any(blocker_ids) and resolved_at is null)`.as(
+      sql<string>`left(coalesce(nullif(finished, ''), next), 160)`.as('excerpt'),
+      sql<number>`(
+        select count(*) from blockers
+        where blocker_ids <> '{}' and id = any(blocker_ids) and resolved_at is null)`.as(
         'openBlockers',
       ),
     ])
-    .where('team_id', '=', p.teamId)
-    .where((eb) => eb.between('work_date', p.from, p.to));
+    .where('user_id', '=', sql.ref<string>('users.id'))
+    .where((eb) => eb.between('work_date', firstDate, params.to));
+
+  const members = selectSchedules(db, { from: firstDate, to: params.to })
+    .innerJoin('standings', 'standings.user_id', 'users.id')
+    .select(['standings.closed_through as closedThrough', jsonArrayFrom(updates).as('updates')])
+    .where('users.id', 'in', selectMemberIds(db, params))
+    .orderBy('users.name')
+    .orderBy('users.id');
 
   return db
     .selectFrom('teams')
@@ -46,13 +62,16 @@ export const findBoard = prepared((db, p: Params<DateRange & { teamId: string }>
       sql<number>`(
         select count(*) from blockers join users on users.id = blockers.user_id
         where users.team_id = teams.id and resolved_at is null)`.as('openBlockers'),
-      jsonArrayFrom(
-        selectSchedules(db, p)
-          .where('users.id', 'in', people)
-          .orderBy('users.name')
-          .orderBy('users.id'),
-      ).as('people'),
-      jsonArrayFrom(updates).as('updates'),
+      jsonArrayFrom(members).as('members'),
     ])
-    .where('id', '=', p.teamId);
-});
+    .where('id', '=', params.teamId);
+}
+
+export const findBoardForRange = prepared((db, params: BoardParams) =>
+  selectBoard(db, params, params.from),
+);
+
+/** Skips each member's closed dates, which are most of the range. */
+export const findCurrentBoard = prepared((db, params: BoardParams) =>
+  selectBoard(db, params, sql`greatest(${params.from}::date, standings.closed_through + 1)`),
+);

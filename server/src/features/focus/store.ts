@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import type { FocusRecord } from '@standup/domain/focus-plan';
 import type { Db } from '../../db/database.ts';
-import { anyOf, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
+import { matchAnyId, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 
 const CHANGING = [
@@ -16,7 +16,9 @@ const COLUMNS = ['id', 'user_id', 'update_id', 'for_date', ...CHANGING] as const
 
 const writeItems = prepared((db, p: Params<{ save: string; remove: string[] }>) =>
   db
-    .with('removed', (query) => query.deleteFrom('focus_items').where('id', '=', anyOf(p.remove)))
+    .with('removed', (query) =>
+      query.deleteFrom('focus_items').where('id', '=', matchAnyId(p.remove)),
+    )
     .insertInto('focus_items')
     .columns(COLUMNS)
     .expression(db.selectFrom(unpackRows('focus_items', p.save)).select(COLUMNS))

@@ -3,7 +3,7 @@ import type { Shift } from '@standup/domain/shift';
 import { type Expression, type InferResult, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
-import { anyOf, epochMs, subquery } from '../../db/expressions.ts';
+import { matchAnyId, epochMs, subquery } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 
 type Range = Record<keyof DateRange, Expression<CalendarDate>>;
@@ -131,7 +131,9 @@ export function selectSchedules(db: Db, range: Range) {
 export type ScheduleRow = InferResult<ReturnType<typeof selectSchedules>>[number];
 
 export const findSchedules = prepared((db, p: Params<DateRange & { userIds: string[] }>) =>
-  selectSchedules(db, p).select('users.org_id as orgId').where('users.id', '=', anyOf(p.userIds)),
+  selectSchedules(db, p)
+    .select('users.org_id as orgId')
+    .where('users.id', '=', matchAnyId(p.userIds)),
 );
 
 export async function findPeopleInAttendance(db: Db, orgId: string): Promise<string[]> {

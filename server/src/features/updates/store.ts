@@ -5,7 +5,13 @@ import { type Instant, isoOf } from '@standup/domain/time';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
-import { epochMs, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
+import {
+  epochMs,
+  fromExcluded,
+  hideFromPlanner,
+  packRows,
+  unpackRows,
+} from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { formatSearchVector } from '../search/vector.ts';
 
@@ -79,7 +85,9 @@ export const findWritingState = prepared(
               'times_carried as timesCarried',
             ])
             .where('item.user_id', '=', p.userId)
-            .where((eb) => eb('settled_on', 'is', null).or('settled_on', '>=', p.date))
+            .where((eb) =>
+              eb('settled_on', 'is', null).or('settled_on', '>=', hideFromPlanner(p.date, 'date')),
+            )
             .where((eb) =>
               eb('settled_on', 'is', null)
                 .or('settled_on', '=', p.date)
