@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { calendarDate, id, noInput, requiredText } from './fields.ts';
 import { date, done, instant, localTime, named } from './replies.ts';
-import { route } from './route.ts';
+import { ADMIN_ONLY, route } from './route.ts';
 
 const MAX_REASON_LENGTH = 500;
 const HOURS_MESSAGE = 'Enter 0 to 24 hours, with at most two decimals';
@@ -82,12 +82,15 @@ export const corrections = {
   )
     .input(v.object({ receivedThrough: v.optional(receivedThrough) }))
     .output(acceptedCount),
-  getLock: route('GET', '/api/attendance-lock', 'How far attendance is locked', { access: 'admin' })
+  getLock: route('GET', '/api/attendance-lock', 'How far attendance is locked', ADMIN_ONLY)
     .input(noInput)
     .output(attendanceLock),
-  setLock: route('PUT', '/api/attendance-lock', 'Lock attendance up to a date, or unlock it', {
-    access: 'admin',
-  })
+  setLock: route(
+    'PUT',
+    '/api/attendance-lock',
+    'Lock attendance up to a date, or unlock it',
+    ADMIN_ONLY,
+  )
     .input(v.object({ lockedThrough: v.nullable(calendarDate) }))
     .output(attendanceLock),
 };

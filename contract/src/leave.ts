@@ -2,7 +2,7 @@ import { LEAVE_KINDS, LEAVE_PARTS } from '@standup/domain/vocabulary';
 import * as v from 'valibot';
 import { calendarDate, id, queuedWrite } from './fields.ts';
 import { date, done, named, uuid } from './replies.ts';
-import { route } from './route.ts';
+import { ADMIN_ONLY, route } from './route.ts';
 import { createRangeSchema } from './timesheets.ts';
 
 export const leaveForm = v.pipe(
@@ -60,7 +60,7 @@ export const leave = {
   listTeam: route('GET', '/api/teams/{id}/leave', "A team's leave")
     .input(v.object({ id, ...paging }))
     .output(leavePage),
-  listOrganisation: route('GET', '/api/organisation/leave', "Everyone's leave", { access: 'admin' })
+  listOrganisation: route('GET', '/api/organisation/leave', "Everyone's leave", ADMIN_ONLY)
     .input(v.object(paging))
     .output(leavePage),
 };

@@ -10,7 +10,7 @@ import {
 import * as v from 'valibot';
 import { calendarDate, id } from './fields.ts';
 import { date, download, instant, localTime, named, shift, uuid } from './replies.ts';
-import { route } from './route.ts';
+import { ADMIN_ONLY, route } from './route.ts';
 import { posting } from './updates.ts';
 
 /** An object schema with `entries` and an ordered range `from`-`to` of at most a year. */
@@ -129,7 +129,6 @@ const layout = v.optional(v.picklist(CSV_LAYOUTS), 'days');
 const after = v.optional(id);
 /** `userId` defaults to the caller. `teamId` keeps only the days recorded with that team. */
 const personFilter = { userId: v.optional(id), teamId: v.optional(id) };
-const adminOnly = { access: 'admin' } as const;
 
 export const timesheets = {
   get: route('GET', '/api/timesheet', "One person's days, hours and totals")
@@ -145,7 +144,7 @@ export const timesheets = {
     'GET',
     '/api/organisation/timesheet',
     "Everyone's totals, by name",
-    adminOnly,
+    ADMIN_ONLY,
   )
     .input(createRangeSchema({ after }))
     .output(totalsPage),
@@ -159,7 +158,7 @@ export const timesheets = {
     'GET',
     '/api/organisation/timesheet.csv',
     "The organisation's timesheet as CSV",
-    adminOnly,
+    ADMIN_ONLY,
   )
     .input(createRangeSchema({ layout }))
     .output(download),

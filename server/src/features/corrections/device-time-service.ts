@@ -7,7 +7,7 @@ import { formatDateText } from '@standup/domain/date-text';
 import type { ActorScope } from '../../http/context.ts';
 import { assertUnrestricted, loadEditor } from '../attendance/editor.ts';
 import { settleDays, withPeopleLocked } from '../attendance/service.ts';
-import { audit } from '../audit/service.ts';
+import { recordAuditEvents } from '../audit/service.ts';
 import { deliverNotices } from '../notifications/service.ts';
 import { loadVisibleDay } from '../timesheets/day-detail.ts';
 import { getEditedDay, presentLocalDateTime } from '../timesheets/present.ts';
@@ -53,7 +53,7 @@ async function acceptOnDate(
   await settleDays(scope, userIds, { from: date, to: date });
 
   const onlyUser = users.length === 1 ? users[0] : undefined;
-  await audit(scope, {
+  await recordAuditEvents(scope, {
     action: 'attendance.device_time_accepted',
     summary: `Accepted the device time of ${onlyUser?.name ?? `${users.length} people`} on ${formatDateText(date)}`,
     subjectId: onlyUser?.userId,

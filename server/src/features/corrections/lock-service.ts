@@ -5,7 +5,7 @@ import { formatDateText } from '@standup/domain/date-text';
 import type { ActorScope } from '../../http/context.ts';
 import { invalidField } from '../../refusal.ts';
 import { settleDays, withPeopleLocked } from '../attendance/service.ts';
-import { audit } from '../audit/service.ts';
+import { recordAuditEvents } from '../audit/service.ts';
 import { withOrganisationLock } from '../organisation/lock.ts';
 import { findLock, findOrganisationUserIds, findTextOnlyPosts, saveLockDate } from './store.ts';
 
@@ -21,7 +21,7 @@ export async function getLock({ db, actor, now }: ActorScope): Promise<Attendanc
 async function lockDates(scope: ActorScope, lockedThrough: CalendarDate): Promise<void> {
   await saveLockDate(scope.db, scope.actor.orgId, lockedThrough);
   const summary = `Locked attendance up to ${formatDateText(lockedThrough)}`;
-  await audit(scope, { action: 'attendance.locked', summary });
+  await recordAuditEvents(scope, { action: 'attendance.locked', summary });
 }
 
 async function unlockDates(scope: ActorScope, lockedThrough: CalendarDate | null): Promise<void> {
@@ -30,7 +30,7 @@ async function unlockDates(scope: ActorScope, lockedThrough: CalendarDate | null
   const summary = lockedThrough
     ? `Unlocked attendance after ${formatDateText(lockedThrough)}`
     : 'Unlocked all attendance';
-  await audit(scope, { action: 'attendance.unlocked', summary });
+  await recordAuditEvents(scope, { action: 'attendance.unlocked', summary });
 
   // A post that arrived during the lock is not in its day record yet, so it could not be accepted.
   for (const { date, userIds } of await findTextOnlyPosts(db, actor.orgId, lockedThrough)) {

@@ -6,7 +6,7 @@ import type { ActorScope } from '../../http/context.ts';
 import { invalidField } from '../../refusal.ts';
 import { assertUnrestricted, loadEditor } from '../attendance/editor.ts';
 import { settleDays } from '../attendance/service.ts';
-import { audit } from '../audit/service.ts';
+import { recordAuditEvents } from '../audit/service.ts';
 import { notify } from '../notifications/service.ts';
 import { once } from '../replays/service.ts';
 import { isFutureDay, loadVisibleDay } from '../timesheets/day-detail.ts';
@@ -29,7 +29,7 @@ export function correctDay(outer: ActorScope, correction: NewCorrection) {
       await insertCorrection(scope.db, correction, scope.actor.id, new Date(scope.now));
       await settleDays(scope, [userId], { from: date, to: date });
       const change = `from ${entry.status}, ${entry.hours} h to ${status}, ${hours} h`;
-      await audit(scope, {
+      await recordAuditEvents(scope, {
         action: 'attendance.corrected',
         summary: `Corrected ${formatDateText(date)} for ${user.name} ${change}: ${reason}`,
         subjectId: userId,

@@ -3,7 +3,7 @@ import { leads } from '@standup/domain/permissions';
 import { transact } from '../../db/transaction.ts';
 import type { ActorScope } from '../../http/context.ts';
 import { notFound, reachable, Refusal } from '../../refusal.ts';
-import { audit } from '../audit/service.ts';
+import { recordAuditEvents } from '../audit/service.ts';
 import { encryptWebhookUrl, getEmailRecipient, isChannelActive, sendMessage } from './channels.ts';
 import { findLastDelivery } from './delivery-store.ts';
 import {
@@ -81,7 +81,7 @@ export function setWebhook(outer: ActorScope, teamId: string, urlText: string) {
       webhookHost: url.host,
       encryptedWebhookUrl: encryptWebhookUrl(scope.settings, url),
     });
-    await audit(scope, {
+    await recordAuditEvents(scope, {
       action: 'team.webhook_set',
       summary: `Set the digest webhook of ${team.name} to an address at ${url.host}`,
     });
@@ -96,7 +96,7 @@ export function removeWebhook(outer: ActorScope, teamId: string) {
       webhookHost: null,
       encryptedWebhookUrl: null,
     });
-    await audit(scope, {
+    await recordAuditEvents(scope, {
       action: 'team.webhook_removed',
       summary: `Removed the digest webhook of ${team.name}`,
     });

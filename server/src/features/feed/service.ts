@@ -7,7 +7,7 @@ import { transact } from '../../db/transaction.ts';
 import type { ActorScope } from '../../http/context.ts';
 import { notFound, reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
-import { audit } from '../audit/service.ts';
+import { recordAuditEvents } from '../audit/service.ts';
 import { datesAround, loadSchedules } from '../schedules/service.ts';
 import { setSharing } from '../teams/service.ts';
 import { presentUpdate } from '../updates/present.ts';
@@ -66,7 +66,7 @@ export function updateSharing(outer: ActorScope, teamId: string, shares: boolean
     if (team.shares === shares) return;
 
     await setSharing(scope, teamId, shares);
-    await audit(scope, {
+    await recordAuditEvents(scope, {
       action: shares ? 'team.sharing_enabled' : 'team.sharing_disabled',
       summary: `Turned ${shares ? 'on' : 'off'} sharing of updates in ${team.name}`,
     });

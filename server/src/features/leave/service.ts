@@ -9,7 +9,7 @@ import type { ActorScope } from '../../http/context.ts';
 import { reachable, Refusal } from '../../refusal.ts';
 import { assertUnrestricted, loadEditor } from '../attendance/editor.ts';
 import { settleDays } from '../attendance/service.ts';
-import { audit } from '../audit/service.ts';
+import { recordAuditEvents } from '../audit/service.ts';
 import { rescheduleFocusItems } from '../focus/service.ts';
 import { notify, notifyLead } from '../notifications/service.ts';
 import { once } from '../replays/service.ts';
@@ -61,7 +61,7 @@ async function applyLeaveChange(
   await rescheduleFocusItems(scope, userId);
 
   const excerpt = formatLeave(leave);
-  await audit(scope, {
+  await recordAuditEvents(scope, {
     action: `leave.${change}`,
     summary: `${change === 'entered' ? 'Entered' : 'Cancelled'} leave for ${user.name}: ${excerpt}`,
     subjectId: userId,
