@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '@standup/domain/calendar-date';
 import { describe, expect, test } from 'vitest';
 import {
+  correctDay,
   createAttendanceTeam,
   enterLeave,
   getDay,
@@ -62,6 +63,15 @@ describe('back-dating', () => {
     });
   });
 
+  test('is refused for a date that was corrected to absent', async () => {
+    const { member, lead } = await createTeamToday();
+    await correctDay(lead, member, YESTERDAY, { status: 'absent', hours: 0 });
+
+    await expect(enterLeave(lead, member, YESTERDAY)).rejects.toMatchObject({
+      code: 'DAY_CORRECTED',
+    });
+  });
+
   test('is audited', async () => {
     const { member, lead, orgId } = await createTeamToday();
 
@@ -81,6 +91,18 @@ describe('leave that began yesterday', () => {
       leave: await enterLeave(team.lead, team.member, YESTERDAY, { to: TOMORROW }),
     };
   }
+
+  test("is cancellable by a new lead from the member's first date in that team", async () => {
+    const { member, lead, otherLead, admin, teams } = await createTeamToday({
+      otherLead: { role: 'lead', team: 'Ops' },
+    });
+    await enterLeave(lead, member, YESTERDAY, { to: TOMORROW });
+    await admin.api.people.update({ id: member.id, teamId: teams.Ops });
+
+    const { items } = await otherLead.api.leave.listTeam({ id: teams.Ops });
+
+    expect(items).toMatchObject([{ cancellableFrom: TODAY }]);
+  });
 
   test('cannot be cancelled whole by the member', async () => {
     const { member, leave } = await createTeamWithCurrentLeave();
@@ -113,6 +135,14 @@ describe('notifications', () => {
     expect(await listNotifications(lead, 'leave_entered')).toMatchObject([
       { subject: { id: member.id }, excerpt: 'Sick leave, 12 Jan 2027 to 13 Jan 2027' },
     ]);
+  });
+
+  test('tell an admin without a lead once of leave that another admin enters', async () => {
+    const { admin, secondAdmin } = await createTeamToday();
+
+    await enterLeave(secondAdmin, admin, TODAY);
+
+    expect(await listNotifications(admin, 'leave_entered')).toHaveLength(1);
   });
 
   test('tell the lead once of leave that a member cancels twice', async () => {

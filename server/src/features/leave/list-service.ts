@@ -19,6 +19,7 @@ function findFirstCancellableDate(editor: AttendanceEditor, row: LeaveRow): Cale
   const isCancellable = (date: CalendarDate) =>
     !getLeaveRestriction(editor, {
       ...row,
+      teamId: (row.formerTeamDays.find((day) => day.date === date) ?? row).teamId,
       locked: isLocked(row, date),
       closed: date <= row.closedThrough,
     });

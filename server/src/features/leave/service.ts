@@ -49,6 +49,20 @@ async function loadEditableDates(scope: ActorScope, leave: NewLeave): Promise<Us
   return timesheet;
 }
 
+/** A correction overrides leave, so leave on a date corrected to absent would have no effect. */
+function assertNoCorrectedAbsence(leave: NewLeave, { entries }: UserTimesheet): void {
+  const absence = entries.find(
+    ({ status, correctionReason }) => status === 'absent' && correctionReason !== null,
+  );
+  if (absence && leave.part === 'full') {
+    throw new Refusal(
+      409,
+      'DAY_CORRECTED',
+      `${formatDateText(absence.date)} was corrected to absent. It must be corrected to leave first.`,
+    );
+  }
+}
+
 /** Settles the dates of `leave`, writes the audit event, and notifies the user and their lead. */
 async function applyLeaveChange(
   scope: ActorScope,
@@ -91,6 +105,7 @@ export function enterLeave(
         `Leave is already entered for ${formatDateRange(overlap)}. Cancel that first, or choose other dates.`,
       );
     }
+    assertNoCorrectedAbsence(leave, timesheet);
     await insertLeave(scope.db, { ...leave, id }, scope.actor.id, new Date(scope.now));
     await applyLeaveChange(scope, 'entered', leave, timesheet);
     return { id };

@@ -1,7 +1,7 @@
 import type { LeavePeriod, NewLeave } from '@standup/contract/leave';
 import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { type InferResult, sql } from 'kysely';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
 
 /** Leave stays with the team of its last date. Until that date has a record, it follows the user. */
@@ -31,6 +31,15 @@ function selectLeave(db: Db) {
       'users.name as userName',
       'users.org_id as orgId',
       leaveTeamId.as('teamId'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('day_records as day')
+          .select(['day.date', 'day.team_id as teamId'])
+          .whereRef('day.user_id', '=', 'leave.user_id')
+          .whereRef('day.date', '>=', 'leave.from_date')
+          .whereRef('day.date', '<=', 'leave.to_date')
+          .where('day.team_id', 'is distinct from', leaveTeamId),
+      ).as('formerTeamDays'),
       'organisations.locked_through as lockedThrough',
       'standings.closed_through as closedThrough',
       jsonBuildObject({ id: eb.ref('editor.id'), name: eb.ref('editor.name') }).as('enteredBy'),

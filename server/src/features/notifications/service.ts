@@ -43,7 +43,7 @@ export async function notifyReaders(
   );
 }
 
-/** Tells the team's lead. Admins stand in where there is none, or the notice is about the lead. */
+/** Notifies the lead of `teamId`, or the admins if it has none or `notice` is about the lead. */
 export async function notifyLead(
   scope: ActorScope,
   teamId: string | null,
@@ -54,9 +54,11 @@ export async function notifyLead(
     leadId && leadId !== notice.subjectId
       ? [leadId]
       : await findAdminIds(scope.db, scope.actor.orgId);
-  await notify(scope, userIds, notice);
+  const recipientIds = userIds.filter((userId) => userId !== notice.subjectId);
+  await notify(scope, recipientIds, notice);
 }
 
+/** Covers nudges too. */
 export function markRemindersRead({ db }: Scope, userIds: string[]): Promise<void> {
   return saveRemindersRead(db, userIds);
 }

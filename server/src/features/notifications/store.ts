@@ -158,7 +158,7 @@ export async function saveRemindersRead(db: Db, userIds: string[]): Promise<void
     .updateTable('notifications')
     .set({ read: true })
     .where('user_id', '=', anyOf(userIds))
-    .where('kind', '=', 'reminder')
+    .where('kind', 'in', ['reminder', 'nudge'])
     .where('read', '=', false)
     .execute();
 }

@@ -27,6 +27,16 @@ test('a nudge notifies the overdue member', async () => {
   ]);
 });
 
+test('posting marks the nudge as read', async () => {
+  const { id, lead, asha } = await createOverdueTeam();
+  await lead.api.nudges.send({ id });
+
+  await asha.postUpdate();
+  await server.setTime('2027-01-12T10:01:00Z');
+
+  expect(await listNudgeNotifications(asha)).toMatchObject([{ read: true }]);
+});
+
 test('a sent nudge is listed for the lead', async () => {
   const { id, lead, asha } = await createOverdueTeam();
   await lead.api.nudges.send({ id });
