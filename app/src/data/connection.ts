@@ -19,6 +19,16 @@ export type Connection = ReturnType<typeof connect>;
 const JSON_TIMEOUT_MS = 30_000;
 const FILE_TIMEOUT_MS = 10 * 60_000;
 
+/** On a phone, reading a body never settles after a lost connection, even if `signal` aborts. */
+function rejectOnAbort<Result>(promise: Promise<Result>, signal: AbortSignal): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = () => reject(new Error('Reading the response body timed out'));
+    if (signal.aborted) handleAbort();
+    signal.addEventListener('abort', handleAbort);
+    promise.then(resolve, reject);
+  });
+}
+
 export function connect({ serverUrl, headers = {}, ...on }: Options) {
   /** Resolves only with a complete, successful response from our own server. */
   async function sendRequest<Body>(
@@ -40,7 +50,8 @@ export function connect({ serverUrl, headers = {}, ...on }: Options) {
       if (serverTime === null) throw new Error('The response has no x-server-time header');
       const clockOffsetMs = Number(serverTime) - Date.now();
 
-      body = await (response.ok ? readBody(response) : response.json());
+      const pendingBody = response.ok ? readBody(response) : response.json();
+      body = await rejectOnAbort<unknown>(pendingBody, controller.signal);
       // Only after the body: going online triggers a send, which would bypass the backoff.
       on.onResponse?.(clockOffsetMs);
       if (response.ok) return body as Body;
