@@ -1,6 +1,6 @@
-import { beforeAll, jest } from '@jest/globals';
+import { beforeAll } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions, Linking } from 'react-native';
+import { Dimensions } from 'react-native';
 import type { TestServer } from '../../server/test/test-server.ts';
 import { Accounts } from '../src/data/accounts.ts';
 import { App } from '../src/shell/app.tsx';
@@ -20,7 +20,7 @@ beforeAll(async () => {
 /** Renders the whole app on a phone-sized window. `path` is the deep link that launches it. */
 export function renderApp({ device = createFakeDevice(), path = '' } = {}) {
   Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `standup://${path}` : null);
+  globalThis.linkingUrl = path ? `standup://${path}` : null;
   render(<App device={device} />);
   return device;
 }

@@ -19,6 +19,15 @@ jest.mock('expo-constants', () => ({
   default: { executionEnvironment: 'standalone', expoConfig: require('../app.json').expo },
 }));
 
+// The native module keeps the last deep link until it is cleared.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: () => globalThis.linkingUrl,
+  clearInitialURL() {
+    globalThis.linkingUrl = null;
+  },
+}));
+
 // The timeout only stops a hung test.
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -15,6 +15,7 @@ import {
   setNotificationHandler,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
+import { createSerialQueue } from './serial-queue.ts';
 
 /** `prompt`: a request shows the system's dialog. `denied`: only the system's settings can grant it. */
 export type ReminderPermission = 'granted' | 'prompt' | 'denied';
@@ -42,7 +43,7 @@ export interface LocalReminders {
 
 const CHANNEL_ID = 'reminders';
 
-let lastReplacement: Promise<unknown> = Promise.resolve();
+const enqueue = createSerialQueue();
 
 // Without a handler, a notification that fires while the app is in the foreground is not shown.
 setNotificationHandler({
@@ -86,11 +87,7 @@ export const localReminders: LocalReminders | null = {
   },
   getPermission: async () => toReminderPermission(await getPermissionsAsync()),
   requestPermission: async () => toReminderPermission(await requestPermissionsAsync()),
-  replaceScheduled(reminders) {
-    const replacement = lastReplacement.then(() => reconcileScheduled(reminders));
-    lastReplacement = replacement.catch(() => undefined);
-    return replacement;
-  },
+  replaceScheduled: (reminders) => enqueue(() => reconcileScheduled(reminders)),
   dismissDelivered: dismissAllNotificationsAsync,
   subscribeToTaps(listener) {
     function handleTap() {

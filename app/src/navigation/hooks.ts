@@ -1,7 +1,6 @@
-import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { useLayout } from '../ui/use-layout.ts';
 import type { ScreenName } from './feature.ts';
 
@@ -36,17 +35,6 @@ export function useSelection<Name extends ScreenName>(
     if (navigation.getState().routes.at(-2)?.name === route.name) navigation.goBack();
     else navigation.setParams({ [param]: undefined });
   }, [navigation, route.name, param]);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || twoPanes || !selected) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        close();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [close, twoPanes, selected]),
-  );
 
   function select(id: string) {
     if (twoPanes || selected) navigation.setParams({ [param]: id });

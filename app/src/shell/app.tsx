@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -22,12 +22,15 @@ focusManager.setEventListener((setFocused) => {
   return () => subscription.remove();
 });
 
+// The app is in English, so it must not mirror on a phone whose language is right-to-left.
+const LAYOUT_DIRECTION = Platform.select({ native: { direction: 'ltr' } as const });
+
 function Window() {
   const { ready, session } = useAccounts();
   return (
     <SafeAreaView
       edges={['top', 'left', 'right']}
-      style={{ flex: 1, backgroundColor: useColors().canvas }}
+      style={[{ flex: 1, backgroundColor: useColors().canvas }, LAYOUT_DIRECTION]}
     >
       {session && <SignedInApp key={session.key} session={session} />}
       {ready && !session && (

@@ -6,7 +6,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import type { Me } from '@standup/contract/me';
-import { createURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
 import { tabsFor } from './destinations.ts';
 import { screensFor } from './screens.ts';
 
@@ -35,6 +35,8 @@ export function linkingFor(me: Me | null): LinkingOptions<ParamListBase> {
   };
   return {
     prefixes: [createURL('/')],
+    // The default drops the link if a slow cold start takes over 150 ms to read it.
+    getInitialURL: getLinkingURL,
     getStateFromPath(path) {
       const state = getStateFromPath(path, flat);
       const leaf = state?.routes[0];

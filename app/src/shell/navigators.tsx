@@ -2,13 +2,16 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Me } from '@standup/contract/me';
+import { clearInitialURL } from 'expo-linking';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useMe } from '../data/use-me.ts';
 import type { ScreenDefinition, ScreenName } from '../navigation/feature.ts';
 import { useColors, useTheme } from '../ui/theme.ts';
 import { useLayout } from '../ui/use-layout.ts';
 import { CrashBoundary } from './crash-boundary.tsx';
 import { tabsFor } from './destinations.ts';
+import { FocusBoundary } from './focus-boundary';
 import { linkingFor } from './linking.ts';
 import { NavigationBar } from './navigation-bar.tsx';
 import { screensFor } from './screens.ts';
@@ -28,6 +31,8 @@ const DIALOG = {
   animation: 'fade',
   contentStyle: { backgroundColor: 'transparent' },
 } as const;
+// A browser's Back retraces every tab. Android's goes to Home, and then leaves the app.
+const TAB_BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
 const stackScreens = (screens: ScreenDefinition[]) =>
   screens.map(({ name, component }) => (
@@ -46,17 +51,23 @@ function TabStack({ first }: { first: ScreenName }) {
 function Tabs() {
   const tabBarPosition = useLayout().navigation === 'tabs' ? 'bottom' : 'left';
   return (
-    <Tab.Navigator
-      backBehavior="fullHistory"
-      tabBar={(props) => <NavigationBar {...props} />}
-      screenOptions={{ headerShown: false, tabBarPosition }}
-    >
-      {tabsFor(useMe()).map(({ tab, screen }) => (
-        <Tab.Screen key={tab} name={tab} navigationKey={screen}>
-          {() => <TabStack first={screen} />}
-        </Tab.Screen>
-      ))}
-    </Tab.Navigator>
+    <FocusBoundary>
+      <Tab.Navigator
+        backBehavior={TAB_BACK_BEHAVIOR}
+        tabBar={(props) => <NavigationBar {...props} />}
+        screenOptions={{ headerShown: false, tabBarPosition }}
+      >
+        {tabsFor(useMe()).map(({ tab, screen }) => (
+          <Tab.Screen key={tab} name={tab} navigationKey={screen}>
+            {() => (
+              <FocusBoundary>
+                <TabStack first={screen} />
+              </FocusBoundary>
+            )}
+          </Tab.Screen>
+        ))}
+      </Tab.Navigator>
+    </FocusBoundary>
   );
 }
 
@@ -86,9 +97,18 @@ export function Navigation({ me, children }: { me: Me | null; children: ReactNod
   const linking = useMemo(() => linkingFor(me), [me]);
   const formatter = (options?: { title?: string }) =>
     options?.title ? t('pageTitle', { title: options.title }) : t('appName');
+  // A deep link waits for a sign-in. It is then cleared, or signing out would open it again.
+  const clearDeepLink = me ? clearInitialURL : undefined;
 
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter }}>
+    <NavigationContainer
+      direction="ltr"
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter }}
+      onReady={clearDeepLink}
+      onStateChange={clearDeepLink}
+    >
       {children}
     </NavigationContainer>
   );

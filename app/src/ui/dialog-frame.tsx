@@ -1,9 +1,14 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IsInModalContext } from './modal-layer.tsx';
 import { themedStyles } from './theme.ts';
 import { FLOATING_SHADOW, radius } from './tokens.ts';
+import { useDialogFocus } from './use-dialog-focus';
 import { useLayout } from './use-layout.ts';
 import { useShortcuts } from './use-shortcuts';
+
+/** The distance from a floating dialog to the bottom of the window. It is 0 anywhere else. */
+export const DialogMarginContext = createContext(0);
 
 /** Renders a `dialog` screen: full size on a phone, otherwise at most 640 by `maxHeight`. */
 export function DialogFrame({
@@ -18,29 +23,39 @@ export function DialogFrame({
   children: ReactNode;
 }) {
   const styles = useStyles();
-  const floating = useLayout().twoPanes;
+  const isFloating = useLayout().twoPanes;
+  const dialogRef = useRef<View>(null);
+  const [verticalMargin, setVerticalMargin] = useState(0);
+  useDialogFocus(dialogRef);
   useShortcuts({ Escape: onClose });
   return (
-    <View style={styles.stage}>
+    <View style={styles.container}>
       <View
         style={styles.scrim}
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
       />
       <View
+        ref={dialogRef}
         role="dialog"
         aria-label={label}
         accessibilityViewIsModal
-        style={[styles.frame, floating && [styles.floating, { maxHeight }]]}
+        onAccessibilityEscape={onClose}
+        onLayout={(event) => setVerticalMargin(event.nativeEvent.layout.y)}
+        style={[styles.frame, isFloating && [styles.floating, { maxHeight }]]}
       >
-        {children}
+        <IsInModalContext value>
+          <DialogMarginContext value={isFloating ? verticalMargin : 0}>
+            {children}
+          </DialogMarginContext>
+        </IsInModalContext>
       </View>
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   frame: { width: '100%', height: '100%', backgroundColor: colors.canvas },
   floating: {

@@ -6,6 +6,7 @@ import { Tappable } from './tappable.tsx';
 import { Text } from './text.tsx';
 import { themedStyles } from './theme.ts';
 import { radius, TOUCH_TARGET } from './tokens.ts';
+import { useAnnouncement } from './use-announcement.ts';
 
 export interface FieldProps {
   label: string;
@@ -23,6 +24,7 @@ export function Field({
   aside,
   children,
 }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <Column gap={4}>
       <Row justify="space-between" wrap>

@@ -27,6 +27,7 @@ export function LongList<Item>({
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={styles.content}

@@ -12,6 +12,7 @@ import { IconButton } from './button.tsx';
 import { Column, Row } from './stack.tsx';
 import { useUiStrings } from './strings.ts';
 import { Text } from './text.tsx';
+import { useAndroidBackButton } from './use-android-back-button.ts';
 import { useLayout } from './use-layout.ts';
 
 export interface HeaderProps {
@@ -58,6 +59,7 @@ export function ScreenHeader({
   const stackBack = useBack();
   const back = onClose ?? (detail ? detail.back : stackBack);
   const besideList = detail?.back === null;
+  useAndroidBackButton(onClose ?? detail?.back);
 
   useEffect(() => {
     if (!besideList) navigation.setOptions({ title: documentTitle });

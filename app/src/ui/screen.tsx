@@ -2,9 +2,10 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, use, useEffect, useState } from 'react';
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DialogMarginContext } from './dialog-frame.tsx';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { type HeaderProps, ScreenHeader } from './screen-header.tsx';
-import { themedStyles } from './theme.ts';
+import { themedStyles, useColors } from './theme.ts';
 import { READING_WIDTH } from './tokens.ts';
 
 interface Props extends HeaderProps {
@@ -24,6 +25,7 @@ const REFRESH_SPINNER_TIMEOUT_MS = 5000;
 
 /** Pull to refresh, for a scroll view's `refreshControl`. */
 export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefined) {
+  const colors = useColors();
   const [refreshing, setRefreshing] = useState(false);
   useEffect(() => {
     if (!refreshing) return;
@@ -36,7 +38,14 @@ export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefine
     setRefreshing(true);
     void onRefresh().finally(() => setRefreshing(false));
   };
-  return <RefreshControl refreshing={refreshing} onRefresh={handleRefresh} />;
+  return (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={handleRefresh}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.raised}
+    />
+  );
 }
 
 /** Every screen and pane: it owns the header, the title, the insets, scrolling and the keyboard. */
@@ -51,12 +60,13 @@ export function Screen({
 }: Props) {
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
-  const tabsBelow = use(BottomTabBarHeightContext) ?? 0;
-  const homeBar = useSafeAreaInsets().bottom;
+  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
+  const distanceToWindowBottom = tabBarHeight + use(DialogMarginContext);
+  const paddingBottom = Math.max(0, useSafeAreaInsets().bottom - distanceToWindowBottom);
   const [footerHeight, setFooterHeight] = useState(0);
   const column = [styles.column, { maxWidth: maxWidth + 32 }];
 
-  const foot = footer && (
+  const footerBar = footer && (
     <View
       style={styles.footer}
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -66,7 +76,7 @@ export function Screen({
   );
 
   return (
-    <View style={[styles.screen, tabsBelow === 0 && { paddingBottom: homeBar }]}>
+    <View style={[styles.screen, { paddingBottom }]}>
       <View style={column}>
         <ScreenHeader {...header} />
         {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
@@ -76,18 +86,21 @@ export function Screen({
           <KeyboardAwareScrollView
             bottomOffset={footerHeight + 24}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
             refreshControl={refreshControl}
             tabIndex={Platform.select({ web: 0 as const })}
             contentContainerStyle={[column, styles.content]}
           >
             {children}
           </KeyboardAwareScrollView>
-          <KeyboardStickyView offset={{ opened: tabsBelow || homeBar }}>{foot}</KeyboardStickyView>
+          <KeyboardStickyView offset={{ opened: distanceToWindowBottom + paddingBottom }}>
+            {footerBar}
+          </KeyboardStickyView>
         </>
       ) : (
         <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
           <View style={[column, styles.fill]}>{children}</View>
-          {foot}
+          {footerBar}
         </KeyboardAvoidingView>
       )}
     </View>

@@ -1,15 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button.tsx';
-import { type Glyph, Icon } from './icon.tsx';
 import { KeyboardAvoidingView } from './keyboard';
-import { ListRow } from './list-row.tsx';
+import { ModalLayer } from './modal-layer.tsx';
 import { Column, Row } from './stack.tsx';
 import { useUiStrings } from './strings.ts';
 import { Text } from './text.tsx';
 import { themedStyles } from './theme.ts';
+import { SheetToast } from './toast.tsx';
 import { FLOATING_SHADOW, radius } from './tokens.ts';
 import { useLayout } from './use-layout.ts';
 
@@ -28,21 +28,13 @@ export interface SheetProps {
 export function Sheet({ title, onClose, header, footer, flush, children }: SheetProps) {
   const t = useUiStrings();
   const styles = useStyles();
-  const { twoPanes: centred } = useLayout();
+  const isCentered = useLayout().twoPanes;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <SafeAreaProvider>
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.stage, centred && styles.centredStage]}
+          style={[styles.container, isCentered && styles.centeredContainer]}
         >
           <View
             style={styles.scrim}
@@ -50,8 +42,9 @@ export function Sheet({ title, onClose, header, footer, flush, children }: Sheet
             onResponderRelease={onClose}
           />
           <SafeAreaView
-            edges={centred ? [] : ['bottom']}
-            style={[styles.sheet, centred && styles.dialog]}
+            edges={isCentered ? [] : ['bottom']}
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, isCentered && styles.dialog]}
           >
             <Row style={styles.titleRow}>
               <Text preset="heading" headingLevel={2} grow numberOfLines={3}>
@@ -73,8 +66,9 @@ export function Sheet({ title, onClose, header, footer, flush, children }: Sheet
             )}
           </SafeAreaView>
         </KeyboardAvoidingView>
+        <SheetToast />
       </SafeAreaProvider>
-    </Modal>
+    </ModalLayer>
   );
 }
 
@@ -115,42 +109,9 @@ export function ConfirmSheet({
   );
 }
 
-export interface MenuAction {
-  label: string;
-  icon: Glyph;
-  destructive?: boolean;
-  onPress: () => void;
-}
-
-export function MenuSheet({
-  actions,
-  ...sheet
-}: Pick<SheetProps, 'title' | 'onClose' | 'header'> & { actions: MenuAction[] }) {
-  return (
-    <Sheet {...sheet} flush>
-      {actions.map(({ label, icon, destructive, onPress }) => {
-        const color = destructive ? 'danger' : undefined;
-        const choose = () => {
-          sheet.onClose();
-          onPress();
-        };
-        return (
-          <ListRow
-            key={label}
-            title={label}
-            titleColor={color}
-            leading={<Icon glyph={icon} color={color} />}
-            onPress={choose}
-          />
-        );
-      })}
-    </Sheet>
-  );
-}
-
 const useStyles = themedStyles((colors) => ({
-  stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
-  centredStage: { justifyContent: 'center' },
+  container: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  centeredContainer: { justifyContent: 'center' },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   sheet: {
     width: '100%',

@@ -9,6 +9,7 @@ import { useUiStrings } from './strings.ts';
 import { Text } from './text.tsx';
 import { useColors } from './theme.ts';
 import { radius, type Tone, tones } from './tokens.ts';
+import { useAnnouncement } from './use-announcement.ts';
 
 export function EmptyState({
   icon,
@@ -45,15 +46,16 @@ export function Notice({
   children?: ReactNode;
 }) {
   const { ink, tint } = tones[tone];
-  const failed = tone === 'danger';
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? message : undefined);
   return (
     <Column
       gap={8}
       padding={12}
       style={{ backgroundColor: useColors()[tint], borderRadius: radius.control }}
     >
-      <Row align="flex-start" role={failed ? 'alert' : undefined}>
-        <Icon glyph={icon ?? (failed ? CircleAlert : Info)} color={ink} />
+      <Row align="flex-start" role={isError ? 'alert' : undefined}>
+        <Icon glyph={icon ?? (isError ? CircleAlert : Info)} color={ink} />
         <Text preset="secondary" weight="medium" color={ink} grow>
           {message}
         </Text>

@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type Ref, useImperativeHandle, useRef, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { IconButton } from './button.tsx';
 import { Field, type FieldProps, useControlStyles } from './field.tsx';
 import { Icon } from './icon.tsx';
@@ -39,6 +39,8 @@ export function Input({
 }: InputProps) {
   const colors = useColors();
   const control = useControlStyles();
+  const styles = useStyles();
+  const isMultiline = growing || props.multiline;
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
@@ -50,7 +52,7 @@ export function Input({
       aria-label={label}
       aria-invalid={invalid}
       multiline={growing}
-      textAlignVertical={growing || props.multiline ? 'top' : 'center'}
+      textAlignVertical={isMultiline ? 'top' : 'center'}
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.textFaint}
       onChangeText={onChange}
@@ -70,6 +72,7 @@ export function Input({
         focused && control.focused,
         invalid && control.invalid,
         style,
+        !isMultiline && Platform.OS === 'ios' && styles.naturalLineHeight,
       ]}
     />
   );
@@ -114,6 +117,8 @@ export function SearchField(props: InputProps) {
 }
 
 const useStyles = themedStyles((colors) => ({
+  // With a line height, iOS draws a single line of text below the centre of its input.
+  naturalLineHeight: { lineHeight: undefined },
   search: { justifyContent: 'center' },
   input: {
     paddingLeft: 40,

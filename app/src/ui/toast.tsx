@@ -1,7 +1,8 @@
-import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { createContext, type ReactNode, use, useEffect, useId, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button.tsx';
+import { KeyboardStickyView } from './keyboard';
 import { Row } from './stack.tsx';
 import { Text } from './text.tsx';
 import { themedStyles } from './theme.ts';
@@ -13,61 +14,103 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-const SHOWN_FOR_MS = 6000;
-const ABOVE_TABS = 76;
+interface ToastState {
+  toast: Toast | null;
+  /** The open sheets, from the lowest to the topmost. */
+  sheetIds: string[];
+  setSheetIds: (update: (sheetIds: string[]) => string[]) => void;
+}
 
-const ToastContext = createContext<(toast: Toast) => void>(() => undefined);
+const TOAST_DURATION_MS = 6000;
+const TAB_BAR_CLEARANCE = 76;
 
-/** Shows one line at the foot of the window, with at most one action, such as Undo. */
-export const useToast = () => use(ToastContext);
+const SetToastContext = createContext<(toast: Toast | null) => void>(() => undefined);
+const ToastStateContext = createContext<ToastState>({
+  toast: null,
+  sheetIds: [],
+  setSheetIds: () => undefined,
+});
+
+/** Returns a function that shows one line with at most one action, such as Undo. */
+export const useToast = () => use(SetToastContext);
+
+/** The live region stays mounted without a toast, because browsers announce only its changes. */
+function ToastRegion({ toast, style }: { toast: Toast | null; style?: ViewStyle[] }) {
+  const styles = useStyles();
+  const setToast = useToast();
+
+  function handleActionPress() {
+    setToast(null);
+    toast?.action?.onPress();
+  }
+
+  return (
+    <View role="status" style={[styles.region, style]}>
+      {toast && (
+        <Row gap={0} style={styles.toast}>
+          <Text
+            preset="secondary"
+            weight="medium"
+            color={toast.failed ? 'danger' : 'text'}
+            style={styles.message}
+          >
+            {toast.message}
+          </Text>
+          {toast.action && (
+            <Button small kind="quiet" label={toast.action.label} onPress={handleActionPress} />
+          )}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+/** A sheet covers `ToastHost`, so the topmost one shows new toasts at the top of the window. */
+export function SheetToast() {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { toast, sheetIds, setSheetIds } = use(ToastStateContext);
+  const [toastBeforeOpening] = useState(toast);
+  const sheetId = useId();
+
+  useEffect(() => {
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  }, [sheetId, setSheetIds]);
+
+  const isVisible = sheetIds.at(-1) === sheetId && toast !== toastBeforeOpening;
+  return <ToastRegion toast={isVisible ? toast : null} style={[styles.anchor, { top: top + 8 }]} />;
+}
 
 export function ToastHost({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [sheetIds, setSheetIds] = useState<string[]>([]);
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), SHOWN_FOR_MS);
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const act = () => {
-    setToast(null);
-    toast?.action?.onPress();
-  };
-
   return (
-    <ToastContext value={setToast}>
-      {children}
-      <View role="status" style={[styles.stage, { bottom: bottom + ABOVE_TABS }]}>
-        {toast && (
-          <Row gap={0} style={styles.toast}>
-            <Text
-              preset="secondary"
-              weight="medium"
-              color={toast.failed ? 'danger' : 'text'}
-              style={styles.message}
-            >
-              {toast.message}
-            </Text>
-            {toast.action && <Button small kind="quiet" label={toast.action.label} onPress={act} />}
-          </Row>
-        )}
-      </View>
-    </ToastContext>
+    <SetToastContext value={setToast}>
+      <ToastStateContext value={{ toast, sheetIds, setSheetIds }}>{children}</ToastStateContext>
+      <KeyboardStickyView
+        offset={{ opened: bottom }}
+        style={[styles.anchor, { bottom: bottom + TAB_BAR_CLEARANCE }]}
+      >
+        <ToastRegion toast={sheetIds.length === 0 ? toast : null} />
+      </KeyboardStickyView>
+    </SetToastContext>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  stage: {
-    position: 'absolute',
-    left: 16,
-    right: 16,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  anchor: { position: 'absolute', left: 16, right: 16, pointerEvents: 'box-none' },
+  region: { alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,

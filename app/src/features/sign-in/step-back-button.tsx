@@ -1,17 +1,8 @@
-import { useEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { Button } from '../../ui/button.tsx';
+import { useAndroidBackButton } from '../../ui/use-android-back-button.ts';
 
 /** The sign-in steps share one screen, so Android's back button has to be handled here. */
 export function StepBackButton({ label, onPress }: { label: string; onPress: () => void }) {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onPress]);
-
+  useAndroidBackButton(onPress);
   return <Button small kind="quiet" label={label} onPress={onPress} />;
 }

@@ -7,7 +7,10 @@ import { getRecordingStore } from './stored-recording.ts';
 export type Transcription = ReturnType<typeof useTranscription>;
 
 function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
-  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  const binary = atob(base64);
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < binary.length; index++) bytes[index] = binary.charCodeAt(index);
+  return bytes;
 }
 
 /** Holds one finished recording until the server has turned it into a draft or the user discards it. */

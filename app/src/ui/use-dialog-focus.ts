@@ -1,0 +1,4 @@
+import type { RefObject } from 'react';
+
+/** A phone moves the screen reader's focus into a presented screen by itself. */
+export function useDialogFocus(_dialogRef: RefObject<unknown>): void {}
