@@ -1,5 +1,5 @@
 import { isCalendarDate } from '@standup/domain/calendar-date';
-import { lengthOf, LIMITS } from '@standup/domain/limits';
+import { formatLengthLimit, lengthOf, LIMITS } from '@standup/domain/limits';
 import * as v from 'valibot';
 
 export const id = v.pipe(v.string(), v.uuid('Use a UUID'), v.toLowerCase());
@@ -19,10 +19,7 @@ const isStorable = (value: string) => !value.includes('\0') && !/\p{Surrogate}/u
 export function untrimmedText(limit: number) {
   return v.pipe(
     v.string(),
-    v.check(
-      (value) => lengthOf(value) <= limit,
-      `Use at most ${limit.toLocaleString('en')} characters`,
-    ),
+    v.check((value) => lengthOf(value) <= limit, formatLengthLimit(limit)),
     v.check(isStorable, 'Remove the characters that are not text'),
   );
 }

@@ -5,7 +5,7 @@ import { byId, id, noInput, queuedWrite, untrimmedText } from './fields.ts';
 import { instant, listOf, uuid } from './replies.ts';
 import { route } from './route.ts';
 
-export const noteBody = untrimmedText(LIMITS.note);
+const noteBody = untrimmedText(LIMITS.note);
 
 const noteMetadata = v.object({
   id: uuid,

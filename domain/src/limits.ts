@@ -19,3 +19,7 @@ export const LIMITS = {
 export function lengthOf(text: string): number {
   return text.trim().replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g, '_').length;
 }
+
+export function formatLengthLimit(limit: number): string {
+  return `Use at most ${limit.toLocaleString('en')} characters`;
+}

@@ -1,7 +1,7 @@
 import { ORPCError } from '@orpc/client';
-import { noteBody, type NoteWriteResult } from '@standup/contract/notes';
+import type { NoteWriteResult } from '@standup/contract/notes';
+import { formatLengthLimit, lengthOf, LIMITS } from '@standup/domain/limits';
 import { SECOND } from '@standup/domain/time';
-import * as v from 'valibot';
 import type { QueuedWrite, WriteContext } from '../../data/queued-write.ts';
 import { getSyncQuery } from '../../data/use-replica.ts';
 
@@ -38,8 +38,11 @@ export const saveNote: QueuedWrite<NoteDraft, NoteWriteResult> = {
   canReplace: (draft, previous) => draft.branchId === previous.branchId,
   async send(api, { editedAt, ...input }) {
     // Text over the limit is queued so that it survives a restart, but is not worth uploading.
-    const { issues } = v.safeParse(noteBody, input.body);
-    if (issues) throw new ORPCError('INVALID_INPUT', { status: 400, message: issues[0].message });
+    if (lengthOf(input.body) > LIMITS.note)
+      throw new ORPCError('INVALID_INPUT', {
+        status: 400,
+        message: formatLengthLimit(LIMITS.note),
+      });
     return api.notes.save(input);
   },
   confirm: (context, { body }, result) => applyResult(context, body, result),
