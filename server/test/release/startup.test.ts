@@ -2,6 +2,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createScratchDatabase } from '../../dev/scratch-database.ts';
 import { DEVELOPMENT_MARK } from '../../src/db/development-mark.ts';
 import { startTestServer } from '../test-server.ts';
+import { createApiClient, PASSWORD } from '../test-user.ts';
 import { buildTestRelease, runReleaseCommand, startReleaseProcess } from './processes.ts';
 
 const release = await buildTestRelease();
@@ -62,4 +63,20 @@ test('metrics are served on their own port only', async () => {
 
   expect(publicResponse.status).toBe(404);
   expect(await privateResponse.text()).toContain('http_request_duration_seconds');
+});
+
+test('the bundle loads the common password list when a password is set', async () => {
+  const server = await startTestServer();
+  onTestFinished(server.stop);
+  const { member } = await server.createOrganisation(
+    { member: {} },
+    { createdAt: new Date().toISOString() },
+  );
+  const { url } = await startProcess({ DATABASE_URL: server.databaseUrl });
+
+  const result = await createApiClient(url, member.getToken).settings.changePassword({
+    password: PASSWORD,
+  });
+
+  expect(result).toEqual({ ok: true });
 });

@@ -10,12 +10,10 @@ const normalisePassword = (password: string) => password.normalize('NFKC');
 
 /** Most entries are below the minimum length, so an entry padded with digits also counts. */
 async function isCommonPassword(password: string): Promise<boolean> {
-  const { dictionary } = await import('@zxcvbn-ts/language-common');
+  const { COMMON_PASSWORDS } = await import('./common-passwords.ts');
   const lowerCase = normalisePassword(password).trim().toLowerCase();
   const withoutSuffix = lowerCase.replace(/[\d!?.@#$*]+$/, '');
-  return dictionary['passwords-common'].some(
-    (entry) => entry === lowerCase || entry === withoutSuffix,
-  );
+  return COMMON_PASSWORDS.has(lowerCase) || COMMON_PASSWORDS.has(withoutSuffix);
 }
 
 export async function setPassword({ db }: Scope, userId: string, password: string): Promise<void> {
