@@ -3,10 +3,17 @@ import { leads } from '@standup/domain/permissions';
 import { DAY, type Instant } from '@standup/domain/time';
 import { listOwnOpenBlockers, listTeamOpenBlockers } from '../../blockers/service.ts';
 import type { Answer, AnswerRequest } from './request.ts';
-import { formatCount, formatList, formatWithDetails, NAME_NOT_FOUND } from './wording.ts';
+import {
+  formatAmount,
+  formatCount,
+  formatList,
+  formatWithDetails,
+  NAME_NOT_FOUND,
+} from './wording.ts';
 
-function formatAmount(blockers: OpenBlocker[]): string {
-  return blockers.length === 0 ? 'no open blockers' : formatCount(blockers.length, 'open blocker');
+/** `subject` includes the verb, as in "You have". */
+function formatBlockerList(subject: string, items: string[]): string[] {
+  return formatList(`${subject} ${formatAmount(items.length, 'open blocker')}`, items);
 }
 
 function formatBlocker({ text, raisedAt }: OpenBlocker, now: Instant): string {
@@ -17,7 +24,7 @@ function formatBlocker({ text, raisedAt }: OpenBlocker, now: Instant): string {
 async function describeOwnBlockers({ scope, has }: AnswerRequest): Promise<Answer> {
   const blockers = await listOwnOpenBlockers(scope);
   const items = blockers.map((blocker) => formatBlocker(blocker, scope.now));
-  const lines = formatList(`You have ${formatAmount(blockers)}`, items);
+  const lines = formatBlockerList('You have', items);
   if (has('who', 'team', 'person', 'we')) lines.push("The team's list is only for your lead.");
   return { lines, link: { screen: 'Blockers', params: { of: 'me' } } };
 }
@@ -31,7 +38,7 @@ async function describeMemberBlockers({ scope, namedPeople }: AnswerRequest): Pr
     const teamBlockers = await listTeamOpenBlockers(scope, teamId);
     const blockers = teamBlockers.filter(({ person }) => person.id === id);
     const items = blockers.map((blocker) => formatBlocker(blocker, scope.now));
-    lines.push(...formatList(`${name} has ${formatAmount(blockers)}`, items));
+    lines.push(...formatBlockerList(`${name} has`, items));
   }
   return { lines, link: { screen: 'Blockers', params: { of: people[0].teamId } } };
 }
@@ -49,7 +56,7 @@ export async function answerOpenBlockers(request: AnswerRequest): Promise<Answer
     const items = blockers.map(
       (blocker) => `${blocker.person.name}: ${formatBlocker(blocker, scope.now)}`,
     );
-    lines.push(...formatList(`${name} has ${formatAmount(blockers)}`, items));
+    lines.push(...formatBlockerList(`${name} has`, items));
   }
   return { lines, link: { screen: 'Blockers', params: { of: ledTeams[0].id } } };
 }

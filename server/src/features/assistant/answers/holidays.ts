@@ -15,7 +15,7 @@ import {
   createTimesheetLink,
   loadUserSchedule,
 } from './request.ts';
-import { formatCount, formatDay, formatList, formatPeriod } from './wording.ts';
+import { formatAmount, formatDay, formatList, formatPeriod } from './wording.ts';
 
 const MAX_DAYS = 366;
 
@@ -76,7 +76,7 @@ export async function answerNextHoliday(request: AnswerRequest): Promise<Answer>
     };
   }
 
-  const amount = holidays.length === 0 ? 'no holidays' : formatCount(holidays.length, 'holiday');
+  const amount = formatAmount(holidays.length, 'holiday');
   const rangeText = range
     ? formatPeriod(range, today)
     : `in the year from ${formatDay(today, today)}`;

@@ -2,6 +2,7 @@ import type { Board, BoardRow } from '@standup/contract/board';
 import type { TimesheetDay } from '@standup/contract/timesheets';
 import type { BoardGroup } from '@standup/domain/board-group';
 import { type DateRange, datesIn } from '@standup/domain/calendar-date';
+import { LIMITS } from '@standup/domain/limits';
 import { leads } from '@standup/domain/permissions';
 import { getBoard } from '../../board/service.ts';
 import { getTimesheet } from '../../timesheets/service.ts';
@@ -16,6 +17,7 @@ import {
   getElapsedPart,
 } from './request.ts';
 import {
+  formatCount,
   formatDay,
   formatList,
   formatPeopleCount,
@@ -25,7 +27,9 @@ import {
 } from './wording.ts';
 
 // A board is one statement per team and day.
-const MAX_DAYS = 7;
+const MAX_TEAM_DAYS = 7;
+
+const WORKING_DAY_STATUSES: TimesheetDay['status'][] = ['present', 'absent', 'pending'];
 
 interface Selection {
   groups: BoardGroup[];
@@ -58,10 +62,18 @@ async function describeUser({ scope, today }: AnswerRequest, userId: string, per
   const { person, days } = await getTimesheet(scope, { ...period, userId });
   const isOwn = userId === scope.actor.id;
   const subject = isOwn ? 'You' : person.name;
-  return days.map(
-    (day) =>
-      `${subject} ${formatPosting(day, isOwn)} ${formatPeriod(getSingleDay(day.date), today)}.`,
-  );
+  const periodText = formatPeriod(period, today);
+  if (period.from === period.to) {
+    return days.map((day) => `${subject} ${formatPosting(day, isOwn)} ${periodText}.`);
+  }
+
+  const workingDays = days.filter(({ status }) => WORKING_DAY_STATUSES.includes(status));
+  const exceptions = workingDays
+    .filter(({ timing }) => timing !== 'on_time')
+    .map((day) => `${formatDay(day.date, today, 'short')}: ${formatPosting(day, isOwn)}`);
+  const onTimeCount = workingDays.length - exceptions.length;
+  const share = `${onTimeCount} of ${formatCount(workingDays.length, 'working day')}`;
+  return formatList(`${subject} posted on time on ${share} ${periodText}`, exceptions);
 }
 
 function formatRow(row: BoardRow, dayText: string | false): string {
@@ -96,12 +108,14 @@ async function answerPosting(request: AnswerRequest, selection: Selection): Prom
   const { scope, has, today, namedPeople } = request;
   const { actor } = scope;
   const period = getElapsedPart(request.period ?? getSingleDay(today), today);
-  const periodAnswer = checkPeriod(period, today, MAX_DAYS);
-  if (periodAnswer) return periodAnswer;
-
   const teams = request.teams.filter(({ id }) => canOverseeTeam(request, id));
   const isAboutSelf = has('self') && !has('who', 'team', 'person');
-  if (isAboutSelf || teams.length === 0) {
+  const isLimitedToSelf = isAboutSelf || teams.length === 0;
+  const maxDays = isLimitedToSelf || has('person') ? LIMITS.timesheetDays : MAX_TEAM_DAYS;
+  const periodAnswer = checkPeriod(period, today, maxDays);
+  if (periodAnswer) return periodAnswer;
+
+  if (isLimitedToSelf) {
     const lines = await describeUser(request, actor.id, period);
     if (!isAboutSelf)
       lines.push(
@@ -123,6 +137,10 @@ async function answerPosting(request: AnswerRequest, selection: Selection): Prom
   const ledTeam = teams.find(({ id }) => leads(actor, id));
   const date = period.to === today ? undefined : period.to;
   return { lines, link: ledTeam && { screen: 'Board', params: { team: ledTeam.id, date } } };
+}
+
+export function describeMissingUpdates(request: AnswerRequest): Promise<Answer> {
+  return answerPosting(request, SELECTIONS.notPosted);
 }
 
 export function answerNotPosted(request: AnswerRequest): Promise<Answer> {

@@ -1,4 +1,5 @@
 import type { Leaderboard } from '@standup/contract/leaderboard';
+import { mondayOf } from '@standup/domain/calendar-date';
 import { getHome } from '../../home/service.ts';
 import { getLeaderboard } from '../../leaderboard/service.ts';
 import type { Answer, AnswerRequest } from './request.ts';
@@ -35,8 +36,11 @@ export async function answerMyStreakXp(request: AnswerRequest): Promise<Answer> 
     team.id,
     period && period.to < request.today ? period.to : undefined,
   );
+  const lines = [summary, ...describeWeek(request, leaderboard)];
+  const spansSeveralWeeks = period && mondayOf(period.from) !== mondayOf(period.to);
+  if (spansSeveralWeeks) lines.push('I can only count XP for one week at a time.');
   return {
-    lines: [summary, ...describeWeek(request, leaderboard)],
+    lines,
     link: { screen: 'Leaderboard', params: { team: team.id, week: leaderboard.week } },
   };
 }

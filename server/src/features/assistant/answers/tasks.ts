@@ -1,10 +1,11 @@
 import type { Task } from '@standup/contract/tasks';
 import { type CalendarDate, isWithin } from '@standup/domain/calendar-date';
 import { isOverdue, type TaskPriority, type TaskStatus } from '@standup/domain/task';
+import { getHome } from '../../home/service.ts';
 import { listOpenTasks } from '../../tasks/service.ts';
 import type { Concept } from '../matcher/concepts.ts';
 import type { Answer, AnswerRequest } from './request.ts';
-import { formatCount, formatDay, formatList, formatPeriod, formatWithDetails } from './wording.ts';
+import { formatAmount, formatDay, formatList, formatPeriod, formatWithDetails } from './wording.ts';
 
 const STATUS_FILTERS: { concept: Concept; status: TaskStatus; label: string }[] = [
   { concept: 'inProgress', status: 'in_progress', label: 'in progress' },
@@ -36,7 +37,7 @@ async function selectTasks({ scope, has, today }: AnswerRequest) {
 
   function formatTaskList(listedTasks: Task[], qualifier?: string): string[] {
     const noun = priority ? `open ${priority}-priority task` : 'open task';
-    const amount = listedTasks.length === 0 ? `no ${noun}s` : formatCount(listedTasks.length, noun);
+    const amount = formatAmount(listedTasks.length, noun);
     const heading = ['You have', amount, statusFilter?.label, qualifier].filter(Boolean).join(' ');
     return formatList(
       heading,
@@ -48,7 +49,19 @@ async function selectTasks({ scope, has, today }: AnswerRequest) {
   return { tasks, formatTaskList, link };
 }
 
+async function describeFocusItems({ scope, today }: AnswerRequest): Promise<Answer> {
+  const openItems = (await getHome(scope)).focus.filter(({ state }) => state === 'open');
+  const items = openItems.map(({ text, forDate }) =>
+    formatWithDetails(text, [forDate > today && `for ${formatDay(forDate, today, 'short')}`]),
+  );
+  return {
+    lines: formatList(`You have ${formatAmount(items.length, 'open focus item')}`, items),
+    link: { screen: 'Home' },
+  };
+}
+
 export async function answerMyTasks(request: AnswerRequest): Promise<Answer> {
+  if (request.has('focusItem')) return describeFocusItems(request);
   const { tasks, formatTaskList, link } = await selectTasks(request);
   return { lines: formatTaskList(tasks), link };
 }

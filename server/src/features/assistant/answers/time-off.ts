@@ -5,6 +5,7 @@ import { workDayOn } from '@standup/domain/work-day';
 import type { ActorScope } from '../../../http/context.ts';
 import { loadSchedules } from '../../schedules/service.ts';
 import { getSingleDay } from '../matcher/date-resolvers.ts';
+import { describeMissingUpdates } from './posting.ts';
 import {
   type Answer,
   type AnswerRequest,
@@ -149,12 +150,14 @@ export async function answerWhoIsOff(request: AnswerRequest): Promise<Answer> {
   if (!teams[0]) return { lines: ['You are not in a team yet.'] };
 
   const teamId = namedPeople[0]?.teamId ?? teams[0].id;
-  const link: Answer['link'] = canOverseeTeam(request, teamId)
-    ? { screen: 'Leave', params: { of: teamId } }
-    : undefined;
-  if (!has('person')) return { lines: await describeTeams(request, period), link };
+  const canOversee = canOverseeTeam(request, teamId);
+  const link: Answer['link'] = canOversee ? { screen: 'Leave', params: { of: teamId } } : undefined;
+  if (has('person') && namedPeople.length === 0) return { lines: [NAME_NOT_FOUND] };
 
-  const lines: string[] = [];
+  const lines = has('person') ? [] : await describeTeams(request, period);
   for (const { id } of namedPeople) lines.push(...(await describePerson(request, id, period)));
-  return lines.length > 0 ? { lines, link } : { lines: [NAME_NOT_FOUND] };
+  // On a timesheet, "absent" is a closed working day without a post, which is not time off.
+  if (has('absent') && period.from < today && canOversee)
+    lines.push(...(await describeMissingUpdates(request)).lines);
+  return { lines, link };
 }

@@ -50,6 +50,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 }
 
+/** Like `formatCount`, with "no" in place of 0. */
+export function formatAmount(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 0 ? `no ${plural}` : formatCount(count, singular, plural);
+}
+
 export function formatPeopleCount(count: number): string {
   return count === 0 ? 'Nobody' : formatCount(count, 'person', 'people');
 }

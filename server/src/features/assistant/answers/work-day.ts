@@ -9,6 +9,7 @@ import {
 import type { Shift } from '@standup/domain/shift';
 import { type WorkDay, workDayOn } from '@standup/domain/work-day';
 import { presentDuty } from '../../schedules/present.ts';
+import { workDayOf } from '../../schedules/service.ts';
 import { getSingleDay } from '../matcher/date-resolvers.ts';
 import { describeMissingHoliday, findNextHoliday } from './holidays.ts';
 import {
@@ -19,7 +20,7 @@ import {
   loadUserSchedule,
 } from './request.ts';
 import {
-  formatCount,
+  formatAmount,
   formatDay,
   formatList,
   formatOffReason,
@@ -100,6 +101,13 @@ function describeDay(request: AnswerRequest, day: WorkDay): string {
   return sentences.join(' ');
 }
 
+/** After midnight on a night shift, "today" can also mean the shift that began yesterday. */
+async function describeOvernightShift({ scope, today }: AnswerRequest): Promise<string[]> {
+  const { date, shift } = await workDayOf(scope, scope.actor.id);
+  if (date >= today || !shift) return [];
+  return [`Your shift from ${formatDay(date, today)} runs until ${shift.end} today.`];
+}
+
 async function describeNextDay(request: AnswerRequest): Promise<Answer> {
   const { today } = request;
   const filter = getDayFilter(request);
@@ -122,13 +130,17 @@ async function describePeriod(request: AnswerRequest, period: DateRange): Promis
 
   const days = await listWorkDays(request, period);
   const link = createTimesheetLink(days.length === 1 ? weekOf(period.from) : period);
-  if (days.length === 1) return { lines: days.map((day) => describeDay(request, day)), link };
+  if (days.length === 1) {
+    const lines = days.map((day) => describeDay(request, day));
+    if (period.from === today) lines.push(...(await describeOvernightShift(request)));
+    return { lines, link };
+  }
 
   const { singular, plural, matches } = getDayFilter(request);
   const items = days
     .filter(matches)
     .map((day) => `${formatDay(day.date, today, 'short')}: ${formatDuty(day)}`);
-  const amount = items.length === 0 ? `no ${plural}` : formatCount(items.length, singular, plural);
+  const amount = formatAmount(items.length, singular, plural);
   return { lines: formatList(`You have ${amount} ${formatPeriod(period, today)}`, items), link };
 }
 

@@ -45,6 +45,10 @@ export const OUT_OF_SCOPE: Patterns = {
   'who has overdue tasks': 'others task|workload|timesheet|hours -self -standup -blocker -stuck',
   'how much XP does Tom have': 'person xp|score -self',
   'how many days was Tom absent': 'person count days|leave',
+  'which tasks did I finish':
+    'task completed -negation -pending -taskState -must -due -overdue -deadline -before',
+  'which tasks are not urgent':
+    'negation highPriority|mediumPriority|lowPriority|inProgress|inReview -finish -others',
 };
 
 /** The first rule that matches decides, so the rules with the most specific words come first. */
@@ -84,7 +88,10 @@ export const INTENT_RULES: IntentRule[] = [
   },
   {
     intent: 'my_tasks',
-    strong: { 'my tasks': 'task|workload self|taskState|pending -who -shift -hours' },
+    strong: {
+      'my tasks': 'task|workload self|taskState|pending -who -shift -hours',
+      'my focus items': 'focusItem -others -past',
+    },
     weak: {
       'task list': 'task|workload -others -shift -hours',
       'anything in review':
