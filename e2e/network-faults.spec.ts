@@ -50,7 +50,8 @@ for (const [description, fault] of [
     await openAs(member, '/tasks');
     await expect(page.getByRole('radio', { name: 'To do 0' })).toBeVisible();
     await expect(page.getByRole('textbox', { name: 'Add a task' })).toBeVisible();
-    faultProxy.setFault(fault);
+    // An installed app loads its chunks from the service worker, which this file does not run.
+    faultProxy.setFault(({ path }) => (path.startsWith('/_expo/') ? 'none' : fault));
 
     await addTask(page, 'Book the hotel');
     await expect(getOfflineBanner(page)).toBeVisible();
