@@ -19,6 +19,7 @@ export function selectUpdateDetails(db: Db) {
       'updates.finished',
       'updates.next',
       'updates.blockers',
+      'updates.blocker_ids as blockerIds',
       'updates.via_voice as viaVoice',
       'updates.revision',
       'updates.read_revision as readRevision',

@@ -1,5 +1,6 @@
 import type { Posting, ReadState, Update } from '@standup/contract/updates';
 import type { DayRecord, History } from '@standup/domain/day-record';
+import { blockerLinesOf } from '@standup/domain/lines';
 import { leads, ownsOrLeads, type Viewer } from '@standup/domain/permissions';
 import { isDelayShown } from '@standup/domain/submission';
 import { type Instant, isoOf } from '@standup/domain/time';
@@ -49,6 +50,7 @@ export function presentUpdate(
   const isAuthor = actor.id === update.userId;
   const isAuthorOrLead = ownsOrLeads(actor, update);
   const day = workDayOn(author, update.workDate);
+  const blockerLines = blockerLinesOf(update.blockers);
   return {
     id: update.id,
     author: { id: update.userId, name: update.authorName },
@@ -64,6 +66,8 @@ export function presentUpdate(
     // A blocker is raised at the instant of posting, which teammates are not told.
     blockerItems: update.blockerItems.map((item) => ({
       ...item,
+      // A later update with other readers can have reworded the record.
+      text: blockerLines[update.blockerIds.indexOf(item.id)] ?? item.text,
       raisedAt: isAuthorOrLead ? isoOf(item.raisedAt) : null,
     })),
     focusDone: update.focusDone,
