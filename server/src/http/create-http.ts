@@ -15,6 +15,19 @@ const COMPRESSION_OPTIONS: FastifyCompressOptions = {
   globalDecompression: false,
 };
 
+/** Many HTTP clients send a JSON content type on a request that has no body. */
+function acceptEmptyJsonBody(http: FastifyInstance): void {
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => {
+      if (body === '') done(null, undefined);
+      else void parseJson(request, body, done);
+    },
+  );
+}
+
 export function createHttp(services: Services): FastifyInstance {
   const { logger, settings, db, clock } = services;
   const http = Fastify({
@@ -28,6 +41,7 @@ export function createHttp(services: Services): FastifyInstance {
   });
   // Another site's form can send plain text without asking, but not JSON.
   http.removeContentTypeParser('text/plain');
+  acceptEmptyJsonBody(http);
   // The app sets its clock by this, and knows from it that we answered and not a Wi-Fi portal.
   http.addHook('onRequest', (_request, reply, next) => {
     reply.header('x-server-time', clock.now()).header('x-content-type-options', 'nosniff');

@@ -34,6 +34,15 @@ test('an unknown API path gets a JSON error with a code', async () => {
   expect(await response.json()).toMatchObject({ status: 404, code: 'NOT_FOUND' });
 });
 
+test('a POST with a JSON content type and no body is accepted', async () => {
+  const response = await member.fetch('/api/notifications/read', {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+  });
+
+  expect(response.status).toBe(200);
+});
+
 test.each([
   [[], '127.0.0.1'],
   [['127.0.0.1'], '203.0.113.7'],
