@@ -3,11 +3,7 @@ const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
 module.exports = {
   forbidden: [
     forbid('no-cycles', {}, { circular: true }),
-    forbid(
-      'domain-is-pure',
-      { path: '^domain/' },
-      { pathNot: '^domain/|/(temporal-polyfill|lru-cache)/' },
-    ),
+    forbid('domain-is-pure', { path: '^domain/' }, { pathNot: '^domain/|/temporal-polyfill/' }),
     forbid('contract-knows-no-side', { path: '^contract/' }, { path: '^(app|server)/' }),
     forbid('app-never-uses-server', { path: '^app/' }, { path: '^server/' }),
     forbid('server-never-uses-app', { path: '^server/' }, { path: '^app/' }),

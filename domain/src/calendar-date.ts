@@ -15,7 +15,7 @@ const DAY_MS = 86_400_000;
 const padToTwoDigits = (value: number) => String(value).padStart(2, '0');
 
 // A day number counts days since 1970. One response converts the same dates hundreds of times.
-const getDayNumber = memoize((date: CalendarDate) => Date.parse(date) / DAY_MS);
+export const getDayNumber = memoize((date: CalendarDate) => Date.parse(date) / DAY_MS);
 const formatDayNumber = memoize((dayNumber: number): CalendarDate => {
   const date = new Date(dayNumber * DAY_MS);
   return `${date.getUTCFullYear()}-${padToTwoDigits(date.getUTCMonth() + 1)}-${padToTwoDigits(date.getUTCDate())}`;

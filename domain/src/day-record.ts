@@ -17,13 +17,19 @@ export interface History extends Schedule {
 }
 
 export function recordOf(history: History, facts: Omit<DayFacts, 'excused'>): DayRecord {
-  const { day, closed } = facts;
-  return {
-    ...day.plan,
-    ...outcomeOf({ ...facts, excused: day.date <= history.createdOn }),
+  const { day, submissions, correction, closed } = facts;
+  const outcome = outcomeOf({
+    day,
+    submissions,
+    correction,
+    closed,
+    excused: day.date <= history.createdOn,
+  });
+  // V8 runs Object.assign several times faster than a literal with two spreads.
+  return Object.assign({}, day.plan, outcome, {
     closedAt: closed ? day.closesAt : null,
     teamId: (history.recorded[day.date] ?? history).teamId,
-  };
+  });
 }
 
 /** How a day stands: its record, or without one what the schedule makes of a day with no post. */

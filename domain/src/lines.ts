@@ -10,11 +10,20 @@ export function lineKey(line: string): string {
   return line.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').replace(/[.!]$/, '').trim();
 }
 
+const LINE_BREAKS = /[\r\n\u2028\u2029]+/;
+
+function removeListMarker(line: string): string {
+  return line.replace(LIST_MARKERS, '').trim();
+}
+
+export function getFirstLine(field: string): string {
+  return field.split(LINE_BREAKS).map(removeListMarker).find(Boolean) ?? '';
+}
+
 /** The distinct lines of a field, without bullets or list numbers. */
 export function linesOf(field: string): string[] {
   const lines = new Map<string, string>();
-  for (const typed of field.split(/[\r\n\u2028\u2029]+/)) {
-    const line = typed.replace(LIST_MARKERS, '').trim();
+  for (const line of field.split(LINE_BREAKS).map(removeListMarker)) {
     const key = lineKey(line);
     if (key && !lines.has(key)) lines.set(key, line);
   }

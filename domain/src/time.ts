@@ -1,3 +1,5 @@
+import { memoize } from './memoize.ts';
+
 /** Milliseconds since the Unix epoch. */
 export type Instant = number;
 
@@ -21,6 +23,5 @@ export function wallTimeOf(minutes: number): WallTime {
     .join(':');
 }
 
-export function isoOf(instant: Instant): string {
-  return new Date(instant).toISOString();
-}
+/** Cached, because the same deadlines and midnights are formatted for every user. */
+export const isoOf = memoize((instant: Instant) => new Date(instant).toISOString());

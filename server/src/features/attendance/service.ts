@@ -93,9 +93,11 @@ export function changeSchedules<Outer extends Scope>(
   return withPeopleLocked(outer, userIds, async (scope) => {
     // Dates that the sweep has not reached yet must close as they were.
     await settleEach(scope, await findUnsettledUserIds(scope.db, userIds, new Date(scope.now)));
-    const ledgersBefore = new Map(
-      (await loadLedgers(scope, userIds, nearFuture)).map((ledger) => [ledger.userId, ledger]),
-    );
+    const ledgersBefore = new Map<string, PersonLedger>();
+    for (const batch of inBatches(userIds)) {
+      for (const ledger of await loadLedgers(scope, batch, nearFuture))
+        ledgersBefore.set(ledger.userId, ledger);
+    }
     await edit(scope);
 
     const firstDates = new Set<CalendarDate>();

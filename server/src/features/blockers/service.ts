@@ -1,7 +1,5 @@
 import type { OpenBlocker } from '@standup/contract/blockers';
-import type { BlockerPlan } from '@standup/domain/blocker-plan';
 import { leads, mayReadUpdate, ownsOrLeads, type Viewer } from '@standup/domain/permissions';
-import type { Instant } from '@standup/domain/time';
 import type { ActorScope } from '../../http/context.ts';
 import { notFound, reachable } from '../../refusal.ts';
 import {
@@ -9,18 +7,8 @@ import {
   findOpenOfPerson,
   findOpenOfTeam,
   type OpenBlockerRow,
-  saveBlockers,
   saveResolution,
 } from './store.ts';
-
-export function reviseBlockers(
-  { db, actor }: ActorScope,
-  updateId: string,
-  raisedAt: Instant,
-  plan: BlockerPlan,
-): Promise<void> {
-  return saveBlockers(db, { userId: actor.id, updateId, raisedAt: new Date(raisedAt) }, plan);
-}
 
 export async function setBlockerStatus(
   { db, actor, now }: ActorScope,

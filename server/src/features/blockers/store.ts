@@ -1,34 +1,37 @@
 import type { BlockerPlan } from '@standup/domain/blocker-plan';
-import type { InferResult } from 'kysely';
+import { type Instant, isoOf } from '@standup/domain/time';
+import type { Expression, InferResult } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { matchAnyId, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 
 const COLUMNS = ['id', 'user_id', 'update_id', 'text', 'raised_at'] as const;
 
-const writeBlockers = prepared((db, p: Params<{ save: string; withdraw: string[] }>) =>
-  db
-    .with('withdrawn', (query) =>
-      query.deleteFrom('blockers').where('id', '=', matchAnyId(p.withdraw)),
-    )
+/** `rows` is the result of `packBlockers`. */
+export function buildBlockerUpsert(db: Db, rows: Expression<string>) {
+  return db
     .insertInto('blockers')
     .columns(COLUMNS)
-    .expression(db.selectFrom(unpackRows('blockers', p.save)).select(COLUMNS))
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(fromExcluded(['text']))),
-);
+    .expression(db.selectFrom(unpackRows('blockers', rows)).select(COLUMNS))
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(fromExcluded(['text'])));
+}
 
-export async function saveBlockers(
-  db: Db,
-  origin: { userId: string; updateId: string; raisedAt: Date },
-  plan: BlockerPlan,
-): Promise<void> {
-  const rows = plan.save.map((line) => ({
-    ...line,
-    user_id: origin.userId,
-    update_id: origin.updateId,
-    raised_at: origin.raisedAt,
+export function buildBlockerDelete(db: Db, ids: Expression<string[]>) {
+  return db.deleteFrom('blockers').where('id', '=', matchAnyId(ids));
+}
+
+export function packBlockers(
+  update: { id: string; userId: string; writtenAt: Instant },
+  lines: BlockerPlan['save'],
+): string {
+  const rows = lines.map(({ id, text }) => ({
+    id,
+    text,
+    user_id: update.userId,
+    update_id: update.id,
+    raised_at: isoOf(update.writtenAt),
   }));
-  await writeBlockers(db, { save: packRows('blockers', rows), withdraw: plan.withdraw });
+  return packRows('blockers', rows);
 }
 
 const selectOpen = (db: Db) =>

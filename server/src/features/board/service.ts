@@ -2,7 +2,7 @@ import type { Board, BoardRow } from '@standup/contract/board';
 import { boardGroupOf } from '@standup/domain/board-group';
 import { addDays, type CalendarDate } from '@standup/domain/calendar-date';
 import { standingOf } from '@standup/domain/day-record';
-import { linesOf } from '@standup/domain/lines';
+import { getFirstLine } from '@standup/domain/lines';
 import { leads, mayOverseeTeam, mayReadUpdate, type Viewer } from '@standup/domain/permissions';
 import type { Schedule } from '@standup/domain/schedule';
 import type { Instant } from '@standup/domain/time';
@@ -71,7 +71,7 @@ export async function getBoard(
         update && mayReadUpdate(actor, { ...update, userId: member.userId })
           ? {
               id: update.id,
-              firstLine: linesOf(update.excerpt)[0] ?? '',
+              firstLine: getFirstLine(update.excerpt),
               openBlockers: update.openBlockers,
               readState: readStateOf(update),
             }

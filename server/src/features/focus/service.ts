@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import { addDays } from '@standup/domain/calendar-date';
-import { type FocusRecord, type FocusSource, planFocus } from '@standup/domain/focus-plan';
 import { LOOKAHEAD_DAYS, nextWorkingDay } from '@standup/domain/schedule';
 import { workDayAt } from '@standup/domain/work-day';
 import type { ActorScope } from '../../http/context.ts';
@@ -14,15 +12,6 @@ import {
   saveItemDates,
   saveTick,
 } from './store.ts';
-
-export function reviseFocus(
-  { db, actor }: ActorScope,
-  items: FocusRecord[],
-  source: FocusSource,
-): Promise<void> {
-  const { save, remove } = planFocus(items, source, randomUUID);
-  return saveFocusItems(db, actor.id, save, remove);
-}
 
 export async function tickFocusItem(
   scope: ActorScope,

@@ -1,8 +1,8 @@
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import type { FocusRecord } from '@standup/domain/focus-plan';
+import type { Expression } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { matchAnyId, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
-import { type Params, prepared } from '../../db/prepared.ts';
 
 const CHANGING = [
   'position',
@@ -14,23 +14,20 @@ const CHANGING = [
 ] as const;
 const COLUMNS = ['id', 'user_id', 'update_id', 'for_date', ...CHANGING] as const;
 
-const writeItems = prepared((db, p: Params<{ save: string; remove: string[] }>) =>
-  db
-    .with('removed', (query) =>
-      query.deleteFrom('focus_items').where('id', '=', matchAnyId(p.remove)),
-    )
+/** `rows` is the result of `packFocusItems`. */
+export function buildFocusUpsert(db: Db, rows: Expression<string>) {
+  return db
     .insertInto('focus_items')
     .columns(COLUMNS)
-    .expression(db.selectFrom(unpackRows('focus_items', p.save)).select(COLUMNS))
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(fromExcluded(CHANGING))),
-);
+    .expression(db.selectFrom(unpackRows('focus_items', rows)).select(COLUMNS))
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(fromExcluded(CHANGING)));
+}
 
-export async function saveFocusItems(
-  db: Db,
-  userId: string,
-  items: FocusRecord[],
-  remove: string[],
-): Promise<void> {
+export function buildFocusDelete(db: Db, ids: Expression<string[]>) {
+  return db.deleteFrom('focus_items').where('id', '=', matchAnyId(ids));
+}
+
+export function packFocusItems(userId: string, items: FocusRecord[]): string {
   const rows = items.map((item) => ({
     id: item.id,
     user_id: userId,
@@ -43,7 +40,7 @@ export async function saveFocusItems(
     carried_from_id: item.carriedFromId,
     times_carried: item.timesCarried,
   }));
-  await writeItems(db, { save: packRows('focus_items', rows), remove });
+  return packRows('focus_items', rows);
 }
 
 export function findOwnItem(db: Db, userId: string, id: string) {

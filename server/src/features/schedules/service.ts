@@ -15,11 +15,11 @@ export function datesAround(instant: Instant): DateRange {
   };
 }
 
+/** Adds `recorded`, the row's day records by date, to `row` in place. */
 export function scheduleOf<Row extends ScheduleRow>(row: Row): Row & History {
-  return {
-    ...row,
-    recorded: Object.fromEntries(row.records.map((record) => [record.date, record])),
-  };
+  const recorded: History['recorded'] = {};
+  for (const record of row.records) recorded[record.date] = record;
+  return Object.assign(row, { recorded });
 }
 
 /** Schedules and day records, good for any date of the range. */

@@ -2,18 +2,17 @@ import { randomUUID } from 'node:crypto';
 import type { Posted, Update, UpdateWriting } from '@standup/contract/updates';
 import { planBlockers } from '@standup/domain/blocker-plan';
 import { addDays } from '@standup/domain/calendar-date';
+import { planFocus } from '@standup/domain/focus-plan';
 import { LIMITS } from '@standup/domain/limits';
 import { nextWorkingDay, type Schedule } from '@standup/domain/schedule';
 import { isLocked } from '@standup/domain/settlement';
-import { creditFor } from '@standup/domain/submission';
+import { creditFor, isDelayShown } from '@standup/domain/submission';
 import { DAY } from '@standup/domain/time';
 import { applyEdit, applySecondPost, textOf } from '@standup/domain/update-text';
 import { workDayAt } from '@standup/domain/work-day';
 import type { ActorScope } from '../../http/context.ts';
 import { notFound, reachable, Refusal } from '../../refusal.ts';
 import { ledgerSince, settleSubmission } from '../attendance/service.ts';
-import { reviseBlockers } from '../blockers/service.ts';
-import { reviseFocus } from '../focus/service.ts';
 import { notifyLead } from '../notifications/service.ts';
 import { once } from '../replays/service.ts';
 import { presentPosting } from './present.ts';
@@ -39,7 +38,7 @@ async function writingState({ db, actor }: ActorScope, date: string): Promise<Wr
 }
 
 /** Stores an update with the focus items and blockers that its lines make. */
-async function write(
+async function storeUpdate(
   scope: ActorScope,
   update: StoredUpdate,
   { state, schedule, marks, submissions }: Writing,
@@ -51,9 +50,25 @@ async function write(
     randomUUID,
   );
   const forDate = nextWorkingDay(schedule, workDate) ?? addDays(workDate, 1);
-  await saveUpdate(scope.db, { ...update, blockerIds: blockerPlan.ids }, submissions);
-  await reviseFocus(scope, state.focusItems, { updateId: id, workDate, forDate, next, marks });
-  await reviseBlockers(scope, id, update.writtenAt, blockerPlan);
+  const focusPlan = planFocus(
+    state.focusItems,
+    { updateId: id, workDate, forDate, next, marks },
+    randomUUID,
+  );
+  await saveUpdate(
+    scope.db,
+    { ...update, blockerIds: blockerPlan.ids },
+    { submissions, focusPlan, blockerPlan },
+  );
+}
+
+/** A queued post that was submitted before sharing was turned on stays private. */
+function wasSharingOnAtSubmit(
+  { teamShares, sharingChangedAt }: WritingState,
+  { postedAt, receivedAt }: Pick<NewSubmission, 'postedAt' | 'receivedAt'>,
+): boolean {
+  const wasQueued = isDelayShown(postedAt, receivedAt);
+  return teamShares && !(wasQueued && postedAt < (sharingChangedAt ?? 0));
 }
 
 export function postUpdate(outer: ActorScope, input: UpdateWriting): Promise<Posted> {
@@ -83,21 +98,21 @@ export function postUpdate(outer: ActorScope, input: UpdateWriting): Promise<Pos
       writtenAt: times.postedAt,
       deviceId: input.deviceId ?? null,
     };
+    const { teamId } = ledger.recorded[day.date] ?? ledger;
     const update: StoredUpdate = state.update
       ? applySecondPost(state.update, written, { editable: now < day.closesAt })
       : {
           ...written,
           id: input.id,
           userId: actor.id,
-          teamId: (ledger.recorded[day.date] ?? ledger).teamId,
+          teamId,
           workDate: day.date,
-          shared:
-            state.teamShares && (ledger.recorded[day.date] ?? ledger).teamId === ledger.teamId,
+          shared: teamId === ledger.teamId && wasSharingOnAtSubmit(state, times),
           blockerIds: [],
           revision: 1,
           otherTexts: [],
         };
-    await write(scope, update, {
+    await storeUpdate(scope, update, {
       state,
       schedule: ledger,
       marks: input.focus,
@@ -144,7 +159,12 @@ export function editUpdate(outer: ActorScope, input: UpdateWriting): Promise<Upd
       writtenAt: now - input.queuedMs,
       deviceId: input.deviceId ?? null,
     });
-    await write(scope, update, { state, schedule: ledger, marks: input.focus, submissions: [] });
+    await storeUpdate(scope, update, {
+      state,
+      schedule: ledger,
+      marks: input.focus,
+      submissions: [],
+    });
     return getUpdate(scope, update.id);
   });
 }

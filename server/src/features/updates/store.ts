@@ -1,3 +1,5 @@
+import type { BlockerPlan } from '@standup/domain/blocker-plan';
+import type { planFocus } from '@standup/domain/focus-plan';
 import type { UpdateText } from '@standup/domain/update-text';
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import type { Credit } from '@standup/domain/submission';
@@ -13,6 +15,8 @@ import {
   unpackRows,
 } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
+import { buildBlockerDelete, buildBlockerUpsert, packBlockers } from '../blockers/store.ts';
+import { buildFocusDelete, buildFocusUpsert, packFocusItems } from '../focus/store.ts';
 import { formatSearchVector } from '../search/vector.ts';
 
 export interface StoredUpdate extends UpdateText {
@@ -50,6 +54,7 @@ export const findWritingState = prepared(
       .leftJoin('teams', 'teams.id', 'users.team_id')
       .select([
         sql<boolean>`teams.shares is true`.as('teamShares'),
+        epochMs(sql.ref<Date | null>('teams.sharing_changed_at')).as('sharingChangedAt'),
         jsonObjectFrom(
           update.select((eb) => [
             'id',
@@ -133,8 +138,21 @@ const REWRITTEN = [
 const UPDATE = ['id', 'user_id', 'team_id', 'work_date', 'shared', ...REWRITTEN] as const;
 const SUBMISSION = ['id', 'user_id', 'work_date', 'posted_at', 'received_at', 'credit'] as const;
 
-const writeUpdate = prepared((db, p: Params<{ updates: string; submissions: string }>) =>
+interface WriteUpdateArgs {
+  updates: string;
+  submissions: string;
+  focusItems: string;
+  removedFocusIds: string[];
+  blockers: string;
+  withdrawnBlockerIds: string[];
+}
+
+const writeUpdate = prepared((db, p: Params<WriteUpdateArgs>) =>
   db
+    .with('saved_focus', () => buildFocusUpsert(db, p.focusItems))
+    .with('removed_focus', () => buildFocusDelete(db, p.removedFocusIds))
+    .with('saved_blockers', () => buildBlockerUpsert(db, p.blockers))
+    .with('withdrawn_blockers', () => buildBlockerDelete(db, p.withdrawnBlockerIds))
     .with('submitted', (query) =>
       query
         .insertInto('submissions')
@@ -149,14 +167,21 @@ const writeUpdate = prepared((db, p: Params<{ updates: string; submissions: stri
     ),
 );
 
+interface RelatedRows {
+  submissions: NewSubmission[];
+  focusPlan: ReturnType<typeof planFocus>;
+  blockerPlan: BlockerPlan;
+}
+
+/** Saves the update and its related rows in one statement. */
 export async function saveUpdate(
   db: Db,
   update: StoredUpdate,
-  submissions: NewSubmission[],
+  { submissions, focusPlan, blockerPlan }: RelatedRows,
 ): Promise<void> {
-  const day = { user_id: update.userId, work_date: update.workDate };
   const row = {
-    ...day,
+    user_id: update.userId,
+    work_date: update.workDate,
     id: update.id,
     team_id: update.teamId,
     shared: update.shared,
@@ -172,7 +197,8 @@ export async function saveUpdate(
     search_vector: formatSearchVector(update),
   };
   const submissionRows = submissions.map(({ id, postedAt, receivedAt, credit }) => ({
-    ...day,
+    user_id: update.userId,
+    work_date: update.workDate,
     id,
     credit,
     posted_at: isoOf(postedAt),
@@ -181,6 +207,10 @@ export async function saveUpdate(
   await writeUpdate(db, {
     updates: packRows('updates', [row]),
     submissions: packRows('submissions', submissionRows),
+    focusItems: packFocusItems(update.userId, focusPlan.save),
+    removedFocusIds: focusPlan.remove,
+    blockers: packBlockers(update, blockerPlan.save),
+    withdrawnBlockerIds: blockerPlan.withdraw,
   });
 }
 
