@@ -5,13 +5,7 @@ import type { ActorScope } from '../../http/context.ts';
 import { reachable, Refusal } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
 import { datesAround, loadSchedules, workDayOf } from '../schedules/service.ts';
-import {
-  findOpenItemsFrom,
-  findOwnItem,
-  saveFocusItems,
-  saveItemDates,
-  saveTick,
-} from './store.ts';
+import { findOpenItemsFrom, findOwnItem, saveItemDates, saveTick } from './store.ts';
 
 export async function tickFocusItem(
   scope: ActorScope,
