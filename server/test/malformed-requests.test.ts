@@ -93,10 +93,10 @@ test('an oversize body gets 413 with the limit', async () => {
   const { member } = await server.createOrganisation({ member: {} });
 
   const error = await member
-    .postUpdate({ finished: 'x'.repeat(1024 ** 2) })
+    .postUpdate({ finished: 'x'.repeat(2 * 1024 ** 2) })
     .catch((rejection) => rejection);
 
-  expect(error).toMatchObject({ status: 413, message: 'This is over the limit of 1 MB' });
+  expect(error).toMatchObject({ status: 413, message: 'This is over the limit of 2 MB' });
 });
 
 test('a path with invalid percent-encoding gets 400', async () => {

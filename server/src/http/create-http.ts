@@ -35,6 +35,8 @@ export function createHttp(services: Services): FastifyInstance {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: sendError,
+    // A note at its limit is 1.2 MB when every character is sent as a JSON escape.
+    bodyLimit: 2 * 1024 ** 2,
     exposeHeadRoutes: false,
     // Long enough for a 10 MB recording on a slow connection.
     requestTimeout: 10 * MINUTE,
