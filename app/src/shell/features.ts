@@ -31,7 +31,6 @@ import { timesheets } from '../features/timesheets/feature.ts';
 import { updates } from '../features/updates/feature.ts';
 import type { Feature } from '../navigation/feature.ts';
 
-// Screens are preloaded in this order, so the most used ones come first.
 export const features: Feature[] = [
   home,
   compose,

@@ -15,14 +15,14 @@ export const admin: Feature = {
       path: 'admin',
       place: 'admin',
       isFor: isAdmin,
-      component: lazyScreen(async () => (await import('./admin-screen.tsx')).AdminScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).AdminScreen),
     },
     {
       name: 'Shifts',
       path: 'admin/shifts',
       place: 'admin',
       isFor: isAdmin,
-      component: lazyScreen(async () => (await import('../shifts/shifts-screen.tsx')).ShiftsScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).ShiftsScreen),
     },
   ],
 };

@@ -13,7 +13,7 @@ export const assistant: Feature = {
       name: 'Assistant',
       path: 'assistant',
       place: 'assistant',
-      component: lazyScreen(async () => (await import('./assistant-screen.tsx')).AssistantScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).AssistantScreen),
     },
   ],
 };

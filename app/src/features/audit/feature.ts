@@ -14,7 +14,7 @@ export const audit: Feature = {
       path: 'admin/audit',
       place: 'admin',
       isFor: isAdmin,
-      component: lazyScreen(async () => (await import('./audit-screen.tsx')).AuditScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).AuditScreen),
     },
   ],
 };

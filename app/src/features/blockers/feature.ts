@@ -14,7 +14,7 @@ export const blockers: Feature = {
       name: 'Blockers',
       path: 'blockers',
       place: 'more',
-      component: lazyScreen(async () => (await import('./blockers-screen.tsx')).BlockersScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).BlockersScreen),
     },
   ],
 };

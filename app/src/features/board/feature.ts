@@ -14,7 +14,7 @@ export const board: Feature = {
       path: 'team',
       place: 'team',
       isFor: isLead,
-      component: lazyScreen(async () => (await import('./board-screen.tsx')).BoardScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).BoardScreen),
     },
   ],
 };

@@ -14,7 +14,7 @@ export const compose: Feature = {
       name: 'Compose',
       path: 'compose',
       place: 'dialog',
-      component: lazyScreen(async () => (await import('./compose-screen.tsx')).ComposeScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).ComposeScreen),
     },
   ],
 };

@@ -15,16 +15,14 @@ export const corrections: Feature = {
       path: 'device-times',
       place: 'more',
       isFor: (me) => isLead(me) || isAdmin(me),
-      component: lazyScreen(
-        async () => (await import('./device-times-screen.tsx')).DeviceTimesScreen,
-      ),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).DeviceTimesScreen),
     },
     {
       name: 'AttendanceLock',
       path: 'admin/lock',
       place: 'admin',
       isFor: isAdmin,
-      component: lazyScreen(async () => (await import('./lock-screen.tsx')).LockScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).LockScreen),
     },
   ],
 };

@@ -15,7 +15,7 @@ export const digest: Feature = {
       place: 'team',
       isFor: isLead,
       component: lazyScreen(
-        async () => (await import('./team-settings-screen.tsx')).TeamSettingsScreen,
+        async () => (await import('../deferred-screens.ts')).TeamSettingsScreen,
       ),
     },
   ],

@@ -15,7 +15,7 @@ export const feed: Feature = {
       path: 'feed',
       place: 'more',
       isFor: (me) => listFeedTeams(me).length > 0,
-      component: lazyScreen(async () => (await import('./feed-screen.tsx')).FeedScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).FeedScreen),
     },
   ],
 };

@@ -14,7 +14,7 @@ export const game: Feature = {
       path: 'game',
       place: 'more',
       isFor: isOnPro,
-      component: lazyScreen(async () => (await import('./game-screen.tsx')).GameScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).GameScreen),
     },
   ],
 };

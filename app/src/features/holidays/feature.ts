@@ -15,7 +15,7 @@ export const holidays: Feature = {
       path: 'admin/holidays',
       place: 'admin',
       isFor: isAdmin,
-      component: lazyScreen(async () => (await import('./holidays-screen.tsx')).HolidaysScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).HolidaysScreen),
     },
   ],
 };

@@ -14,9 +14,7 @@ export const leaderboard: Feature = {
       name: 'Leaderboard',
       path: 'leaderboard',
       place: 'more',
-      component: lazyScreen(
-        async () => (await import('./leaderboard-screen.tsx')).LeaderboardScreen,
-      ),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).LeaderboardScreen),
     },
   ],
 };

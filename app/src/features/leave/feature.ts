@@ -14,7 +14,7 @@ export const leave: Feature = {
       name: 'Leave',
       path: 'leave',
       place: 'more',
-      component: lazyScreen(async () => (await import('./leave-screen.tsx')).LeaveScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).LeaveScreen),
     },
   ],
 };

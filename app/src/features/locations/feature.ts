@@ -14,7 +14,7 @@ export const locations: Feature = {
       path: 'admin/locations',
       place: 'admin',
       isFor: isAdmin,
-      component: lazyScreen(async () => (await import('./locations-screen.tsx')).LocationsScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).LocationsScreen),
     },
   ],
 };

@@ -15,7 +15,7 @@ export const notes: Feature = {
       name: 'Notes',
       path: 'notes',
       place: 'more',
-      component: lazyScreen(async () => (await import('./notes-screen.tsx')).NotesScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).NotesScreen),
     },
   ],
   writes: [saveNote, deleteNote],

@@ -14,7 +14,7 @@ export const notifications: Feature = {
       path: 'notifications',
       place: 'more',
       component: lazyScreen(
-        async () => (await import('./notifications-screen.tsx')).NotificationsScreen,
+        async () => (await import('../deferred-screens.ts')).NotificationsScreen,
       ),
     },
   ],

@@ -15,7 +15,7 @@ export const organisation: Feature = {
       place: 'admin',
       isFor: isAdmin,
       component: lazyScreen(
-        async () => (await import('./organisation-screen.tsx')).OrganisationScreen,
+        async () => (await import('../deferred-screens.ts')).OrganisationScreen,
       ),
     },
   ],

@@ -14,7 +14,7 @@ export const peopleImport: Feature = {
       path: 'admin/import',
       place: 'admin',
       isFor: isAdmin,
-      component: lazyScreen(async () => (await import('./import-screen.tsx')).ImportScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).ImportScreen),
     },
   ],
 };

@@ -16,7 +16,7 @@ export const people: Feature = {
       path: 'admin/people',
       place: 'admin',
       isFor: isAdmin,
-      component: lazyScreen(async () => (await import('./people-screen.tsx')).PeopleScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).PeopleScreen),
     },
     {
       name: 'InvitePerson',
@@ -24,7 +24,7 @@ export const people: Feature = {
       place: 'dialog',
       isFor: isAdmin,
       component: lazyScreen(
-        async () => (await import('./invite-person-screen.tsx')).InvitePersonScreen,
+        async () => (await import('../deferred-screens.ts')).InvitePersonScreen,
       ),
     },
     {
@@ -32,9 +32,7 @@ export const people: Feature = {
       path: 'admin/people/:id/edit',
       place: 'dialog',
       isFor: isAdmin,
-      component: lazyScreen(
-        async () => (await import('./edit-person-screen.tsx')).EditPersonScreen,
-      ),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).EditPersonScreen),
     },
   ],
 };

@@ -15,7 +15,7 @@ export const saturdays: Feature = {
       path: 'admin/saturdays',
       place: 'admin',
       isFor: isAdmin,
-      component: lazyScreen(async () => (await import('./saturdays-screen.tsx')).SaturdaysScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).SaturdaysScreen),
     },
     {
       name: 'AddSaturdays',
@@ -23,7 +23,7 @@ export const saturdays: Feature = {
       place: 'admin',
       isFor: isAdmin,
       component: lazyScreen(
-        async () => (await import('./add-saturdays-screen.tsx')).AddSaturdaysScreen,
+        async () => (await import('../deferred-screens.ts')).AddSaturdaysScreen,
       ),
     },
   ],

@@ -15,7 +15,7 @@ export const search: Feature = {
       name: 'Search',
       path: 'search',
       place: 'more',
-      component: lazyScreen(async () => (await import('./search-screen.tsx')).SearchScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).SearchScreen),
     },
   ],
 };

@@ -16,29 +16,25 @@ export const settings: Feature = {
       name: 'Settings',
       path: 'settings',
       place: 'more',
-      component: lazyScreen(async () => (await import('./settings-screen.tsx')).SettingsScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).SettingsScreen),
     },
     {
       name: 'Password',
       path: 'settings/password',
       place: 'dialog',
-      component: lazyScreen(async () => (await import('./password-screen.tsx')).PasswordScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).PasswordScreen),
     },
     {
       name: 'TwoStep',
       path: 'settings/two-step',
       place: 'dialog',
-      component: lazyScreen(
-        async () => (await import('../two-step/two-step-screen.tsx')).TwoStepScreen,
-      ),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).TwoStepScreen),
     },
     {
       name: 'Devices',
       path: 'settings/devices',
       place: 'more',
-      component: lazyScreen(
-        async () => (await import('../sessions/devices-screen.tsx')).DevicesScreen,
-      ),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).DevicesScreen),
     },
   ],
 };

@@ -9,7 +9,7 @@ declare global {
   }
 }
 
-const component = lazyScreen(async () => (await import('./summary-screen.tsx')).SummaryScreen);
+const component = lazyScreen(async () => (await import('../deferred-screens.ts')).SummaryScreen);
 
 export const summaries: Feature = {
   screens: [

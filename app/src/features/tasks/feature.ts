@@ -16,7 +16,7 @@ export const tasks: Feature = {
       name: 'Tasks',
       path: 'tasks',
       place: 'tasks',
-      component: lazyScreen(async () => (await import('./tasks-screen.tsx')).TasksScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).TasksScreen),
     },
   ],
   writes: [createTask, editTask, deleteTask],

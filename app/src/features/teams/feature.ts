@@ -14,7 +14,7 @@ export const teams: Feature = {
       path: 'admin/teams',
       place: 'admin',
       isFor: isAdmin,
-      component: lazyScreen(async () => (await import('./teams-screen.tsx')).TeamsScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).TeamsScreen),
     },
   ],
 };

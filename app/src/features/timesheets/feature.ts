@@ -10,7 +10,7 @@ declare global {
   }
 }
 
-const component = lazyScreen(async () => (await import('./timesheet-screen.tsx')).TimesheetScreen);
+const component = lazyScreen(async () => (await import('../deferred-screens.ts')).TimesheetScreen);
 
 export const timesheets: Feature = {
   screens: [

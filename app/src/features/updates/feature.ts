@@ -13,7 +13,7 @@ export const updates: Feature = {
       name: 'Update',
       path: 'updates/:id',
       place: 'home',
-      component: lazyScreen(async () => (await import('./update-screen.tsx')).UpdateScreen),
+      component: lazyScreen(async () => (await import('../deferred-screens.ts')).UpdateScreen),
     },
   ],
 };
