@@ -45,7 +45,12 @@ const overview = v.object({
     leads: v.boolean(),
   }),
   /** Deactivated people and teams without members are not counted. */
-  flags: v.object({ noShift: v.number(), noTeam: v.number(), noLead: v.number() }),
+  flags: v.object({
+    pastLastDay: v.number(),
+    noShift: v.number(),
+    noTeam: v.number(),
+    noLead: v.number(),
+  }),
   counts: v.object({ people: v.number(), teams: v.number(), locations: v.number() }),
 });
 export type Overview = v.InferOutput<typeof overview>;

@@ -56,6 +56,8 @@ export type ImportRow = v.InferOutput<typeof importRow>;
 const importPreview = v.object({
   rows: v.array(importRow),
   newTeams: v.array(v.string()),
+  /** The locations that problem rows name and that do not exist. */
+  missingLocations: v.array(v.string()),
   ignoredColumns: v.array(v.string()),
   /** The file has dates that only `dateOrder` can decide. */
   usesDateOrder: v.boolean(),

@@ -49,7 +49,8 @@ export type Person = v.InferOutput<typeof person>;
 const peopleFilter = v.object({
   /** Each word must occur in the name, e-mail, phone or employee id. */
   search: v.optional(text(LIMITS.name)),
-  status: v.optional(v.picklist(['active', 'deactivated']), 'active'),
+  /** `past-last-day` matches the active people whose last day has closed. */
+  status: v.optional(v.picklist(['active', 'past-last-day', 'deactivated']), 'active'),
   role: v.optional(v.picklist(ROLES)),
   teamId: v.optional(id),
   locationId: v.optional(id),

@@ -1,10 +1,11 @@
 import { isSaturday, SATURDAY_ORDINALS } from '@standup/domain/saturday-pattern';
-import { isAllowedShift, LATEST_OVERNIGHT_END } from '@standup/domain/shift';
+import { isAllowedShift } from '@standup/domain/shift';
 import * as v from 'valibot';
 import { calendarChange } from './calendar.ts';
 import { calendarDate, id, wallTime } from './fields.ts';
 import { date, listOf, named, shift, uuid } from './replies.ts';
 import { ADMIN_ONLY, route } from './route.ts';
+import { OVERNIGHT_END_MESSAGE } from './shifts.ts';
 
 export const SATURDAY_PERIODS = ['upcoming', 'past'] as const;
 export type SaturdayPeriod = (typeof SATURDAY_PERIODS)[number];
@@ -48,10 +49,7 @@ export type SaturdayPreviewItem = v.InferOutput<typeof previewItem>;
 
 const saturdayShift = v.pipe(
   v.object({ start: wallTime, end: wallTime }),
-  v.check(
-    (times) => isAllowedShift(times),
-    `An overnight shift must end by ${LATEST_OVERNIGHT_END}`,
-  ),
+  v.check((times) => isAllowedShift(times), OVERNIGHT_END_MESSAGE),
 );
 
 export const newSaturdays = v.object({

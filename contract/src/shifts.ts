@@ -4,6 +4,8 @@ import { id, wallTime } from './fields.ts';
 import { scheduleChange } from './organisation.ts';
 import { ADMIN_ONLY, route } from './route.ts';
 
+export const OVERNIGHT_END_MESSAGE = `An overnight shift must end by ${LATEST_OVERNIGHT_END}`;
+
 const weeklyShift = v.object({
   weekday: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(7)),
   start: wallTime,
@@ -16,10 +18,7 @@ export const weeklyShifts = v.pipe(
     (items) => new Set(items.map(({ weekday }) => weekday)).size === items.length,
     'Give each weekday at most one shift',
   ),
-  v.everyItem(
-    (item) => isAllowedShift(item),
-    `An overnight shift must end by ${LATEST_OVERNIGHT_END}`,
-  ),
+  v.everyItem((item) => isAllowedShift(item), OVERNIGHT_END_MESSAGE),
 );
 
 export const selectedUserIds = v.pipe(

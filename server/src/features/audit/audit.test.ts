@@ -40,6 +40,10 @@ test.each([
     (api, { member }) => api.people.update({ id: member.id, role: 'admin' }),
   ],
   [
+    "Changed Member's last day from none to 29 Jan 2027",
+    (api, { member }) => api.people.update({ id: member.id, lastDay: '2027-01-29' }),
+  ],
+  [
     'Moved Member to no team',
     (api, { member }) => api.people.update({ id: member.id, teamId: null }),
   ],

@@ -128,11 +128,30 @@ describe('the overview', () => {
     });
 
     expect((await admin.api.organisation.overview()).flags).toEqual({
+      pastLastDay: 0,
       noTeam: 1,
       noShift: 2,
       noLead: 3,
     });
   });
+
+  test.each([
+    { time: '2027-01-12T23:59:00Z', expectedNames: [] },
+    { time: '2027-01-13T00:00:00Z', expectedNames: ['Leaver'] },
+  ])(
+    'at $time, flags $expectedNames as past a last day of 12 January',
+    async ({ time, expectedNames }) => {
+      const { admin, leaver } = await server.createOrganisation({ admin: ADMIN, leaver: {} });
+      await admin.api.people.update({ id: leaver.id, lastDay: '2027-01-12' });
+
+      await server.setTime(time);
+
+      const { flags } = await admin.api.organisation.overview();
+      const { items } = await admin.api.people.list({ status: 'past-last-day' });
+      expect(flags.pastLastDay).toBe(expectedNames.length);
+      expect(items.map(({ name }) => name)).toEqual(expectedNames);
+    },
+  );
 
   test('does not flag a deactivated person or the team that they leave empty', async () => {
     const { admin, leaver } = await server.createOrganisation({

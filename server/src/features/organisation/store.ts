@@ -3,6 +3,7 @@ import type { Plan } from '@standup/domain/vocabulary';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
+import { isPastLastDay } from '../people/directory-store.ts';
 
 export interface NewOrganisation {
   name: string;
@@ -75,6 +76,7 @@ export const findOverview = prepared((db, p: Params<{ orgId: string }>) => {
     .select([
       'settings_saved as settingsSaved',
       sql<number>`(${countPeople})`.as('people'),
+      sql<number>`(${countPeople} and ${isPastLastDay})`.as('pastLastDay'),
       sql<number>`(${countPeople} and team_id is null)`.as('noTeam'),
       sql<number>`(${countPeople} and not has_shift)`.as('noShift'),
       sql<number>`(${countTeams})`.as('teams'),

@@ -41,7 +41,7 @@ function parseLocation(cell: string, { locationsByKey }: RowContext): CellResult
   const value = locationsByKey.get(getNameKey(cell));
   if (value) return { value };
   return {
-    problem: `There is no location named ${quoteCell(cell)}. Add it under Locations, or leave the cell empty.`,
+    problem: `There is no location named ${quoteCell(cell)}. Add it, or leave the cell empty.`,
   };
 }
 
@@ -74,7 +74,7 @@ export function parseRow(csvRow: CsvRow, context: RowContext): ImportRow {
     phone: readCell(cells.phone, (cell) => parsePhone(cell, country)),
     role: readCell(context.isRoleColumnIgnored ? '' : cells.role, parseRole) ?? 'member',
     team: readCell(cells.team, (cell) => parseText(cell, 'Team')),
-    location: location?.name ?? null,
+    location: isEmptyCell(cells.location) ? null : (location?.name ?? cells.location),
     employeeId: readCell(cells.employeeId, parseEmployeeId),
     startDate: readCell(cells.startDate, (cell) => parseStartDate(cell, context.dateOrder)),
   };

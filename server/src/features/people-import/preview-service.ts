@@ -1,5 +1,4 @@
 import type { ImportInput, ImportPreview, ImportRow } from '@standup/contract/people-import';
-import type { Team } from '@standup/contract/teams';
 import type { ActorScope } from '../../http/context.ts';
 import { getCalendarSettings } from '../calendar/service.ts';
 import { listTeams } from '../teams/service.ts';
@@ -28,16 +27,21 @@ function listIgnoredColumns({ headers, indexes }: CsvFile, isRoleColumnIgnored: 
   return headers.filter((header, index) => header !== '' && !usedIndexes.includes(index));
 }
 
-/** Each missing team once, in the spelling of its first row. */
-function listNewTeams(rows: ImportRow[], teams: Team[]): string[] {
-  const knownKeys = new Set(teams.map(({ name }) => getNameKey(name)));
-  const newTeams = [];
-  for (const { status, team } of rows) {
-    if (status === 'skipped' || team === null || knownKeys.has(getNameKey(team))) continue;
-    knownKeys.add(getNameKey(team));
-    newTeams.push(team);
+/** Each team or location that is not in `existing` once, in the spelling of its first row. */
+function listUnknownNames(
+  rows: ImportRow[],
+  field: 'team' | 'location',
+  existing: { name: string }[],
+): string[] {
+  const knownKeys = new Set(existing.map(({ name }) => getNameKey(name)));
+  const unknownNames = [];
+  for (const row of rows) {
+    const name = row[field];
+    if (row.status === 'skipped' || name === null || knownKeys.has(getNameKey(name))) continue;
+    knownKeys.add(getNameKey(name));
+    unknownNames.push(name);
   }
-  return newTeams;
+  return unknownNames;
 }
 
 export async function previewImport(
@@ -64,7 +68,8 @@ export async function previewImport(
   const rows = checkLeads(checkDuplicates(checkAccounts(parsedRows, existingUsers, orgId)), teams);
   return {
     rows,
-    newTeams: listNewTeams(rows, teams),
+    newTeams: listUnknownNames(rows, 'team', teams),
+    missingLocations: listUnknownNames(rows, 'location', locations),
     ignoredColumns: listIgnoredColumns(file, context.isRoleColumnIgnored),
     usesDateOrder: !inferredDateOrder && dates.some((date) => listPossibleDates(date).length > 1),
     usesPhoneCountry: !listFilledCells(file, 'phone').every(hasCallingCode),

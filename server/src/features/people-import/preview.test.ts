@@ -37,6 +37,17 @@ test.each(
   ]);
 });
 
+test('lists each missing location once', async () => {
+  const { missingLocations } = await previewCsv([
+    'Name,Email,Office',
+    'Ada,ada@domain,Paris',
+    'Sam,sam@domain,PARIS',
+    'Kim,kim@domain,new york',
+  ]);
+
+  expect(missingLocations).toEqual(['Paris']);
+});
+
 test('does not name the holder of an address in another organisation', async () => {
   const { outsider } = await server.createOrganisation({ outsider: {} });
 

@@ -12,8 +12,10 @@ import { Refusal } from '../../refusal.ts';
 import { recordAuditEvents } from '../audit/service.ts';
 import { getCalendarSettings } from '../calendar/service.ts';
 import { sendInvitations } from '../invitations/service.ts';
+import { rethrowDuplicateError } from '../organisation/constraint-errors.ts';
 import { withOrganisationLock } from '../organisation/lock.ts';
 import { addPeople } from '../people/service.ts';
+import { listRecipientChannels } from '../sign-in/channels.ts';
 import { appointLeads, createTeams, listTeams } from '../teams/service.ts';
 import { getNameKey } from './parse-row.ts';
 import { previewImport } from './preview-service.ts';
@@ -55,7 +57,8 @@ async function createAccounts(scope: ActorScope, rows: ImportRow[], shifts: Week
     shifts,
   }));
 
-  const people = await addPeople(scope, orgId, newPeople);
+  // Another organisation can take an address between the check and the insert.
+  const people = await addPeople(scope, orgId, newPeople).catch(rethrowDuplicateError);
   const leads = people.flatMap(({ id, role, teamId }) =>
     role === 'lead' && teamId ? [{ teamId, leadId: id }] : [],
   );
@@ -96,15 +99,14 @@ export function importPeople(
       await auditImport(scope, newRows, newTeams.length);
     }
 
-    const { sendEmail, sendSms } = scope.codeSender;
-    const invitedRows = newRows.filter(
-      ({ email, phone }) => (email && sendEmail) || (phone && sendSms),
+    const uninvitedRows = newRows.filter(
+      (row) => listRecipientChannels(scope.codeSender, row).length === 0,
     );
     return {
       addedCount: newRows.length,
       skippedCount: rows.length - newRows.length,
       newTeamCount: newTeams.length,
-      uninvitedCount: newRows.length - invitedRows.length,
+      uninvitedCount: uninvitedRows.length,
     };
   });
 }

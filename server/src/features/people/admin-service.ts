@@ -64,7 +64,7 @@ export function updatePerson(
     const { appliesFrom } = await changeSchedules(scope, [userId], () =>
       updatePeople(scope.db, [userId], fields).catch(rethrowDuplicateError),
     );
-    const moveEvents = await listMoveEvents(scope, [person], changes);
+    const moveEvents = await listMoveEvents(scope, [{ id: userId, ...previousFields }], changes);
     await recordAuditEvents(scope, ...listEditEvents(person, changes), ...moveEvents);
     if (changes.role) await syncLeadership(scope, person, fields);
     if (hasDateChange) await excuseAbsencesOutsideEmployment(scope, { ...person, ...fields });

@@ -6,6 +6,10 @@ import type { Db } from '../../db/database.ts';
 import { anyOf } from '../../db/expressions.ts';
 import { containsWords } from './text-search.ts';
 
+/** A condition on `users`: the last day has closed in the person's own time zone. */
+export const isPastLastDay = sql<boolean>`last_day is not null
+  and last_day <= (select closed_through from standings where user_id = users.id)`;
+
 function selectSummaries(db: Db, orgId: string) {
   return db
     .selectFrom('users')
@@ -34,12 +38,13 @@ function selectSummaries(db: Db, orgId: string) {
 
 export function findPeople(db: Db, viewer: Viewer, filter: PeopleFilter, limit: number) {
   const { search, status, role, teamId, locationId, missing, after } = filter;
-  let query = selectSummaries(db, viewer.orgId).where('active', '=', status === 'active');
+  let query = selectSummaries(db, viewer.orgId).where('active', '=', status !== 'deactivated');
   if (viewer.role !== 'admin') {
     query = query.where((eb) =>
       eb('id', '=', viewer.id).or('team_id', '=', anyOf(viewer.ledTeamIds)),
     );
   }
+  if (status === 'past-last-day') query = query.where(isPastLastDay);
   if (search) query = query.where(containsWords('users.search_text', search));
   if (role) query = query.where('role', '=', role);
   if (teamId) query = query.where('team_id', '=', teamId);
@@ -82,7 +87,7 @@ export function findActivePeople(db: Db, orgId: string, selector: PeopleSelector
   const { userIds, teamId, locationId } = selector;
   let query = db
     .selectFrom('users')
-    .select(['id', 'name'])
+    .select(['id', 'name', 'team_id as teamId', 'location_id as locationId'])
     .where('org_id', '=', orgId)
     .where('active', '=', true);
   if (userIds) query = query.where('id', '=', anyOf(userIds));

@@ -139,6 +139,19 @@ describe('moving a selection', () => {
     expect(items.map(({ name }) => name)).toEqual(['Asha', 'Bruno']);
   });
 
+  test('records no move for a person who is already in the team', async () => {
+    const { admin, asha, bruno, teams } = await server.createOrganisation({
+      admin: ADMIN,
+      asha: {},
+      bruno: { team: 'Sales' },
+    });
+
+    await admin.api.people.move({ userIds: [asha.id, bruno.id], teamId: teams.Sales });
+
+    const { items } = await admin.api.audit.list({});
+    expect(items.map(({ summary }) => summary)).toEqual(['Moved Asha to the team Sales']);
+  });
+
   test('gets 400 without a destination', async () => {
     const { admin } = await server.createOrganisation({ admin: ADMIN });
 

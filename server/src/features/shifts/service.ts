@@ -1,4 +1,5 @@
-import { isAllowedShift, LATEST_OVERNIGHT_END } from '@standup/domain/shift';
+import { OVERNIGHT_END_MESSAGE } from '@standup/contract/shifts';
+import { isAllowedShift } from '@standup/domain/shift';
 import { invalidField } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
 import { changeSchedules } from '../attendance/service.ts';
@@ -8,7 +9,7 @@ import { type PersonShifts, replaceShifts } from './store.ts';
 /** Bypasses `changeSchedules`, so use it directly only for people without day records. */
 export async function saveShifts(scope: Scope, people: PersonShifts[]): Promise<void> {
   if (!people.every(({ shifts }) => shifts.every(isAllowedShift))) {
-    throw invalidField('shifts', `An overnight shift must end by ${LATEST_OVERNIGHT_END}`);
+    throw invalidField('shifts', OVERNIGHT_END_MESSAGE);
   }
   const userIds = people.map(({ id }) => id);
   await replaceShifts(scope.db, people);

@@ -1,10 +1,13 @@
 import { type Channel, CHANNELS } from '@standup/contract/sign-in';
 import type { CodeSender } from '../../ports.ts';
 
-export interface Recipient {
-  id: string;
+interface Addresses {
   email: string | null;
   phone: string | null;
+}
+
+export interface Recipient extends Addresses {
+  id: string;
 }
 
 export interface Message {
@@ -17,12 +20,12 @@ export function listConfiguredChannels(sender: CodeSender): Channel[] {
   return CHANNELS.filter((channel) => (channel === 'email' ? sender.sendEmail : sender.sendSms));
 }
 
-export function getAddress(recipient: Recipient, channel: Channel): string | null {
+export function getAddress(recipient: Addresses, channel: Channel): string | null {
   return channel === 'email' ? recipient.email : recipient.phone;
 }
 
 /** The configured channels for which `recipient` has an address, e-mail first. */
-export function listRecipientChannels(sender: CodeSender, recipient: Recipient): Channel[] {
+export function listRecipientChannels(sender: CodeSender, recipient: Addresses): Channel[] {
   return listConfiguredChannels(sender).filter((channel) => getAddress(recipient, channel));
 }
 
