@@ -96,10 +96,23 @@ test('the no-lead flag leads to appointing a lead', async ({ server, page, openA
   await getButton(page, /^1 team has no lead/).click();
   await getButton(page, /^Core/).click();
   await getButton(page, 'Appoint a lead').click();
-  await selectOption(page, 'Lead', 'Bruno', 'bru');
-  await getButton(page, 'Save').click();
+  await page.getByRole('radio', { name: 'Bruno' }).click();
 
   await expect(page.getByRole('group', { name: 'Lead' })).toContainText('Bruno');
+});
+
+test('the last-day flag leads to deactivating a leaver', async ({ server, page, openAs }) => {
+  const { admin, asha } = await server.createOrganisation({ admin: ADMIN, asha: {} });
+  await admin.api.people.update({ id: asha.id, lastDay: '2027-01-11' });
+  await server.setTime('2027-01-13T09:00:00Z');
+  await openAs(admin, '/admin');
+
+  await getButton(page, /^1 person is past their last day/).click();
+  await getButton(page, /^Asha/).click();
+  await getButton(page, 'Deactivate').click();
+  await getButton(page.getByRole('dialog'), 'Deactivate').click();
+
+  await expect(getButton(page, 'Reactivate')).toBeVisible();
 });
 
 test('a cutoff change says from when it applies', async ({ server, page, openAs }) => {

@@ -34,6 +34,18 @@ test('choosing the date order resolves an ambiguous date', async ({ page }) => {
   await expect(page.getByText('Starts 1 Feb 2027')).toBeVisible();
 });
 
+test('a missing location is added without leaving the preview', async ({ page }) => {
+  await pickFile(page, 'Name,Email,Office\nKim,kim@example.com,Pune');
+
+  await page.getByRole('button', { name: 'Add Pune' }).click();
+  await page.getByRole('button', { name: /^Time zone: / }).click();
+  await page.getByRole('searchbox').fill('kolkata');
+  await page.getByRole('radio', { name: 'Asia/Kolkata' }).click();
+  await page.getByRole('button', { name: 'Add location' }).click();
+
+  await expect(page.getByRole('button', { name: 'Import and invite 1 person' })).toBeVisible();
+});
+
 test('a file that is not UTF-8 gets instructions for saving it', async ({ page }) => {
   await pickFile(page, Buffer.from('Name,Email\nZoë Li,zoe@example.com', 'latin1'));
 

@@ -57,13 +57,13 @@ const LINK_GROUPS = [
   },
 ] as const;
 
-export function AdminLinks({ counts }: Pick<Overview, 'counts'>) {
+export function AdminLinks({ counts }: { counts?: Overview['counts'] }) {
   const t = useAdminStrings();
   const navigation = useNavigator();
   const countsByScreen: Partial<Record<string, number>> = {
-    People: counts.people,
-    Teams: counts.teams,
-    Locations: counts.locations,
+    People: counts?.people,
+    Teams: counts?.teams,
+    Locations: counts?.locations,
   };
 
   function openScreen(screen: (typeof LINK_GROUPS)[number]['links'][number]['screen']) {

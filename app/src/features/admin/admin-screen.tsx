@@ -12,17 +12,19 @@ export function AdminScreen() {
   const t = useAdminStrings();
   const { organisation } = useMe();
   const query = useScreenQuery(useSession().queries.organisation.overview.queryOptions());
+  const isAwaitingOverview = query.isPending && !query.isPaused;
   return (
     <Screen title={t('title')} overline={organisation.name} onRefresh={query.refetch}>
       <Loaded query={query}>
-        {({ checklist, flags, counts }) => (
+        {({ checklist, flags }) => (
           <>
             <Checklist checklist={checklist} />
             <Flags flags={flags} />
-            <AdminLinks counts={counts} />
           </>
         )}
       </Loaded>
+      {/* Waits for the sections above, so that a link does not move under a finger. */}
+      {!isAwaitingOverview && <AdminLinks counts={query.data?.counts} />}
     </Screen>
   );
 }

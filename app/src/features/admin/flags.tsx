@@ -6,7 +6,7 @@ import { IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { useAdminStrings } from './strings.ts';
 
-const FLAG_NAMES = ['noShift', 'noTeam', 'noLead'] as const;
+const FLAG_NAMES = ['pastLastDay', 'noShift', 'noTeam', 'noLead'] as const;
 
 export function Flags({ flags }: Pick<Overview, 'flags'>) {
   const t = useAdminStrings();
@@ -15,6 +15,7 @@ export function Flags({ flags }: Pick<Overview, 'flags'>) {
   if (raisedFlags.length === 0) return null;
 
   const pressHandlers = {
+    pastLastDay: () => navigation.navigate('People', { show: 'past-last-day' }),
     noShift: () => navigation.navigate('People', { show: 'no-shift' }),
     noTeam: () => navigation.navigate('People', { show: 'no-team' }),
     noLead: () => navigation.navigate('Teams', { show: 'no-lead' }),

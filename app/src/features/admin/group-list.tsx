@@ -12,6 +12,7 @@ import { EmptyState } from '../../ui/states.tsx';
 import { useUiStrings } from '../../ui/strings.ts';
 import { SearchField } from '../../ui/text-field.tsx';
 import { AddButton } from './add-button.tsx';
+import { OfflineNotice } from './offline-notice.tsx';
 
 const SEARCH_THRESHOLD = 8;
 
@@ -49,10 +50,11 @@ export function GroupList<Group extends { id: string; name: string }>(props: Pro
         <>
           {isSearchable && <SearchField label={t('search')} value={search} onChange={setSearch} />}
           {toolbar}
+          <OfflineNotice />
         </>
       }
     >
-      <Loaded query={query}>
+      <Loaded inset query={query}>
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState

@@ -3,6 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
+import { useOnline } from '../../data/reachability.ts';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { Button } from '../../ui/button.tsx';
 import { RowGroup, Section } from '../../ui/card.tsx';
@@ -29,6 +30,7 @@ export function MembersSection({ kind, group: { id, name, memberCount } }: Props
   const peopleText = usePeopleStrings();
   const shiftText = useShiftStrings();
   const navigation = useNavigator();
+  const isOnline = useOnline();
   const [isEditingShifts, setIsEditingShifts] = useState(false);
   const target = kind === 'team' ? { kind, teamId: id } : { kind, locationId: id };
   const filterParams = { [kind]: id };
@@ -41,6 +43,7 @@ export function MembersSection({ kind, group: { id, name, memberCount } }: Props
           small
           icon={UserPlus}
           label={peopleText('invite')}
+          disabled={!isOnline}
           onPress={() => navigation.navigate('InvitePerson', filterParams)}
         />
         {memberCount > 0 && (
@@ -48,6 +51,7 @@ export function MembersSection({ kind, group: { id, name, memberCount } }: Props
             small
             icon={Clock}
             label={shiftText('setForAll')}
+            disabled={!isOnline}
             onPress={() => setIsEditingShifts(true)}
           />
         )}
@@ -59,6 +63,7 @@ export function MembersSection({ kind, group: { id, name, memberCount } }: Props
               <PersonRow
                 key={person.id}
                 person={person}
+                subtitle={(kind === 'team' ? person.location : person.team)?.name ?? person.email}
                 onPress={() => navigation.push('People', { ...filterParams, person: person.id })}
               />
             ))}

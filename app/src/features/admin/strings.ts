@@ -3,6 +3,7 @@ import { defineStrings } from '../../ui/define-strings.ts';
 export const useAdminStrings = defineStrings('admin', {
   title: 'Admin',
   appliesFrom: '{{message}} It applies from {{date}}.',
+  offline: 'Admin changes need a connection.',
   edit: 'Edit',
   delete: 'Delete',
   deleteName: 'Delete {{name}}?',
@@ -24,6 +25,9 @@ export const useAdminStrings = defineStrings('admin', {
   leadsStep: 'Appoint a team lead',
 
   flags: 'Needs attention',
+  pastLastDay_one: '1 person is past their last day',
+  pastLastDay_other: '{{count, number}} people are past their last day',
+  pastLastDayHint: 'They can still sign in',
   noShift_one: '1 person has no shift',
   noShift_other: '{{count, number}} people have no shift',
   noShiftHint: 'Their attendance is not recorded',

@@ -80,7 +80,7 @@ export function AuditScreen() {
         </>
       }
     >
-      <Loaded query={query}>
+      <Loaded inset query={query}>
         {({ pages }) => (
           <LongList
             key={JSON.stringify(filter)}

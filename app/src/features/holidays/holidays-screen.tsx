@@ -9,7 +9,6 @@ import { useSession } from '../../data/session.ts';
 import { useMe } from '../../data/use-me.ts';
 import { useScreenQuery } from '../../data/use-screen-query.ts';
 import { useParams } from '../../navigation/hooks.ts';
-import { Button } from '../../ui/button.tsx';
 import { RowGroup, Section } from '../../ui/card.tsx';
 import { PickerField } from '../../ui/picker.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -17,12 +16,15 @@ import { Segmented } from '../../ui/segmented.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { Stepper } from '../../ui/stepper.tsx';
 import { useUiStrings } from '../../ui/strings.ts';
+import { AddButton } from '../admin/add-button.tsx';
+import { OfflineNotice } from '../admin/offline-notice.tsx';
 import { AddHolidaySheet } from './add-holiday-sheet.tsx';
 import { HolidayRow } from './holiday-row.tsx';
 import { PublicHolidaySettings } from './public-holiday-settings.tsx';
 import { useStrings } from './strings.ts';
 
-const MAX_SEGMENTS = 4;
+/** The total label length that fits on one line of a 360-point screen. */
+const MAX_SEGMENT_CHARACTERS = 36;
 
 interface LocationSwitcherProps {
   locations: HolidayYear['locations'];
@@ -41,7 +43,12 @@ function LocationSwitcher({ locations, locationId, onChange }: LocationSwitcherP
     value: locationId ?? organisation.id,
     onChange: (id: string) => onChange(id === organisation.id ? undefined : id),
   };
-  return options.length <= MAX_SEGMENTS ? <Segmented {...props} /> : <PickerField {...props} />;
+  const labelLength = options.map(({ label }) => label).join(' ').length;
+  return labelLength <= MAX_SEGMENT_CHARACTERS ? (
+    <Segmented {...props} />
+  ) : (
+    <PickerField {...props} />
+  );
 }
 
 function HolidayList({ holidayYear }: { holidayYear: HolidayYear }) {
@@ -81,14 +88,7 @@ export function HolidaysScreen() {
   const shownYear = Number(year ?? query.data?.year);
 
   const addButton = data && (
-    <Button
-      small
-      kind="primary"
-      icon={Plus}
-      label={t('addShort')}
-      aria-label={t('add')}
-      onPress={() => setIsAdding(true)}
-    />
+    <AddButton icon={Plus} label={t('add')} onPress={() => setIsAdding(true)} />
   );
   const toolbar = query.data && (
     <>
@@ -111,6 +111,7 @@ export function HolidaysScreen() {
       <Loaded query={{ data, error: query.error, refetch: query.refetch }}>
         {(holidayYear) => (
           <>
+            <OfflineNotice />
             <PublicHolidaySettings holidayYear={holidayYear} />
             <HolidayList holidayYear={holidayYear} />
             {isAdding && (

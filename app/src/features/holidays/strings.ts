@@ -30,7 +30,6 @@ export const useStrings = defineStrings('holidays', {
   locked: 'Locked',
 
   add: 'Add holiday',
-  addShort: 'Add',
   name: 'Name',
   date: 'Date',
   appliesTo: 'Applies to',

@@ -2,9 +2,8 @@ import { defineStrings } from '../../ui/define-strings.ts';
 
 export const useStrings = defineStrings('invitations', {
   title: 'Sign-in',
-  locked: 'Locked',
-  lockedFor_one: 'Too many failed attempts. It ends in 1 minute.',
-  lockedFor_other: 'Too many failed attempts. It ends in {{count}} minutes.',
+  lockedFor_one: 'Too many failed attempts. Their sign-in is locked for 1 more minute.',
+  lockedFor_other: 'Too many failed attempts. Their sign-in is locked for {{count}} more minutes.',
   unlock: 'Unlock',
   unlocked: '{{name}} can sign in again',
   devices: 'Devices',

@@ -1,4 +1,6 @@
 import { type Location, type LocationFields, locationForm } from '@standup/contract/locations';
+import { getChangedFields } from '@standup/domain/changed-fields';
+import { useState } from 'react';
 import { useSession } from '../../data/session.ts';
 import { useForm } from '../../data/use-form.ts';
 import { FormSheet } from '../../ui/form-sheet.tsx';
@@ -15,18 +17,26 @@ const EMPTY_LOCATION: LocationFields = {
   holidayRegion: null,
 };
 
-/** Edits `location`, or creates a location when it is omitted. */
-export function LocationSheet({ location, onClose }: { location?: Location; onClose: () => void }) {
+interface Props {
+  /** The location to edit. Omitted to create one. */
+  location?: Location;
+  initialName?: string;
+  onClose: () => void;
+}
+
+export function LocationSheet({ location, initialName = '', onClose }: Props) {
   const t = useStrings();
   const { api } = useSession();
   const confirmChange = useConfirmChange();
+  const [initialFields] = useState(location ?? { ...EMPTY_LOCATION, name: initialName });
   const form = useForm({
     schema: locationForm,
-    initial: location ?? EMPTY_LOCATION,
+    initial: initialFields,
     async onSubmit(fields) {
       if (location) {
-        const change = await api.locations.update({ id: location.id, ...fields });
-        await confirmChange(t('saved'), change);
+        const changes = getChangedFields(initialFields, fields);
+        const scheduleChange = await api.locations.update({ id: location.id, ...changes });
+        await confirmChange(t('saved'), scheduleChange);
       } else {
         const { name } = await api.locations.create(fields);
         await confirmChange(t('created', { name }));

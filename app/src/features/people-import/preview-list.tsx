@@ -31,7 +31,7 @@ function PreviewRow({ row }: { row: ImportRow }) {
 
   return (
     <Column gap={2} style={styles.row}>
-      <Row>
+      <Row wrap style={styles.heading}>
         <Text weight="medium" color={name ? 'text' : 'textFaint'}>
           {name || t('noName')}
         </Text>
@@ -101,5 +101,6 @@ export function PreviewList({ rowsByStatus, children }: Props) {
 const styles = StyleSheet.create({
   header: { paddingBottom: 16 },
   row: { paddingHorizontal: 16, paddingVertical: 12 },
+  heading: { rowGap: 2 },
   rowNumber: { marginLeft: 'auto', flexShrink: 0 },
 });

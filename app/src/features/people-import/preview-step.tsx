@@ -14,6 +14,7 @@ import { useAction } from '../../data/use-action.ts';
 import { useScreenQuery } from '../../data/use-screen-query.ts';
 import { Button } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { MissingLocations } from './missing-locations.tsx';
 import { OptionFields } from './option-fields.tsx';
 import { groupPreviewRows, PreviewList } from './preview-list.tsx';
 import { PreviewSummary } from './preview-summary.tsx';
@@ -85,6 +86,7 @@ export function PreviewStep({ file, shifts, onChangeShifts, onPickFile, onImport
               shiftRow={<ShiftRow shifts={shifts} onChange={onChangeShifts} />}
               onPickFile={onPickFile}
             />
+            <MissingLocations names={preview.missingLocations} />
             <OptionFields preview={preview} value={options} onChange={setOptions} />
           </PreviewList>
         )}

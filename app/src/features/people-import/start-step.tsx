@@ -14,6 +14,7 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Column } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
+import { OfflineNotice } from '../admin/offline-notice.tsx';
 import { useStrings } from './strings.ts';
 import { MAX_MEGABYTES } from './use-file-picker.ts';
 
@@ -35,6 +36,7 @@ export function StartStep({ onPickFile }: { onPickFile: () => void }) {
 
   return (
     <Screen title={t('title')}>
+      <OfflineNotice />
       <Card padding={24} gap={16}>
         <Column gap={8} align="center">
           <IconTile glyph={FileSpreadsheet} tone="accent" size={48} />

@@ -18,7 +18,7 @@ export const useStrings = defineStrings('peopleImport', {
   teamColumn: 'Team, Role',
   teamColumnHint: 'New teams are created. A role is member, lead or admin.',
   otherColumn: 'Location, Employee ID, Start date',
-  otherColumnHint: 'A location must already exist',
+  otherColumnHint: 'You can add new locations in the preview',
   required: 'Required',
 
   rowCount_one: '1 row',
@@ -27,6 +27,9 @@ export const useStrings = defineStrings('peopleImport', {
   chooseAnother: 'Choose another file',
   problems_one: '1 row has a problem. Nobody is imported until it is fixed.',
   problems_other: '{{count, number}} rows have problems. Nobody is imported until they are fixed.',
+  missingLocations: 'Locations to add first',
+  addLocation: 'Add {{name}}',
+  addLocationHint: 'Time zone and holidays',
   nobodyNew: 'There is nobody new in this file.',
   newTeams_one: '1 new team',
   newTeams_other: '{{count, number}} new teams',

@@ -1,6 +1,7 @@
 import type { PeopleMove } from '@standup/contract/people';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { Button } from '../../ui/button.tsx';
@@ -18,6 +19,7 @@ export function BulkActions({ userIds, onDone }: { userIds: string[]; onDone: ()
   const { api } = useSession();
   const confirmChange = useConfirmChange();
   const { teamOptions, locationOptions } = useGroupOptions();
+  const isOnline = useOnline();
   const [sheet, setSheet] = useState<'shift' | 'team' | 'location' | null>(null);
   const closeSheet = () => setSheet(null);
   const count = userIds.length;
@@ -27,7 +29,11 @@ export function BulkActions({ userIds, onDone }: { userIds: string[]; onDone: ()
     await confirmChange(t('moved', { count }), change);
     onDone();
   });
-  const buttonProps = { small: true, disabled: count === 0 || move.busy, style: styles.button };
+  const buttonProps = {
+    small: true,
+    disabled: !isOnline || count === 0 || move.busy,
+    style: styles.button,
+  };
 
   return (
     <Row wrap>

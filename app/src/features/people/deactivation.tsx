@@ -1,6 +1,7 @@
 import { deactivationForm, type Person } from '@standup/contract/people';
 import { getDefaultLastDay } from '@standup/domain/employment';
 import { useState } from 'react';
+import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { useForm } from '../../data/use-form.ts';
@@ -60,10 +61,16 @@ function DeactivateSheet({ person, onClose }: { person: Person; onClose: () => v
 
 export function DeactivateButton({ person }: { person: Person }) {
   const t = usePeopleStrings();
+  const isOnline = useOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button kind="danger" label={t('deactivate')} onPress={() => setIsConfirming(true)} />
+      <Button
+        kind="danger"
+        label={t('deactivate')}
+        disabled={!isOnline}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && <DeactivateSheet person={person} onClose={() => setIsConfirming(false)} />}
     </>
   );
@@ -73,6 +80,7 @@ export function DeactivatedNotice({ person: { id, name } }: { person: Person }) 
   const t = usePeopleStrings();
   const { api } = useSession();
   const confirmChange = useConfirmChange();
+  const isOnline = useOnline();
   const reactivation = useAction(async () => {
     const change = await api.people.reactivate({ id });
     await confirmChange(t('reactivateDone', { name }), change);
@@ -83,6 +91,7 @@ export function DeactivatedNotice({ person: { id, name } }: { person: Person }) 
         small
         kind="primary"
         label={t('reactivate')}
+        disabled={!isOnline}
         busy={reactivation.busy}
         onPress={reactivation.run}
       />

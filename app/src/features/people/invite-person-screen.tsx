@@ -1,7 +1,8 @@
-import { inviteForm } from '@standup/contract/people';
+import { inviteForm, type Person } from '@standup/contract/people';
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import type { WeeklyShift } from '@standup/domain/shift';
 import { DEFAULT_WEEKLY_SHIFTS } from '@standup/domain/weekly-shifts';
+import { useState } from 'react';
 import { useSession } from '../../data/session.ts';
 import { useForm } from '../../data/use-form.ts';
 import { useNavigator, useParams } from '../../navigation/hooks.ts';
@@ -10,6 +11,7 @@ import { FormDialog } from '../../ui/form-sheet.tsx';
 import { Column } from '../../ui/stack.tsx';
 import { useConfirmChange } from '../admin/use-confirm-change.ts';
 import { useToday } from '../home/use-today.ts';
+import { SetupLinkSheet } from '../invitations/setup-link-sheet.tsx';
 import { WeeklyShiftsField } from '../shifts/weekly-shifts-field.tsx';
 import { PersonFormFields, type PersonValues } from './person-form-fields.tsx';
 import { usePeopleStrings } from './strings.ts';
@@ -27,6 +29,7 @@ export function InvitePersonScreen() {
   const confirmChange = useConfirmChange();
   const today = useToday().data?.localDate;
   const [{ team = null, location = null }] = useParams('InvitePerson');
+  const [unreachablePerson, setUnreachablePerson] = useState<Person | null>(null);
   const initial: InviteValues = {
     name: '',
     email: '',
@@ -42,11 +45,24 @@ export function InvitePersonScreen() {
     schema: inviteForm,
     initial,
     async onSubmit(invitee) {
-      const { name, isInvitationQueued } = await api.people.invite(invitee);
-      goBack();
-      await confirmChange(t(isInvitationQueued ? 'invited' : 'invitedWithoutMessage', { name }));
+      const { isInvitationQueued, ...person } = await api.people.invite(invitee);
+      if (isInvitationQueued) goBack();
+      else setUnreachablePerson(person);
+      await confirmChange(
+        t(isInvitationQueued ? 'invited' : 'invitedWithoutMessage', { name: person.name }),
+      );
     },
   });
+
+  if (unreachablePerson) {
+    return (
+      <SetupLinkSheet
+        userId={unreachablePerson.id}
+        name={unreachablePerson.name}
+        onClose={goBack}
+      />
+    );
+  }
 
   return (
     <FormDialog

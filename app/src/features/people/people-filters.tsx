@@ -19,6 +19,7 @@ const PRESETS = [
   { value: 'admins', label: 'admins', filter: { role: 'admin' } },
   { value: 'no-shift', label: 'noShift', filter: { missing: 'shift' } },
   { value: 'no-team', label: 'noTeam', filter: { missing: 'team' } },
+  { value: 'past-last-day', label: 'pastLastDay', filter: { status: 'past-last-day' } },
   { value: 'deactivated', label: 'deactivated', filter: { status: 'deactivated' } },
 ] as const;
 

@@ -15,6 +15,7 @@ import { SearchField } from '../../ui/text-field.tsx';
 import { CheckMark } from '../../ui/toggles.tsx';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 import { AddButton } from '../admin/add-button.tsx';
+import { OfflineNotice } from '../admin/offline-notice.tsx';
 import { BulkActions } from './bulk-actions.tsx';
 import { PeopleFilters, usePeopleFilter } from './people-filters.tsx';
 import { PersonRow } from './person-row.tsx';
@@ -34,17 +35,18 @@ export function PeopleList({ openPersonId, onOpen }: Props) {
   const query = usePeople(filter);
   // Null outside selection mode.
   const [checkedIds, setCheckedIds] = useState<string[] | null>(null);
+  const canSelect = filter.status !== 'deactivated';
   const loadedIds = query.data?.map(({ id }) => id) ?? [];
 
   function renderRow(person: PersonSummary) {
     const { id } = person;
-    if (!checkedIds) {
+    if (!checkedIds || !canSelect) {
       return (
         <PersonRow
           person={person}
           selected={id === openPersonId}
           onPress={() => onOpen(id)}
-          onLongPress={() => setCheckedIds([id])}
+          onLongPress={canSelect ? () => setCheckedIds([id]) : undefined}
         />
       );
     }
@@ -69,7 +71,7 @@ export function PeopleList({ openPersonId, onOpen }: Props) {
     title: t('title'),
     actions: (
       <>
-        {filter.status !== 'deactivated' && (
+        {canSelect && (
           <IconButton label={t('select')} icon={ListChecks} onPress={() => setCheckedIds([])} />
         )}
         <AddButton
@@ -101,17 +103,18 @@ export function PeopleList({ openPersonId, onOpen }: Props) {
 
   return (
     <Screen
-      {...(selectionProps ?? browseProps)}
+      {...(canSelect && selectionProps ? selectionProps : browseProps)}
       documentTitle={t('title')}
       scroll={false}
       toolbar={
         <>
           <SearchField label={t('searchPeople')} value={search} onChange={setSearch} />
           <PeopleFilters />
+          <OfflineNotice />
         </>
       }
     >
-      <Loaded query={query}>
+      <Loaded inset query={query}>
         {(people) => (
           <LongList
             // Remounting resets the scroll offset when the filter changes.

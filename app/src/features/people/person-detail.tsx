@@ -1,12 +1,10 @@
 import type { Person } from '@standup/contract/people';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Table2 from 'lucide-react-native/icons/table-2';
 import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';
 import { useScreenQuery } from '../../data/use-screen-query.ts';
 import { useNavigator } from '../../navigation/hooks.ts';
-import { Button } from '../../ui/button.tsx';
 import { RowGroup, Section } from '../../ui/card.tsx';
 import { formatDate } from '../../ui/dates.ts';
 import { Icon } from '../../ui/icon.tsx';
@@ -14,8 +12,10 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Notice } from '../../ui/states.tsx';
 import { DetailRow } from '../admin/detail-row.tsx';
-import { useAdminStrings } from '../admin/strings.ts';
+import { EditButton } from '../admin/edit-button.tsx';
+import { OfflineNotice } from '../admin/offline-notice.tsx';
 import { AccountAccess } from '../invitations/account-access.tsx';
+import { LockNotice } from '../invitations/lock-notice.tsx';
 import { formatZoneName } from '../organisation/time-zone-field.tsx';
 import { PersonShifts } from '../shifts/person-shifts.tsx';
 import { DeactivateButton, DeactivatedNotice } from './deactivation.tsx';
@@ -49,12 +49,17 @@ function PersonSections({ person }: { person: Person }) {
   const t = usePeopleStrings();
   const navigation = useNavigator();
   const { id, name, active, lastDay, today } = person;
+  const isPastLastDay = lastDay !== null && lastDay < today;
   return (
     <>
+      <OfflineNotice />
       {!active && <DeactivatedNotice person={person} />}
-      {active && lastDay !== null && lastDay < today && (
-        <Notice tone="warning" message={t('pastLastDay')} />
+      {active && isPastLastDay && (
+        <Notice tone="warning" message={t('pastLastDayWarning')}>
+          <DeactivateButton person={person} />
+        </Notice>
       )}
+      {active && <LockNotice userId={id} name={name} />}
       <DetailsSection person={person} />
       {active && <PersonShifts person={person} />}
       {active && <AccountAccess userId={id} name={name} />}
@@ -72,24 +77,21 @@ function PersonSections({ person }: { person: Person }) {
           onPress={() => navigation.push('Audit', { subject: id })}
         />
       </RowGroup>
-      {active && <DeactivateButton person={person} />}
+      {active && !isPastLastDay && <DeactivateButton person={person} />}
     </>
   );
 }
 
 export function PersonDetail({ id }: { id: string }) {
   const t = usePeopleStrings();
-  const adminText = useAdminStrings();
   const navigation = useNavigator();
   const query = useScreenQuery(useSession().queries.people.get.queryOptions({ input: { id } }));
   const openEditor = () => navigation.navigate('EditPerson', { id });
   return (
     <Screen
       title={query.data?.name ?? t('person')}
-      subtitle={query.data && t(query.data.role)}
-      actions={
-        query.data && <Button small icon={PenLine} label={adminText('edit')} onPress={openEditor} />
-      }
+      subtitle={query.data && t(query.data.active ? query.data.role : 'deactivated')}
+      actions={query.data && <EditButton onPress={openEditor} />}
       onRefresh={query.refetch}
     >
       <Loaded query={query}>{(person) => <PersonSections person={person} />}</Loaded>

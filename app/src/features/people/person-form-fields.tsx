@@ -29,6 +29,9 @@ export function PersonFormFields({ form, person }: Props) {
     if (role === 'member' && ledTeamNames.length > 0) {
       return t('stopsLeading', { teams: ledTeamNames.join(', ') });
     }
+    if (ledTeamNames.length > 0 && teamId !== (person?.team?.id ?? null)) {
+      return t('keepsLeading', { teams: ledTeamNames.join(', ') });
+    }
     if (role === 'lead' && ledTeamNames.length === 0 && team?.lead) {
       return t('replacesLead', { lead: team.lead.name, team: team.name });
     }

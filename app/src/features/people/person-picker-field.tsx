@@ -27,6 +27,8 @@ interface Props extends FieldProps {
   placeholder?: string;
   /** Limits the choice to one team's members. */
   teamId?: string;
+  /** Lists this team's members until something is searched for. */
+  suggestedTeamId?: string;
   onChange: (person: PickedPerson) => void;
   /** Adds a button that clears the value, labelled with `placeholder`. */
   onClear?: () => void;
@@ -37,6 +39,7 @@ export function PersonPickerSheet({
   value,
   placeholder,
   teamId,
+  suggestedTeamId,
   onChange,
   onClear,
   onClose,
@@ -44,7 +47,9 @@ export function PersonPickerSheet({
   const t = usePeopleStrings();
   const ui = useUiStrings();
   const [search, setSearch] = useState('');
-  const query = usePeople({ search: useDebouncedValue(search.trim()), teamId });
+  const searchText = useDebouncedValue(search.trim());
+  const defaultTeamId = searchText === '' ? suggestedTeamId : undefined;
+  const query = usePeople({ search: searchText, teamId: teamId ?? defaultTeamId });
 
   function handleSelect(person: PickedPerson | null) {
     onClose();
@@ -58,7 +63,12 @@ export function PersonPickerSheet({
       title={label}
       onClose={onClose}
       header={
-        <SearchField autoFocus label={t('searchPeople')} value={search} onChange={setSearch} />
+        <SearchField
+          autoFocus
+          label={t(suggestedTeamId ? 'searchEveryone' : 'searchPeople')}
+          value={search}
+          onChange={setSearch}
+        />
       }
       footer={
         onClear &&

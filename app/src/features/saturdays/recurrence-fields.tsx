@@ -44,7 +44,7 @@ export function RecurrenceFields({ value, today, onChange }: Props) {
       />
       {mode === 'monthly' && (
         <Field label={t('ordinals')}>
-          <Row wrap role="group" aria-label={t('ordinals')} style={styles.ordinals}>
+          <Row wrap gap={4} role="group" aria-label={t('ordinals')} style={styles.ordinals}>
             {SATURDAY_ORDINALS.map((ordinal) => (
               <Chip
                 key={ordinal}

@@ -5,14 +5,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { useNavigator, useParams } from '../../navigation/hooks.ts';
-import { Badge } from '../../ui/badge.tsx';
-import { Button } from '../../ui/button.tsx';
 import { formatShift } from '../../ui/dates.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 import { LongList } from '../../ui/long-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
 import { EmptyState } from '../../ui/states.tsx';
+import { AddButton } from '../admin/add-button.tsx';
+import { OfflineNotice } from '../admin/offline-notice.tsx';
 import { DateTile } from '../calendar/date-tile.tsx';
 import { RemoveSaturdaySheet } from './remove-saturday-sheet.tsx';
 import { useStrings } from './strings.ts';
@@ -28,12 +28,16 @@ function SaturdayRow({ saturday, isPast, onPress }: SaturdayRowProps) {
   const t = useStrings();
   const { date, team, location, shift } = saturday;
   const audience = team ?? location;
+  const details = [
+    getYear(date),
+    shift ? formatShift(shift) : t('usualHours'),
+    audience && t(team ? 'team' : 'location'),
+  ];
   return (
     <ListRow
       title={audience?.name ?? t('everyone')}
-      subtitle={`${getYear(date)} · ${shift ? formatShift(shift) : t('usualHours')}`}
+      subtitle={details.filter(Boolean).join(' · ')}
       leading={<DateTile date={date} isMuted={isPast} />}
-      trailing={audience && <Badge label={t(team ? 'team' : 'location')} />}
       chevron={!isPast}
       onPress={isPast ? undefined : onPress}
     />
@@ -46,29 +50,26 @@ export function SaturdaysScreen() {
   const [{ period = 'upcoming' }, setParams] = useParams('Saturdays');
   const [selected, setSelected] = useState<WorkingSaturday | null>(null);
   const query = useSaturdays(period);
+  const hasRows = !!query.data?.length;
 
   const addButton = (
-    <Button
-      small
-      kind="primary"
-      icon={Plus}
-      label={t('addShort')}
-      aria-label={t('add')}
-      onPress={() => navigator.navigate('AddSaturdays')}
-    />
+    <AddButton icon={Plus} label={t('add')} onPress={() => navigator.navigate('AddSaturdays')} />
   );
   const toolbar = (
-    <Segmented
-      label={t('period')}
-      options={SATURDAY_PERIODS.map((value) => ({ value, label: t(value) }))}
-      value={period}
-      onChange={(value) => setParams({ period: value })}
-    />
+    <>
+      <Segmented
+        label={t('period')}
+        options={SATURDAY_PERIODS.map((value) => ({ value, label: t(value) }))}
+        value={period}
+        onChange={(value) => setParams({ period: value })}
+      />
+      <OfflineNotice />
+    </>
   );
 
   return (
-    <Screen title={t('title')} actions={addButton} toolbar={toolbar} scroll={!query.data?.length}>
-      <Loaded query={query}>
+    <Screen title={t('title')} actions={addButton} toolbar={toolbar} scroll={!hasRows}>
+      <Loaded inset={hasRows} query={query}>
         {(items) =>
           items.length === 0 ? (
             <EmptyState icon={CalendarPlus} message={t(`${period}Empty`)} />

@@ -13,7 +13,6 @@ export const useStrings = defineStrings('saturdays', {
   usualHours: 'Usual hours',
 
   add: 'Add working Saturdays',
-  addShort: 'Add',
   repeat: 'Repeat',
   once: 'One date',
   monthly: 'Monthly',

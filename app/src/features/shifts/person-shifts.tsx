@@ -2,6 +2,7 @@ import type { Person } from '@standup/contract/people';
 import { groupShifts } from '@standup/domain/weekly-shifts';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
+import { useOnline } from '../../data/reachability.ts';
 import { Button } from '../../ui/button.tsx';
 import { RowGroup, Section } from '../../ui/card.tsx';
 import { formatShift } from '../../ui/dates.ts';
@@ -14,6 +15,7 @@ import { formatWeekdayRange } from './weekdays.ts';
 
 export function PersonShifts({ person: { id, name, shifts } }: { person: Person }) {
   const t = useShiftStrings();
+  const isOnline = useOnline();
   const [isEditing, setIsEditing] = useState(false);
   const openEditor = () => setIsEditing(true);
 
@@ -21,7 +23,13 @@ export function PersonShifts({ person: { id, name, shifts } }: { person: Person 
     <Section title={t('weeklyShift')}>
       {shifts.length === 0 ? (
         <Notice tone="warning" icon={TriangleAlert} message={t('noShift')}>
-          <Button small ground="surface" label={t('setShift')} onPress={openEditor} />
+          <Button
+            small
+            ground="surface"
+            label={t('setShift')}
+            disabled={!isOnline}
+            onPress={openEditor}
+          />
         </Notice>
       ) : (
         <RowGroup>
@@ -32,7 +40,12 @@ export function PersonShifts({ person: { id, name, shifts } }: { person: Person 
               value={formatShift(range)}
             />
           ))}
-          <ListRow title={t('change')} titleColor="accent" onPress={openEditor} />
+          <ListRow
+            title={t('change')}
+            titleColor="accent"
+            disabled={!isOnline}
+            onPress={openEditor}
+          />
         </RowGroup>
       )}
       {isEditing && (

@@ -137,6 +137,7 @@ const styles = StyleSheet.create({
   weekday: {
     flexGrow: 1,
     minWidth: 44,
+    paddingHorizontal: 6,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,4 +1,5 @@
 import { passwordForm } from '@standup/contract/sign-in';
+import { useRef } from 'react';
 import { useAccounts } from '../../data/accounts.ts';
 import { useForm } from '../../data/use-form.ts';
 import { useDevice } from '../../device/device.ts';
@@ -6,6 +7,7 @@ import { Button } from '../../ui/button.tsx';
 import { FormFooter } from '../../ui/form-sheet.tsx';
 import { Column } from '../../ui/stack.tsx';
 import { Notice } from '../../ui/states.tsx';
+import type { Focusable } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TOUCH_TARGET } from '../../ui/tokens.ts';
 import { Entrance } from './entrance.tsx';
@@ -35,15 +37,33 @@ export function PasswordStep({ initialIdentifier, canSendCodes, onResult, onUseC
       accounts.api.signIn.password({ ...values, ...accounts.delivery }).then(onResult),
     explain: useSignInErrorMessage(),
   });
-  const { identifier } = form.values;
+  const { identifier, password } = form.values;
+  const passwordField = form.textField('password');
+  const passwordInput = useRef<Focusable>(null);
+
+  function setPasswordInput(input: Focusable | null) {
+    passwordInput.current = input;
+    passwordField.ref(input);
+  }
+
+  function handleIdentifierSubmit() {
+    if (password === '') passwordInput.current?.focus();
+    else form.submit();
+  }
 
   return (
     <Entrance title={t('title')} lead={t('lead')}>
       {ended && <Notice tone="warning" message={t(ended)} />}
-      <IdentifierField {...form.textField('identifier')} onSubmitEditing={form.submit} />
+      <IdentifierField
+        {...form.textField('identifier')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={handleIdentifierSubmit}
+      />
       <PasswordField
         label={t('password')}
-        {...form.textField('password')}
+        {...passwordField}
+        ref={setPasswordInput}
         onSubmitEditing={form.submit}
       />
       <Column gap={8}>

@@ -1,4 +1,5 @@
 import { type Team, teamForm } from '@standup/contract/teams';
+import { getChangedFields } from '@standup/domain/changed-fields';
 import { useState } from 'react';
 import { useSession } from '../../data/session.ts';
 import { useForm } from '../../data/use-form.ts';
@@ -14,11 +15,13 @@ export function TeamSheet({ team, onClose }: { team?: Team; onClose: () => void 
   const { api } = useSession();
   const confirmChange = useConfirmChange();
   const [lead, setLead] = useState(team?.lead ?? null);
+  const [initialFields] = useState({ name: team?.name ?? '', leadId: team?.lead?.id ?? null });
   const form = useForm({
     schema: teamForm,
-    initial: { name: team?.name ?? '', leadId: lead?.id ?? null },
+    initial: initialFields,
     async onSubmit(fields) {
-      await (team ? api.teams.update({ id: team.id, ...fields }) : api.teams.create(fields));
+      if (team) await api.teams.update({ id: team.id, ...getChangedFields(initialFields, fields) });
+      else await api.teams.create(fields);
       onClose();
       await confirmChange(team ? t('saved') : t('created', { name: fields.name }));
     },
@@ -47,6 +50,7 @@ export function TeamSheet({ team, onClose }: { team?: Team; onClose: () => void 
         hint={t('leadHint')}
         placeholder={t('noLead')}
         error={form.field('leadId').error}
+        suggestedTeamId={team?.memberCount ? team.id : undefined}
         value={lead}
         onChange={handleLeadChange}
         onClear={() => handleLeadChange(null)}

@@ -1,0 +1,10 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useOnline } from '../../data/reachability.ts';
+import { Notice } from '../../ui/states.tsx';
+import { useAdminStrings } from './strings.ts';
+
+/** Admin writes are never queued, unlike those that the offline banner refers to. */
+export function OfflineNotice() {
+  const t = useAdminStrings();
+  return useOnline() ? null : <Notice icon={CloudOff} message={t('offline')} />;
+}
