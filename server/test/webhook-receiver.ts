@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 
 export const WEBHOOK_SECRET = 'T000/B000/s3cr3t';
@@ -16,12 +17,12 @@ export async function startWebhookReceiver() {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  const host = `127.0.0.1:${server.address().port}`;
+  const host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
   const receiver = {
     host,
     url: `http://${host}/services/${WEBHOOK_SECRET}`,
     texts: [] as string[],
-    respond: (response) => void response.end('ok'),
+    respond: (response: ServerResponse) => void response.end('ok'),
     async stop() {
       server.closeAllConnections();
       await once(server.close(), 'close');
