@@ -1,5 +1,6 @@
 import type { Posting } from '@standup/contract/updates';
 import type { CalendarDate } from '@standup/domain/calendar-date';
+import { StyleSheet } from 'react-native';
 import { formatDate } from '../../ui/dates.ts';
 import { Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -18,7 +19,7 @@ export function PostingLine({
   if (!time) return null;
   const syncedDay = synced && synced.date !== workDate ? `${formatDate(synced.date)} ` : '';
   return (
-    <Row wrap>
+    <Row wrap style={styles.line}>
       {timing && <StatusBadge status={timing} />}
       <Text preset="secondary" color="textMuted" tabular>
         {synced
@@ -28,3 +29,5 @@ export function PostingLine({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ line: { maxWidth: '100%', rowGap: 2 } });

@@ -2,8 +2,10 @@ import { Card } from '../../ui/card.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import type { ColorName } from '../../ui/tokens.ts';
+import { useTextScale } from '../../ui/use-text-scale';
 
-const MIN_CELL_WIDTH = 64;
+const MIN_CELL_WIDTH = 52;
+const CELL_GAP = 12;
 
 export interface Stat {
   label: string;
@@ -11,9 +13,9 @@ export interface Stat {
   color?: ColorName;
 }
 
-function StatCell({ label, value, color }: Stat) {
+function StatCell({ label, value, color, minWidth }: Stat & { minWidth: number }) {
   return (
-    <Column accessible role="group" aria-label={`${label}: ${value}`} grow>
+    <Column accessible role="group" aria-label={`${label}: ${value}`} grow style={{ minWidth }}>
       <Text preset="heading" color={value === 0 ? 'textFaint' : color} tabular>
         {value}
       </Text>
@@ -26,18 +28,24 @@ function StatCell({ label, value, color }: Stat) {
 
 /** Each group is one row on a phone. Groups share a row where it is wide enough. */
 export function StatGrid({ groups }: { groups: Stat[][] }) {
+  const minCellWidth = MIN_CELL_WIDTH * useTextScale();
   return (
     <Card>
       <Row wrap gap={16} align="flex-start">
         {groups.map((stats, index) => (
           <Row
             key={index}
-            gap={12}
+            wrap
+            gap={CELL_GAP}
             align="flex-start"
-            style={{ flexGrow: 1, flexBasis: stats.length * MIN_CELL_WIDTH }}
+            style={{
+              flexGrow: 1,
+              flexShrink: 1,
+              flexBasis: stats.length * (minCellWidth + CELL_GAP),
+            }}
           >
             {stats.map((stat) => (
-              <StatCell key={stat.label} {...stat} />
+              <StatCell key={stat.label} {...stat} minWidth={minCellWidth} />
             ))}
           </Row>
         ))}

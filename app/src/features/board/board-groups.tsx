@@ -1,6 +1,5 @@
 import type { Board } from '@standup/contract/board';
 import { BOARD_GROUPS, type BoardGroup } from '@standup/domain/board-group';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Users from 'lucide-react-native/icons/users';
 import { useNavigator } from '../../navigation/hooks.ts';
@@ -10,6 +9,7 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Column } from '../../ui/stack.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { tones } from '../../ui/tokens.ts';
+import { DeviceTimesLink } from '../corrections/device-times-link.tsx';
 import { NudgeAllButton, NudgeButton } from '../nudges/nudge-buttons.tsx';
 import { type Nudges, useNudges } from '../nudges/use-nudges.ts';
 import { BoardProgress, GROUP_LOOKS } from './board-progress.tsx';
@@ -23,16 +23,13 @@ interface Props {
   onOpen: (updateId: string) => void;
 }
 
-function BoardLinks({ board }: { board: Board }) {
+function FeedLink({ board }: { board: Board }) {
   const t = useStrings();
   const navigation = useNavigator();
   const items = listReadingItems(board);
   if (items.length === 0) return null;
 
   const unreadCount = items.filter(({ isUnread }) => isUnread).length;
-  const hasDeviceTimeInDoubt = BOARD_GROUPS.some((group) =>
-    board[group].some(({ deviceTimeInDoubt }) => deviceTimeInDoubt),
-  );
   const date = board.date === board.today ? undefined : board.date;
   return (
     <RowGroup>
@@ -43,14 +40,6 @@ function BoardLinks({ board }: { board: Board }) {
         chevron
         onPress={() => navigation.navigate('Feed', { team: board.team.id, date })}
       />
-      {hasDeviceTimeInDoubt && (
-        <ListRow
-          title={t('reviewDeviceTimes')}
-          leading={<IconTile glyph={CloudUpload} tone="warning" />}
-          chevron
-          onPress={() => navigation.navigate('DeviceTimes')}
-        />
-      )}
     </RowGroup>
   );
 }
@@ -99,14 +88,15 @@ export function BoardGroups({ board, ...rowProps }: Props) {
         <>
           <Column gap={16}>
             <BoardProgress board={board} />
-            <BoardLinks board={board} />
+            <FeedLink board={board} />
+            <DeviceTimesLink />
           </Column>
           {BOARD_GROUPS.map((group) => (
             <GroupSection key={group} board={board} group={group} nudges={nudges} {...rowProps} />
           ))}
         </>
       ) : (
-        <EmptyState icon={Users} message={t('nobody')} />
+        <EmptyState icon={Users} message={t(board.date < board.today ? 'nobody' : 'noMembers')} />
       )}
       {board.lead && (
         <Section title={t('lead')}>

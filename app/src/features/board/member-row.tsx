@@ -3,7 +3,9 @@ import type { CalendarDate } from '@standup/domain/calendar-date';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useNow } from '../../data/use-now.ts';
+import { useNavigator } from '../../navigation/hooks.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Badge, UnreadDot } from '../../ui/badge.tsx';
 import { formatDate } from '../../ui/dates.ts';
@@ -11,6 +13,7 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAttendanceStrings } from '../attendance/strings.ts';
+import { getDayParams } from '../timesheets/day-params.ts';
 import { useStrings } from './strings.ts';
 
 function useSummary({
@@ -22,12 +25,12 @@ function useSummary({
   deadlineTime,
 }: BoardRow): string {
   const t = useStrings();
-  const words = useAttendanceStrings();
+  const attendance = useAttendanceStrings();
   const now = useNow();
   if (update) return update.firstLine;
   if (status === 'present') return t('markedPresent');
-  if (status === 'leave') return words(leave?.kind ?? 'leave');
-  if (status === 'holiday') return holidayName ?? words('holiday');
+  if (status === 'leave') return attendance(leave?.kind ?? 'leave');
+  if (status === 'holiday') return holidayName ?? attendance('holiday');
   if (status === 'off' || !deadline) return t('dayOff');
   return t(now > Date.parse(deadline) ? 'pastDue' : 'due', { time: deadlineTime });
 }
@@ -42,10 +45,12 @@ interface Props {
   action?: ReactNode;
 }
 
+/** Opens the member's update, or without one their day, where a lead can enter leave or correct it. */
 export function MemberRow({ row, boardDate, isLead, selected, onOpen, action }: Props) {
   const t = useStrings();
+  const navigation = useNavigator();
   const summary = useSummary(row);
-  const { name, update, postedTime, synced, workDate } = row;
+  const { userId, name, update, postedTime, synced, workDate } = row;
   const readState = isLead ? undefined : update?.readState;
 
   const badges = [
@@ -83,21 +88,32 @@ export function MemberRow({ row, boardDate, isLead, selected, onOpen, action }: 
     </Column>
   );
 
+  function handlePress() {
+    if (update) onOpen(update.id);
+    else navigation.push('PersonTimesheet', getDayParams(userId, workDate));
+  }
+
   return (
-    <ListRow
-      oneLine
-      title={name}
-      subtitle={summary}
-      leading={<Avatar name={name} />}
-      trailing={trailing || action}
-      selected={update?.id === selected}
-      onPress={update ? () => onOpen(update.id) : undefined}
-    >
-      {badges.length > 0 && (
-        <Row wrap gap={4} style={{ paddingTop: 4 }}>
-          {badges}
-        </Row>
-      )}
-    </ListRow>
+    <Row gap={0}>
+      <ListRow
+        oneLine={update !== null}
+        title={name}
+        subtitle={summary}
+        leading={<Avatar name={name} />}
+        trailing={trailing}
+        selected={update !== null && update.id === selected}
+        onPress={handlePress}
+        style={styles.summary}
+      >
+        {badges.length > 0 && (
+          <Row wrap gap={4} style={{ paddingTop: 4 }}>
+            {badges}
+          </Row>
+        )}
+      </ListRow>
+      {postedTime === null && action}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ summary: { flex: 1 } });

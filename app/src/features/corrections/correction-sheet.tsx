@@ -8,6 +8,7 @@ import { getScheduledHours } from '@standup/domain/attendance-totals';
 import * as v from 'valibot';
 import { useSession } from '../../data/session.ts';
 import { useForm } from '../../data/use-form.ts';
+import { useIdempotentWrite } from '../../data/use-idempotent-write.ts';
 import { formatDate } from '../../ui/dates.ts';
 import { Field } from '../../ui/field.tsx';
 import { FormSheet } from '../../ui/form-sheet.tsx';
@@ -38,6 +39,9 @@ export function CorrectionSheet({ day, onClose }: { day: DayDetail; onClose: () 
   const { api } = useSession();
   const toast = useToast();
   const refreshAttendance = useRefreshAttendance();
+  const correctDay = useIdempotentWrite((correction: NewCorrection, writeId) =>
+    api.corrections.correctDay({ ...correction, writeId }),
+  );
   const form = useForm({
     schema,
     initial: {
@@ -48,7 +52,7 @@ export function CorrectionSheet({ day, onClose }: { day: DayDetail; onClose: () 
       reason: '',
     },
     async onSubmit(correction) {
-      await api.corrections.correctDay(correction);
+      await correctDay(correction);
       await refreshAttendance();
       onClose();
       toast({ message: t('correctionSaved') });

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
-import { POLLED, useScreenQuery } from '../../data/use-screen-query.ts';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Button } from '../../ui/button.tsx';
@@ -22,6 +21,7 @@ import { OfflineNotice } from '../attendance/offline-notice.tsx';
 import { getDayParams } from '../timesheets/day-params.ts';
 import { useStrings } from './strings.ts';
 import { useAcceptAction } from './use-accept-action.ts';
+import { useDeviceTimes } from './use-device-times.ts';
 
 function DeviceTimeRow({ person, date, postedTime, received }: DeviceTime) {
   const t = useStrings();
@@ -96,10 +96,7 @@ function AcceptAllButton({ list }: { list: DeviceTimeList }) {
 
 export function DeviceTimesScreen() {
   const t = useStrings();
-  const query = useScreenQuery({
-    ...useSession().queries.corrections.listDeviceTimes.queryOptions(),
-    ...POLLED,
-  });
+  const query = useDeviceTimes();
   return (
     <Screen
       title={t('deviceTimes')}

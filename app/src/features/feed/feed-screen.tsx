@@ -82,7 +82,7 @@ export function FeedScreen() {
       footer={hasKeyboard && <FeedShortcutHints isLead={isLead} />}
       scroll={false}
     >
-      <Loaded query={query}>
+      <Loaded query={query} inset>
         {(feed) => (
           <FeedList
             key={`${teamId}/${feed.date}/${isUnreadOnly}`}

@@ -18,6 +18,7 @@ import { Card, RowGroup, Section } from '../../ui/card.tsx';
 import { formatRange } from '../../ui/dates.ts';
 import { IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
+import { Row } from '../../ui/stack.tsx';
 import { RowBones } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { type AttendanceScope, ORGANISATION_SCOPE, OWN_SCOPE } from '../attendance/scope.ts';
@@ -62,19 +63,14 @@ function LeaveRow({ entry, scope, period, today, onCancel }: Props & { entry: Le
     enteredBy.id !== person.id && t('enteredBy', { name: enteredBy.name }),
   ].filter(Boolean);
 
-  const trailing = (
-    <>
-      {isWithin(entry, today) && <Badge tone="accent" label={t('today')} />}
-      {entry.cancellableFrom !== null && (
-        <IconButton
-          icon={X}
-          label={t('cancelEntry', { name: person.name, dates })}
-          disabled={!online}
-          onPress={() => onCancel(entry)}
-          style={styles.cancel}
-        />
-      )}
-    </>
+  const trailing = entry.cancellableFrom !== null && (
+    <IconButton
+      icon={X}
+      label={t('cancelEntry', { name: person.name, dates })}
+      disabled={!online}
+      onPress={() => onCancel(entry)}
+      style={styles.cancel}
+    />
   );
 
   return (
@@ -97,6 +93,11 @@ function LeaveRow({ entry, scope, period, today, onCancel }: Props & { entry: Le
         <Text preset="caption" color="textFaint">
           {notes.join(' · ')}
         </Text>
+      )}
+      {isWithin(entry, today) && (
+        <Row style={styles.today}>
+          <Badge tone="accent" label={t('today')} />
+        </Row>
       )}
     </ListRow>
   );
@@ -137,4 +138,4 @@ export function LeaveSection(props: Props) {
   );
 }
 
-const styles = StyleSheet.create({ cancel: { marginHorizontal: -8 } });
+const styles = StyleSheet.create({ cancel: { marginHorizontal: -8 }, today: { paddingTop: 4 } });

@@ -1,4 +1,4 @@
-import { leaveForm } from '@standup/contract/leave';
+import { leaveForm, type NewLeave } from '@standup/contract/leave';
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import {
   LEAVE_KINDS,
@@ -8,6 +8,7 @@ import {
 } from '@standup/domain/vocabulary';
 import { useSession } from '../../data/session.ts';
 import { useForm } from '../../data/use-form.ts';
+import { useIdempotentWrite } from '../../data/use-idempotent-write.ts';
 import { useMe } from '../../data/use-me.ts';
 import { isAdmin } from '../../navigation/feature.ts';
 import { DateField } from '../../ui/date-pickers.tsx';
@@ -35,6 +36,7 @@ export function LeaveSheet({ person, teamId, date, today, onClose }: Props) {
   const { api } = useSession();
   const toast = useToast();
   const refreshAttendance = useRefreshAttendance();
+  const enterLeave = useIdempotentWrite((leave: NewLeave, id) => api.leave.enter({ ...leave, id }));
   const form = useForm({
     schema: leaveForm,
     initial: {
@@ -46,7 +48,7 @@ export function LeaveSheet({ person, teamId, date, today, onClose }: Props) {
       to: date,
     },
     async onSubmit(leave) {
-      await api.leave.enter(leave);
+      await enterLeave(leave);
       await refreshAttendance();
       onClose();
       toast({ message: t('saved') });

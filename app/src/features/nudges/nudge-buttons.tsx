@@ -10,7 +10,7 @@ export function NudgeButton({ row, nudges }: { row: BoardRow; nudges: Nudges }) 
   const t = useStrings();
   if (nudges.isNudged(row)) {
     return (
-      <Text preset="caption" color="textFaint">
+      <Text preset="caption" color="textFaint" style={styles.nudged}>
         {t('nudged')}
       </Text>
     );
@@ -46,8 +46,9 @@ export function NudgeAllButton({ rows, nudges }: { rows: BoardRow[]; nudges: Nud
   );
 }
 
-// Negative margins keep the layout from shifting when a button appears or disappears.
 const styles = StyleSheet.create({
-  rowButton: { marginVertical: -4, marginRight: -12 },
+  nudged: { marginRight: 16 },
+  rowButton: { marginLeft: -16, marginRight: 4 },
+  // Keeps the layout from shifting when the button appears or disappears.
   headerButton: { marginVertical: -15 },
 });

@@ -52,7 +52,7 @@ function SearchResults({ selectedId, onSelect, onClear }: ResultsProps) {
   );
 
   return (
-    <Loaded query={query}>
+    <Loaded query={query} inset>
       {({ pages }) => {
         const results = pages.flatMap(({ items }) => items);
         if (results.length === 0) return emptyState;

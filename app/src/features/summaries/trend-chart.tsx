@@ -9,9 +9,12 @@ import { Tappable } from '../../ui/tappable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useColors } from '../../ui/theme.ts';
 import { radius } from '../../ui/tokens.ts';
+import { useTextScale } from '../../ui/use-text-scale';
 import { useStrings } from './strings.ts';
 
 const MAX_BAR_HEIGHT = 96;
+/** With large text, the weeks wrap onto a second row. */
+const MIN_WEEK_WIDTH = 33;
 
 /** From the bottom of a bar to its top. */
 const SEGMENTS = [
@@ -31,15 +34,16 @@ function WeekBar({ counts, heightPerPost, selected, onPress }: BarProps) {
   const t = useStrings();
   const colors = useColors();
   const date = formatDate(counts.week, 'dayMonth');
+  const minWidth = MIN_WEEK_WIDTH * useTextScale();
   const percentage = getOnTimePercentage(counts);
   return (
     <Tappable
       aria-label={t('trendWeek', { ...counts, date })}
       aria-current={selected}
       onPress={onPress}
-      style={styles.week}
+      style={[styles.week, { minWidth }]}
     >
-      <Text preset="caption" color={selected ? 'text' : 'textFaint'} maxFontSizeMultiplier={1.1}>
+      <Text preset="caption" color={selected ? 'text' : 'textFaint'}>
         {percentage === null ? '–' : t('percentage', { percentage })}
       </Text>
       <Column gap={2} style={styles.bar}>
@@ -57,7 +61,6 @@ function WeekBar({ counts, heightPerPost, selected, onPress }: BarProps) {
         preset="caption"
         color={selected ? 'accent' : 'textFaint'}
         weight={selected ? 'strong' : undefined}
-        maxFontSizeMultiplier={1.4}
         center
       >
         {date.replace(' ', '\n')}
@@ -76,7 +79,7 @@ export function TrendChart({
   const heightPerPost = MAX_BAR_HEIGHT / Math.max(1, ...trend.map(countExpectedPosts));
   return (
     <RowGroup>
-      <Row gap={0} padding={8} align="stretch">
+      <Row wrap gap={0} padding={8} align="stretch">
         {trend.map((counts, index) => (
           <WeekBar
             key={counts.week}

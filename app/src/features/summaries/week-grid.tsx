@@ -9,12 +9,19 @@ import { Column, Row } from '../../ui/stack.tsx';
 import { Tappable } from '../../ui/tappable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { radius, TOUCH_TARGET } from '../../ui/tokens.ts';
-import { useLayout } from '../../ui/use-layout.ts';
 import { useAttendanceStrings } from '../attendance/strings.ts';
+import { useTableLayout } from '../attendance/use-table-layout.ts';
 import { StatusCell, StatusLegend } from './status-cell.tsx';
 import { useStrings } from './strings.ts';
 
 const TOTAL_KEYS = ['hours', 'xp', 'focusDone', 'focusCarried'] as const;
+
+/** Where a name and the days do not fit side by side, the days wrap below it. */
+const MIN_NAME_WIDTH = 72;
+const TOTAL_COLUMN_WIDTH = 56;
+
+/** The window width that seven short weekday names need. */
+const WEEKDAY_NAMES_WIDTH = 280;
 
 interface WeekProps {
   week: CalendarDate;
@@ -55,6 +62,7 @@ export function PersonWeek({
   onOpenDay,
 }: WeekProps & { person: SummaryPerson; onOpenDay: (date: CalendarDate) => void }) {
   const attendance = useAttendanceStrings();
+  const isCompact = !useTableLayout(WEEKDAY_NAMES_WIDTH).hasAllColumns;
   return (
     <RowGroup>
       <Row gap={0} padding={8}>
@@ -70,7 +78,7 @@ export function PersonWeek({
               onPress={() => onOpenDay(date)}
               style={styles.day}
             >
-              <DateHeading date={date} today={today} />
+              <DateHeading date={date} today={today} compact={isCompact} />
               <StatusCell day={day} height={36} />
             </Tappable>
           );
@@ -91,7 +99,7 @@ function MemberRow({
   onPress: () => void;
 }) {
   const attendance = useAttendanceStrings();
-  const { wide } = useLayout();
+  const { textScale, hasAllColumns } = useTableLayout();
   const dayLabels = person.days.map(
     (day) => `${formatDate(day.date, 'weekdayShort')} ${attendance(getDisplayStatus(day))}`,
   );
@@ -101,9 +109,9 @@ function MemberRow({
       onPress={onPress}
       style={styles.row}
     >
-      <Row style={styles.name}>
-        {wide && <Avatar name={person.name} size={28} />}
-        <Text preset={wide ? 'secondary' : 'label'} weight="medium" numberOfLines={2} grow>
+      <Row style={[styles.name, { minWidth: MIN_NAME_WIDTH * textScale }]}>
+        {hasAllColumns && <Avatar name={person.name} size={28} />}
+        <Text preset={hasAllColumns ? 'secondary' : 'label'} weight="medium" numberOfLines={2} grow>
           {person.name}
         </Text>
       </Row>
@@ -114,9 +122,14 @@ function MemberRow({
           </Column>
         ))}
       </Row>
-      {wide &&
+      {hasAllColumns &&
         TOTAL_KEYS.map((key) => (
-          <Text key={key} preset="secondary" tabular style={styles.total}>
+          <Text
+            key={key}
+            preset="secondary"
+            tabular
+            style={[styles.total, { width: TOTAL_COLUMN_WIDTH * textScale }]}
+          >
             {person.totals[key]}
           </Text>
         ))}
@@ -132,22 +145,27 @@ export function TeamGrid({
   onOpenPerson,
 }: WeekProps & { people: SummaryPerson[]; onOpenPerson: (userId: string) => void }) {
   const t = useStrings();
-  const { wide } = useLayout();
+  const { textScale, hasAllColumns } = useTableLayout();
   const dates = datesIn(weekOf(week));
   return (
     <RowGroup>
       <View aria-hidden style={styles.row}>
-        <View style={styles.name} />
+        <View style={[styles.name, { minWidth: MIN_NAME_WIDTH * textScale }]} />
         <Row gap={4} style={styles.days}>
           {dates.map((date) => (
             <Column key={date} grow>
-              <DateHeading date={date} today={today} compact={!wide} />
+              <DateHeading date={date} today={today} compact={!hasAllColumns} />
             </Column>
           ))}
         </Row>
-        {wide &&
+        {hasAllColumns &&
           TOTAL_KEYS.map((key) => (
-            <Text key={key} preset="caption" color="textMuted" style={styles.total}>
+            <Text
+              key={key}
+              preset="caption"
+              color="textMuted"
+              style={[styles.total, { width: TOTAL_COLUMN_WIDTH * textScale }]}
+            >
               {t(key)}
             </Text>
           ))}
@@ -168,14 +186,16 @@ export function TeamGrid({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 8,
+    alignContent: 'center',
+    columnGap: 8,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 12,
     paddingVertical: 4,
   },
   name: { flex: 1 },
-  days: { flex: 2.2 },
-  total: { width: 56, textAlign: 'right' },
+  days: { flex: 2.2, minWidth: 176 },
+  total: { textAlign: 'right' },
   day: { flex: 1, gap: 4, padding: 4, borderRadius: radius.control },
 });

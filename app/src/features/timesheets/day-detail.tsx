@@ -17,6 +17,7 @@ import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card, RowGroup, Section } from '../../ui/card.tsx';
 import { formatDate, useDateWords } from '../../ui/dates.ts';
+import { Icon } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
@@ -29,7 +30,12 @@ import { LeaveSheet } from '../leave/leave-sheet.tsx';
 import { DayFacts, getExplanationKey } from './day-facts.tsx';
 import { useStrings } from './strings.ts';
 
-function DayOutcome({ day }: { day: DayDetail }) {
+interface DayProps {
+  day: DayDetail;
+  today: CalendarDate;
+}
+
+function DayOutcome({ day, today }: DayProps) {
   const t = useStrings();
   const attendance = useAttendanceStrings();
   return (
@@ -46,8 +52,13 @@ function DayOutcome({ day }: { day: DayDetail }) {
         )}
       </Row>
       <Text preset="secondary" color="textMuted">
-        {t(getExplanationKey(day))}
+        {t(getExplanationKey(day, today))}
       </Text>
+      {day.status === 'absent' && !day.can.correct && (
+        <Text preset="secondary" color="textMuted">
+          {t(day.locked ? 'lockedHint' : 'askForCorrection')}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -75,7 +86,7 @@ function CorrectionHistory({ corrections }: Pick<DayDetail, 'corrections'>) {
   );
 }
 
-function DayActions({ day, today }: { day: DayDetail; today: CalendarDate }) {
+function DayActions({ day, today }: DayProps) {
   const t = useStrings();
   const [openSheet, setOpenSheet] = useState<'correction' | 'leave' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -107,24 +118,26 @@ function DayActions({ day, today }: { day: DayDetail; today: CalendarDate }) {
   );
 }
 
-function DayContent({ day }: { day: DayDetail }) {
+function DayContent({ day, today }: DayProps) {
   const t = useStrings();
   const navigation = useNavigator();
   const { person, date, corrections, updateId } = day;
   return (
     <Column gap={16}>
-      <DayOutcome day={day} />
+      <DayOutcome day={day} today={today} />
       {day.can.acceptDeviceTime && <AcceptDeviceTimeNotice userId={person.id} date={date} />}
       {corrections.length > 0 && <CorrectionHistory corrections={corrections} />}
-      <DayFacts day={day} />
       {updateId !== null && (
-        <Button
-          kind="quiet"
-          icon={MessageSquareText}
-          label={t('openUpdate')}
-          onPress={() => navigation.push('Update', { id: updateId })}
-        />
+        <RowGroup>
+          <ListRow
+            chevron
+            title={t('openUpdate')}
+            leading={<Icon glyph={MessageSquareText} />}
+            onPress={() => navigation.push('Update', { id: updateId })}
+          />
+        </RowGroup>
       )}
+      <DayFacts day={day} />
     </Column>
   );
 }
@@ -149,7 +162,7 @@ export function DayDetailPane({ userId, date, today }: Props) {
       }
       onRefresh={query.refetch}
     >
-      <Loaded query={query}>{(loadedDay) => <DayContent day={loadedDay} />}</Loaded>
+      <Loaded query={query}>{(loadedDay) => <DayContent day={loadedDay} today={today} />}</Loaded>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type { DayDetail } from '@standup/contract/timesheets';
+import type { CalendarDate } from '@standup/domain/calendar-date';
 import { StyleSheet } from 'react-native';
 import { RowGroup } from '../../ui/card.tsx';
 import { formatDate, formatShift } from '../../ui/dates.ts';
@@ -8,17 +9,18 @@ import { useLeaveLabel } from '../attendance/use-leave-label.ts';
 import { useStrings } from './strings.ts';
 
 /** The key of the sentence that says why the day has its status. */
-export function getExplanationKey(day: DayDetail) {
+export function getExplanationKey(day: DayDetail, today: CalendarDate) {
   if (!day.tracked) return 'whyUntracked';
   if (day.corrected) return 'whyCorrected';
   switch (day.status) {
     case 'present':
+      if (day.leave?.part === 'full') return 'whyPostedBeforeLeave';
       if (day.timing === 'on_time') return 'whyOnTime';
       return day.deviceTimeInDoubt ? 'whyLateInDoubt' : 'whyLate';
     case 'absent':
       return day.postedAt ? 'whyAbsentInDoubt' : 'whyAbsent';
     case 'pending':
-      return 'whyPending';
+      return day.date > today ? 'whyUpcoming' : 'whyPending';
     case 'leave':
       return 'whyLeave';
     case 'holiday':

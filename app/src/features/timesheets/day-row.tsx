@@ -1,20 +1,29 @@
 import type { TimesheetDay } from '@standup/contract/timesheets';
 import { getDisplayStatus } from '@standup/domain/attendance-totals';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 import { formatDate, formatShift } from '../../ui/dates.ts';
 import { Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { StatusBadge } from '../attendance/status-badge.tsx';
 import { useAttendanceStrings } from '../attendance/strings.ts';
 import { useLeaveLabel } from '../attendance/use-leave-label.ts';
+import { useTableLayout } from '../attendance/use-table-layout.ts';
 import { useStrings } from './strings.ts';
 import { TableHeader, TableRow } from './table.tsx';
 
 /** The window width from which the table has room for every column beside the detail pane. */
 const ALL_COLUMNS_WIDTH = 1000;
 
-function useHasAllColumns(): boolean {
-  return useWindowDimensions().width >= ALL_COLUMNS_WIDTH;
+function useColumns() {
+  const { textScale, hasAllColumns } = useTableLayout(ALL_COLUMNS_WIDTH);
+  const columns = {
+    // A date can wrap, so on a phone it leaves the width to the status.
+    date: { width: 88 * textScale, maxWidth: '32%' },
+    status: { flex: 1, rowGap: 2 },
+    shift: { width: 104 * textScale },
+    posted: { width: 64 * textScale },
+    hours: { minWidth: hasAllColumns ? 52 * textScale : 0, textAlign: 'right' },
+  } as const;
+  return { columns, hasAllColumns };
 }
 
 function useDayNote(day: TimesheetDay): string | null {
@@ -28,7 +37,8 @@ function useDayNote(day: TimesheetDay): string | null {
 
 export function DayTableHeader() {
   const t = useStrings();
-  const keys = useHasAllColumns()
+  const { columns, hasAllColumns } = useColumns();
+  const keys = hasAllColumns
     ? (['date', 'status', 'shift', 'posted', 'hours'] as const)
     : (['date', 'status', 'hours'] as const);
   return <TableHeader columns={keys.map((key) => ({ label: t(key), style: columns[key] }))} />;
@@ -43,7 +53,7 @@ interface Props {
 
 export function DayRow({ day, isToday, selected, onPress }: Props) {
   const attendance = useAttendanceStrings();
-  const hasAllColumns = useHasAllColumns();
+  const { columns, hasAllColumns } = useColumns();
   const note = useDayNote(day);
   const status = getDisplayStatus(day);
   const hours = attendance('hours', { hours: day.hours });
@@ -94,11 +104,3 @@ export function DayRow({ day, isToday, selected, onPress }: Props) {
     </TableRow>
   );
 }
-
-const columns = StyleSheet.create({
-  date: { width: 88 },
-  status: { flex: 1, rowGap: 2 },
-  shift: { width: 104 },
-  posted: { width: 64 },
-  hours: { width: 52, textAlign: 'right' },
-});

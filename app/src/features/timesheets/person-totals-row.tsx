@@ -1,20 +1,30 @@
 import type { PersonTotals } from '@standup/contract/timesheets';
-import { StyleSheet } from 'react-native';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useLayout } from '../../ui/use-layout.ts';
 import { useAttendanceStrings } from '../attendance/strings.ts';
+import { useTableLayout } from '../attendance/use-table-layout.ts';
 import { useStrings } from './strings.ts';
 import { TableHeader, TableRow } from './table.tsx';
 import { DAY_COUNT_KEYS } from './totals.tsx';
 
 const COMPACT_COUNT_KEYS = ['present', 'late', 'absent', 'leave'] as const;
 
+function useColumns() {
+  const { textScale, hasAllColumns } = useTableLayout();
+  const columns = {
+    person: { flex: 1 },
+    count: { width: 68 * textScale, textAlign: 'right' },
+    hours: { minWidth: hasAllColumns ? 88 * textScale : 0, textAlign: 'right' },
+  } as const;
+  return { columns, hasAllColumns };
+}
+
 export function TotalsTableHeader() {
   const t = useStrings();
   const attendance = useAttendanceStrings();
-  const countKeys = useLayout().wide ? DAY_COUNT_KEYS : [];
+  const { columns, hasAllColumns } = useColumns();
+  const countKeys = hasAllColumns ? DAY_COUNT_KEYS : [];
   return (
     <TableHeader
       columns={[
@@ -34,13 +44,15 @@ export function PersonTotalsRow({
   onPress: () => void;
 }) {
   const t = useStrings();
-  const { wide } = useLayout();
+  const { columns, hasAllColumns } = useColumns();
   const { name, employeeId, teamNames, totals } = person;
   const hours = useAttendanceStrings()('hours', { hours: totals.hours });
   const counts = COMPACT_COUNT_KEYS.filter((key) => key === 'present' || totals[key] > 0).map(
     (key) => t(`${key}Days`, { count: totals[key] }),
   );
-  const subtitle = (wide ? [employeeId, ...teamNames] : counts).filter(Boolean).join(' · ');
+  const subtitle = (hasAllColumns ? [employeeId, ...teamNames] : counts)
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <TableRow labelParts={[name, ...counts, hours]} onPress={onPress}>
@@ -57,7 +69,7 @@ export function PersonTotalsRow({
           )}
         </Column>
       </Row>
-      {wide &&
+      {hasAllColumns &&
         DAY_COUNT_KEYS.map((key) => (
           <Text
             key={key}
@@ -69,15 +81,9 @@ export function PersonTotalsRow({
             {totals[key] > 0 ? totals[key] : '–'}
           </Text>
         ))}
-      <Text preset="secondary" weight="strong" tabular style={wide && columns.hours}>
+      <Text preset="secondary" weight="strong" tabular style={columns.hours}>
         {hours}
       </Text>
     </TableRow>
   );
 }
-
-const columns = StyleSheet.create({
-  person: { flex: 1 },
-  count: { width: 68, textAlign: 'right' },
-  hours: { width: 88, textAlign: 'right' },
-});

@@ -64,10 +64,14 @@ export const useStrings = defineStrings('timesheets', {
   correction: '{{status}}, {{hours}} h',
   replaced: 'Replaced',
   openUpdate: 'Open the update',
+  askForCorrection: 'If you worked or were on leave, ask your lead or an admin to change this day.',
+  lockedHint: 'This day cannot change until an admin unlocks it.',
   correctDay: 'Correct this day',
   enterLeave: 'Enter leave',
 
   whyCorrected: 'A correction sets the status and hours of this day.',
+  whyPostedBeforeLeave:
+    'The update was posted before the leave was entered, so the day stays present.',
   whyOnTime: 'The update was submitted by the deadline.',
   whyLate: 'The update was submitted after the deadline. The day still counts as present.',
   whyLateInDoubt:
@@ -76,6 +80,7 @@ export const useStrings = defineStrings('timesheets', {
   whyAbsentInDoubt:
     'The update reached the server after the day had closed, so only its text was filed.',
   whyPending: 'No update has been posted yet, and the day is still open.',
+  whyUpcoming: 'An update will be due on this day.',
   whyLeave: 'No update is needed on leave, and the streak skips the day.',
   whyHoliday: 'No update is needed on a holiday.',
   whyOff: 'No shift was scheduled on this day.',

@@ -1,11 +1,11 @@
 import { type Comment, commentForm } from '@standup/contract/comments';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useForm } from '../../data/use-form.ts';
+import { useIdempotentWrite } from '../../data/use-idempotent-write.ts';
 import { useNow } from '../../data/use-now.ts';
-import { useDevice } from '../../device/device.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { IconButton } from '../../ui/button.tsx';
 import { Section } from '../../ui/card.tsx';
@@ -57,27 +57,25 @@ export function Comments({ comments }: { comments: Comment[] }) {
 export function CommentField({ updateId }: { updateId: string }) {
   const t = useStrings();
   const { api, cache, queries } = useSession();
-  const { newId } = useDevice();
   const online = useOnline();
-  // Sending the same words again keeps their id, in case only the reply was lost.
-  const lastTry = useRef<{ id: string; body: string }>(null);
+  const addComment = useIdempotentWrite((body: string, id) =>
+    api.comments.add({ id, body, updateId }),
+  );
 
   const form = useForm({
     schema: commentForm,
     initial: { body: cache.getQueryData<string>(['unsent-comment', updateId]) ?? '' },
     async onSubmit({ body }) {
-      if (lastTry.current?.body !== body) lastTry.current = { id: newId(), body };
-      await api.comments.add({ ...lastTry.current, updateId });
-      lastTry.current = null;
+      await addComment(body);
       form.set((current) => (current.body.trim() === body ? { body: '' } : {}));
       await cache.invalidateQueries({ queryKey: queries.updates.key() });
     },
   });
   useShortcuts({ 'Mod+Enter': form.submit });
   const { error, ...input } = form.textField('body');
-  const problem = error ?? form.failure;
+  const errorMessage = error ?? form.failure;
 
-  // A glance at another update must not cost a half-written comment.
+  // The query cache keeps the draft while this component is unmounted.
   useEffect(() => {
     cache.setQueryDefaults(['unsent-comment'], { gcTime: Infinity });
     cache.setQueryData(['unsent-comment', updateId], input.value);
@@ -85,7 +83,7 @@ export function CommentField({ updateId }: { updateId: string }) {
 
   return (
     <>
-      {problem !== undefined && <Notice tone="danger" message={problem} />}
+      {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
       <Row align="flex-end">
         <Column grow>
           <Input
