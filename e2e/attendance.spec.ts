@@ -161,6 +161,43 @@ test('a morning off changes the shift on Home', async ({ server, page, openAs })
   await expect(page.getByText('13:00 – 17:00')).toBeVisible();
 });
 
+test('a lead enters leave from the board for a member who has not posted', async ({
+  server,
+  page,
+  openAs,
+}) => {
+  const { member, lead } = await createTeamWithAbsence(server);
+  await openAs(lead, '/team');
+
+  await page.getByRole('button', { name: /^Member/ }).click();
+  await pressButton(page, 'Enter leave');
+  await pressButton(page, 'Save leave');
+
+  await expect(page.getByText('Leave saved')).toBeVisible();
+  expect((await getDay(member, '2027-01-13')).status).toBe('leave');
+});
+
+test('saving leave again succeeds after its response was lost', async ({
+  server,
+  page,
+  openAs,
+}) => {
+  const { member } = await createTeamWithAbsence(server);
+  await openAs(member, '/leave');
+  async function dropResponse(route) {
+    await route.fetch();
+    await route.fulfill({ status: 500 });
+  }
+  await page.route('**/api/leave', dropResponse, { times: 1 });
+  await pressButton(page, 'Enter leave');
+  await pressButton(page, 'Save leave');
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+
+  await pressButton(page, 'Save leave');
+
+  await expect(page.getByText('Leave saved')).toBeVisible();
+});
+
 test("a lead cancels a member's leave from its notification", async ({ server, page, openAs }) => {
   const { member, lead } = await createTeamWithAbsence(server);
   await enterLeave(member, member, '2027-01-14');

@@ -5,6 +5,10 @@ import {
   test,
 } from './support/fixtures.ts';
 
+const FOURTEEN_MEMBERS = Object.fromEntries(
+  Array.from({ length: 14 }, (_, index) => [`member${index + 10}`, {}]),
+);
+
 async function createTeam(server, { shares = false, people = { asha: {}, bruno: {} } } = {}) {
   const organisation = await server.createOrganisation({ lead: { role: 'lead' }, ...people });
   await organisation.lead.api.feed.setSharing({ id: organisation.teams.Core, shares });
@@ -21,9 +25,8 @@ async function createTeamWithUpdates(server, options) {
 
 test.describe('reading', () => {
   test('a lead reads 14 updates with one key press each', async ({ server, page, openAs }) => {
-    const keys = Array.from({ length: 14 }, (_, index) => `member${index + 10}`);
-    const people = Object.fromEntries(keys.map((key) => [key, {}]));
-    const organisation = await createTeam(server, { people });
+    const keys = Object.keys(FOURTEEN_MEMBERS);
+    const organisation = await createTeam(server, { people: FOURTEEN_MEMBERS });
     await Promise.all(keys.map((key) => organisation[key].postUpdate()));
     await page.setViewportSize(TABLET_VIEWPORT);
     await openAs(organisation.lead, '/team');
@@ -37,6 +40,18 @@ test.describe('reading', () => {
     }
 
     await expect(page.getByRole('radio', { name: 'Unread 0' })).toBeVisible();
+  });
+
+  test('widening the window keeps the scroll position', async ({ server, page, openAs }) => {
+    const { lead } = await createTeam(server, { people: FOURTEEN_MEMBERS });
+    await openAs(lead, '/team');
+    const lastMember = page.getByText('Member23');
+    await lastMember.scrollIntoViewIfNeeded();
+
+    await page.setViewportSize({ ...page.viewportSize(), width: TABLET_VIEWPORT.width });
+
+    await expect(page.getByText('Choose someone to read their update')).toBeVisible();
+    await expect(lastMember).toBeInViewport();
   });
 
   test('the unread filter hides updates that are read', async ({ server, page, openAs }) => {

@@ -6,6 +6,8 @@ import { useTextScale } from '../../ui/use-text-scale';
 
 const MIN_CELL_WIDTH = 52;
 const CELL_GAP = 12;
+/** Above this, a group no longer fits one row on a phone, so all cells wrap as one list. */
+const MAX_GROUPED_TEXT_SCALE = 1.2;
 
 export interface Stat {
   label: string;
@@ -28,11 +30,13 @@ function StatCell({ label, value, color, minWidth }: Stat & { minWidth: number }
 
 /** Each group is one row on a phone. Groups share a row where it is wide enough. */
 export function StatGrid({ groups }: { groups: Stat[][] }) {
-  const minCellWidth = MIN_CELL_WIDTH * useTextScale();
+  const textScale = useTextScale();
+  const minCellWidth = MIN_CELL_WIDTH * textScale;
+  const rows = textScale > MAX_GROUPED_TEXT_SCALE ? [groups.flat()] : groups;
   return (
     <Card>
       <Row wrap gap={16} align="flex-start">
-        {groups.map((stats, index) => (
+        {rows.map((stats, index) => (
           <Row
             key={index}
             wrap

@@ -4,6 +4,7 @@ export const useStrings = defineStrings('notifications', {
   title: 'Notifications',
   none: 'Reminders and comments will appear here',
   choose: 'Choose a notification to see its update',
+  updateUnavailable: 'You can no longer see that update',
   markAllRead: 'Mark all read',
   older: 'Show older',
   unread: 'Unread',

@@ -3,8 +3,10 @@ import type { Notification } from '@standup/contract/notifications';
 import { useMe } from '../../data/use-me.ts';
 import { isAdmin, isLead } from '../../navigation/feature.ts';
 import { useNavigator } from '../../navigation/hooks.ts';
+import { useToast } from '../../ui/toast.tsx';
 import { type AttendanceScope, ORGANISATION_SCOPE, OWN_SCOPE } from '../attendance/scope.ts';
 import { getDayParams } from '../timesheets/day-params.ts';
+import { useStrings } from './strings.ts';
 
 /** The narrowest list of leave that holds the subject's and that `me` can open. */
 function getLeaveScope(me: Me, { subject, subjectTeamId }: Notification): AttendanceScope {
@@ -15,7 +17,9 @@ function getLeaveScope(me: Me, { subject, subjectTeamId }: Notification): Attend
 
 /** Returns a function that opens what a notification is about. Updates open through `openUpdate`. */
 export function useOpenNotification(openUpdate: (updateId: string) => void) {
+  const t = useStrings();
   const me = useMe();
+  const toast = useToast();
   const navigation = useNavigator();
 
   return (notification: Notification): void => {
@@ -23,6 +27,7 @@ export function useOpenNotification(openUpdate: (updateId: string) => void) {
     switch (kind) {
       case 'comment':
         if (updateId) openUpdate(updateId);
+        else toast({ message: t('updateUnavailable') });
         return;
       case 'reminder':
       case 'nudge':

@@ -1,6 +1,7 @@
 import type { SummaryPerson } from '@standup/contract/summaries';
 import { getDisplayStatus } from '@standup/domain/attendance-totals';
 import { type CalendarDate, datesIn, weekOf } from '@standup/domain/calendar-date';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../ui/avatar.tsx';
 import { RowGroup } from '../../ui/card.tsx';
@@ -89,19 +90,57 @@ export function PersonWeek({
   );
 }
 
-function MemberRow({
-  person,
-  dates,
-  onPress,
-}: {
-  person: SummaryPerson;
-  dates: CalendarDate[];
-  onPress: () => void;
-}) {
-  const attendance = useAttendanceStrings();
+interface CellsProps {
+  week: CalendarDate;
+  name?: ReactNode;
+  renderDay: (date: CalendarDate) => ReactNode;
+  renderTotal: (key: (typeof TOTAL_KEYS)[number]) => ReactNode;
+}
+
+/** The columns that the header and the members' rows share. */
+function GridCells({ week, name, renderDay, renderTotal }: CellsProps) {
   const { textScale, hasAllColumns } = useTableLayout();
+  return (
+    <>
+      <Row grow style={{ minWidth: MIN_NAME_WIDTH * textScale }}>
+        {name}
+      </Row>
+      <Row gap={4} style={styles.days}>
+        {datesIn(weekOf(week)).map((date) => (
+          <Column key={date} grow>
+            {renderDay(date)}
+          </Column>
+        ))}
+      </Row>
+      {hasAllColumns &&
+        TOTAL_KEYS.map((key) => (
+          <View key={key} style={{ width: TOTAL_COLUMN_WIDTH * textScale }}>
+            {renderTotal(key)}
+          </View>
+        ))}
+    </>
+  );
+}
+
+interface MemberRowProps {
+  person: SummaryPerson;
+  week: CalendarDate;
+  onPress: () => void;
+}
+
+function MemberRow({ person, week, onPress }: MemberRowProps) {
+  const attendance = useAttendanceStrings();
+  const { hasAllColumns } = useTableLayout();
   const dayLabels = person.days.map(
     (day) => `${formatDate(day.date, 'weekdayShort')} ${attendance(getDisplayStatus(day))}`,
+  );
+  const name = (
+    <>
+      {hasAllColumns && <Avatar name={person.name} size={28} />}
+      <Text preset={hasAllColumns ? 'secondary' : 'label'} weight="medium" numberOfLines={2} grow>
+        {person.name}
+      </Text>
+    </>
   );
   return (
     <Tappable
@@ -109,30 +148,16 @@ function MemberRow({
       onPress={onPress}
       style={styles.row}
     >
-      <Row style={[styles.name, { minWidth: MIN_NAME_WIDTH * textScale }]}>
-        {hasAllColumns && <Avatar name={person.name} size={28} />}
-        <Text preset={hasAllColumns ? 'secondary' : 'label'} weight="medium" numberOfLines={2} grow>
-          {person.name}
-        </Text>
-      </Row>
-      <Row gap={4} style={styles.days}>
-        {dates.map((date) => (
-          <Column key={date} grow>
-            <StatusCell day={findDay(person, date)} height={28} />
-          </Column>
-        ))}
-      </Row>
-      {hasAllColumns &&
-        TOTAL_KEYS.map((key) => (
-          <Text
-            key={key}
-            preset="secondary"
-            tabular
-            style={[styles.total, { width: TOTAL_COLUMN_WIDTH * textScale }]}
-          >
+      <GridCells
+        week={week}
+        name={name}
+        renderDay={(date) => <StatusCell day={findDay(person, date)} height={28} />}
+        renderTotal={(key) => (
+          <Text preset="secondary" tabular style={styles.total}>
             {person.totals[key]}
           </Text>
-        ))}
+        )}
+      />
     </Tappable>
   );
 }
@@ -145,36 +170,25 @@ export function TeamGrid({
   onOpenPerson,
 }: WeekProps & { people: SummaryPerson[]; onOpenPerson: (userId: string) => void }) {
   const t = useStrings();
-  const { textScale, hasAllColumns } = useTableLayout();
-  const dates = datesIn(weekOf(week));
+  const { hasAllColumns } = useTableLayout();
   return (
     <RowGroup>
       <View aria-hidden style={styles.row}>
-        <View style={[styles.name, { minWidth: MIN_NAME_WIDTH * textScale }]} />
-        <Row gap={4} style={styles.days}>
-          {dates.map((date) => (
-            <Column key={date} grow>
-              <DateHeading date={date} today={today} compact={!hasAllColumns} />
-            </Column>
-          ))}
-        </Row>
-        {hasAllColumns &&
-          TOTAL_KEYS.map((key) => (
-            <Text
-              key={key}
-              preset="caption"
-              color="textMuted"
-              style={[styles.total, { width: TOTAL_COLUMN_WIDTH * textScale }]}
-            >
+        <GridCells
+          week={week}
+          renderDay={(date) => <DateHeading date={date} today={today} compact={!hasAllColumns} />}
+          renderTotal={(key) => (
+            <Text preset="caption" color="textMuted" style={styles.total}>
               {t(key)}
             </Text>
-          ))}
+          )}
+        />
       </View>
       {people.map((person) => (
         <MemberRow
           key={person.id}
           person={person}
-          dates={dates}
+          week={week}
           onPress={() => onOpenPerson(person.id)}
         />
       ))}
@@ -194,7 +208,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 4,
   },
-  name: { flex: 1 },
   days: { flex: 2.2, minWidth: 176 },
   total: { textAlign: 'right' },
   day: { flex: 1, gap: 4, padding: 4, borderRadius: radius.control },

@@ -1,12 +1,12 @@
 import { type CalendarDate, type DateRange, isCalendarDate } from '@standup/domain/calendar-date';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import Table2 from 'lucide-react-native/icons/table-2';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';
 import { useMe } from '../../data/use-me.ts';
 import { useScreenQuery } from '../../data/use-screen-query.ts';
-import { useSelection } from '../../navigation/hooks.ts';
+import { useNavigator, useSelection } from '../../navigation/hooks.ts';
 import { LongList } from '../../ui/long-list.tsx';
 import { Panes } from '../../ui/panes.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -32,6 +32,9 @@ export function PersonTimesheet({ userId, teamId, range, today, filters }: Props
   const t = useStrings();
   const me = useMe();
   const { selected = '', select, close } = useSelection('Timesheet', 'day');
+  const navigation = useNavigator();
+  // Back from a day that another screen opened returns to that screen, not to the table.
+  const [wasOpenedOnDay] = useState(selected !== '');
   const query = useScreenQuery(
     useSession().queries.timesheets.get.queryOptions({ input: { ...range, userId, teamId } }),
   );
@@ -95,7 +98,7 @@ export function PersonTimesheet({ userId, teamId, range, today, filters }: Props
         )
       }
       placeholder={<EmptyState icon={CalendarSearch} message={t('chooseDay')} />}
-      onCloseDetail={close}
+      onCloseDetail={wasOpenedOnDay ? () => navigation.goBack() : close}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE } from '@standup/domain/time';
 import { expect, test } from 'vitest';
 import { countStatements } from '../../../test/count-statements.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
@@ -57,6 +58,41 @@ test('an update posted before sharing was turned on stays private', async () => 
   await lead.api.feed.setSharing({ id, shares: true });
 
   expect(await listAuthorNames(bruno, { id })).toEqual([]);
+});
+
+test('an update queued before sharing was turned on stays private', async () => {
+  const { id, lead, asha, bruno } = await createTeam({ shares: false });
+  await lead.api.feed.setSharing({ id, shares: true });
+
+  await asha.postUpdate({ queuedMs: 10 * MINUTE });
+
+  expect(await listAuthorNames(bruno, { id })).toEqual([]);
+});
+
+test('an update queued while sharing is on is shared', async () => {
+  const { id, asha, bruno } = await createTeam();
+
+  await asha.postUpdate({ queuedMs: 10 * MINUTE });
+
+  expect(await listAuthorNames(bruno, { id })).toEqual(['Asha']);
+});
+
+test('rewording a blocker in a private update leaves its shared text unchanged', async () => {
+  const { id, lead, asha, bruno } = await createTeam();
+  const sharedUpdate = await asha.postUpdate({ blockers: 'Waiting for a review' });
+  await lead.api.feed.setSharing({ id, shares: false });
+  await server.setTime('2027-01-13T09:10:00Z');
+  const privateUpdate = await asha.postUpdate({ blockers: 'Waiting for a review' });
+
+  await asha.api.updates.edit({
+    id: privateUpdate.id,
+    finished: 'Did the work',
+    blockers: 'Waiting for a review by Bruno',
+  });
+
+  expect((await bruno.api.updates.get({ id: sharedUpdate.id })).blockerItems).toMatchObject([
+    { text: 'Waiting for a review' },
+  ]);
 });
 
 test("a member of another team cannot read a sharing team's feed", async () => {
