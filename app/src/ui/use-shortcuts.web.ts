@@ -1,28 +1,28 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import type { Shortcuts } from './use-shortcuts.ts';
 
-/** Active while the screen is in front and no sheet covers it. Plain keys give way to typing. */
+/** Active while the screen is focused and no sheet is open. Text inputs keep unmodified keys. */
 export function useShortcuts(shortcuts: Shortcuts): void {
-  const inFront = useIsFocused();
-  const onKey = useEffectEvent((event: KeyboardEvent) => {
-    const modified = event.ctrlKey || event.metaKey;
-    const handler = shortcuts[modified ? `Mod+${event.key}` : event.key];
+  const navigation = useNavigation();
+  const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    if (!navigation.isFocused()) return;
+    const hasModifier = event.ctrlKey || event.metaKey;
+    const handler = shortcuts[hasModifier ? `Mod+${event.key}` : event.key];
     if (!handler || event.altKey || event.isComposing || document.querySelector('[aria-modal]'))
       return;
-    const typing =
+    const isTyping =
       event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement;
-    if (typing && !modified && event.key !== 'Escape') return;
+    if (isTyping && !hasModifier && event.key !== 'Escape') return;
     event.preventDefault();
     event.stopPropagation();
     handler();
   });
 
   useEffect(() => {
-    if (!inFront) return;
     // Captured, since text inputs stop their key events from bubbling.
-    const listener = (event: KeyboardEvent) => onKey(event);
+    const listener = (event: KeyboardEvent) => handleKeyDown(event);
     document.addEventListener('keydown', listener, true);
     return () => document.removeEventListener('keydown', listener, true);
-  }, [inFront]);
+  }, []);
 }

@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { AssistantMessage } from '@standup/contract/assistant';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSession } from '../../data/session.ts';
+import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 import { useDevice } from '../../device/device.ts';
 
 export function useConversation() {
@@ -13,7 +13,7 @@ export function useConversation() {
     input: (before: string | undefined) => ({ before }),
     initialPageParam: undefined,
     getNextPageParam: ({ items, more }) => (more ? items.at(-1)?.id : undefined),
-    enabled: useIsFocused(),
+    enabled: useDeferredFocus(),
   });
   const historyQuery = useInfiniteQuery(historyOptions);
   // A retry of the same text reuses its id, in case only the response was lost.

@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { Notification } from '@standup/contract/notifications';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import { Loaded } from '../../data/loaded.tsx';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
+import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 import { useAction } from '../../data/use-action.ts';
 import { POLLED } from '../../data/use-screen-query.ts';
 import { useSelection } from '../../navigation/hooks.ts';
@@ -28,7 +28,7 @@ export function NotificationsScreen() {
       input: (before: string | undefined) => ({ before }),
       initialPageParam: undefined,
       getNextPageParam: ({ items, more }) => (more ? items.at(-1)?.id : undefined),
-      enabled: useIsFocused(),
+      enabled: useDeferredFocus(),
       ...POLLED,
     }),
   );

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { PeopleFilter } from '@standup/contract/people';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useSession } from '../../data/session.ts';
+import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 
 /** The loaded pages of `people.list` as one array. It keeps the old rows while `filter` changes. */
 export function usePeople(filter: Partial<PeopleFilter>) {
@@ -12,7 +12,7 @@ export function usePeople(filter: Partial<PeopleFilter>) {
       getNextPageParam: ({ items, more }) => (more ? items.at(-1)?.id : undefined),
       select: ({ pages }) => pages.flatMap((page) => page.items),
       placeholderData: keepPreviousData,
-      enabled: useIsFocused(),
+      enabled: useDeferredFocus(),
     }),
   );
 }

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { SaturdayPeriod } from '@standup/contract/saturdays';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useSession } from '../../data/session.ts';
+import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 
 /** The loaded pages of `saturdays.list` as one array. */
 export function useSaturdays(period: SaturdayPeriod) {
@@ -11,7 +11,7 @@ export function useSaturdays(period: SaturdayPeriod) {
       initialPageParam: undefined,
       getNextPageParam: ({ items, more }) => (more ? items.at(-1)?.id : undefined),
       select: ({ pages }) => pages.flatMap((page) => page.items),
-      enabled: useIsFocused(),
+      enabled: useDeferredFocus(),
     }),
   );
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { DateRange } from '@standup/domain/calendar-date';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
@@ -6,6 +5,7 @@ import Table2 from 'lucide-react-native/icons/table-2';
 import { type ReactNode, useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';
+import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 import { useMe } from '../../data/use-me.ts';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
@@ -34,7 +34,7 @@ function useGroupTotals(teamId: string | undefined, range: DateRange) {
         : api.timesheets.listOrganisationTotals({ ...range, after }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
-    enabled: useIsFocused(),
+    enabled: useDeferredFocus(),
   });
 }
 
