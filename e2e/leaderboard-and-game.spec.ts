@@ -1,6 +1,7 @@
 import { getCellPosition } from '@standup/domain/puzzle';
 import { generateDailyPuzzle } from '../server/src/features/game/daily-puzzle.ts';
 import { expect, expectNoAccessibilityViolations, test } from './support/fixtures.ts';
+import { waitForStoredData } from './support/offline-fixtures.ts';
 
 function getCell(page, index) {
   return page.getByRole('group', { name: 'Puzzle grid' }).getByRole('button').nth(index);
@@ -56,6 +57,17 @@ test('a puzzle finished offline is checked on reconnection', async ({ server, pa
   await page.context().setOffline(false);
 
   await expect(page.getByText('+5 XP')).toBeVisible();
+});
+
+test("yesterday's puzzle is not offered offline", async ({ server, page, openAs }) => {
+  await page.clock.install();
+  await openGame({ server, page, openAs });
+  await waitForStoredData(page);
+  await page.context().setOffline(true);
+
+  await page.clock.fastForward('24:00:00');
+
+  await expect(page.getByText('This needs a connection')).toBeVisible();
 });
 
 test('the keyboard moves to a cell and sets it', async ({ server, page, openAs }) => {

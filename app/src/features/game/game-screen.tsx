@@ -11,6 +11,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { Column } from '../../ui/stack.tsx';
 import { Bone } from '../../ui/states.tsx';
 import { useLayout } from '../../ui/use-layout.ts';
+import { useToday } from '../home/use-today.ts';
 import { ActiveGame } from './active-game.tsx';
 import { GameRules } from './game-rules.tsx';
 import { SolvedGame } from './solved-game.tsx';
@@ -21,12 +22,16 @@ const MAX_GRID_WIDTH = 420;
 export function GameScreen() {
   const t = useStrings();
   const { queries } = useSession();
-  const query = useScreenQuery({
+  const workDate = useToday().data?.workDate;
+  const { data, error, refetch } = useScreenQuery({
     ...queries.game.get.queryOptions(),
     ...KEPT,
     // Replaces the puzzle when the work date changes while the screen is open.
     refetchInterval: MINUTE,
   });
+  // The cache can hold an earlier date's puzzle, whose solution the server would reject.
+  const isExpired = data && workDate && data.date < workDate;
+  const query = { data: isExpired ? undefined : data, error, refetch };
   const isUnsolved = query.data?.solution === null;
   const hasTwoColumns = useLayout().wide && isUnsolved;
 

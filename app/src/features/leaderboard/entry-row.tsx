@@ -29,39 +29,43 @@ export function EntryRow({ entry, isOwn }: { entry: LeaderboardEntry; isOwn: boo
     >
       <View style={[styles.rank, isHighlighted && styles.highlightedRank]}>
         <Text preset="label" color={isHighlighted ? 'streak' : 'textMuted'} tabular>
-          {rank}
+          {xp > 0 ? rank : t('noRank')}
         </Text>
       </View>
       <Avatar name={name} />
-      <Column grow>
-        <Text weight="medium" numberOfLines={2}>
-          {name}
-        </Text>
-        <Row wrap>
-          {isOwn && (
-            <Text preset="label" color="accent">
-              {t('you')}
-            </Text>
-          )}
-          {streakText !== null && (
-            <Row gap={4}>
-              <Icon glyph={Flame} size={14} color="flame" />
-              <Text preset="secondary" color="textMuted">
-                {streakText}
+      <Row grow wrap gap={4}>
+        <Column style={styles.person}>
+          <Text weight="medium" numberOfLines={2}>
+            {name}
+          </Text>
+          <Row wrap>
+            {isOwn && (
+              <Text preset="label" color="accent">
+                {t('you')}
               </Text>
-            </Row>
-          )}
-        </Row>
-      </Column>
-      <Text weight="strong" color={xp > 0 ? 'text' : 'textMuted'} tabular>
-        {t('xp', { xp })}
-      </Text>
+            )}
+            {streakText !== null && (
+              <Row gap={4}>
+                <Icon glyph={Flame} size={14} color="flame" />
+                <Text preset="secondary" color="textMuted">
+                  {streakText}
+                </Text>
+              </Row>
+            )}
+          </Row>
+        </Column>
+        <Text weight="strong" color={xp > 0 ? 'text' : 'textMuted'} tabular>
+          {t('xp', { xp })}
+        </Text>
+      </Row>
     </Row>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   row: { minHeight: 64, paddingLeft: 12, paddingRight: 16, paddingVertical: 8 },
+  // With large text, the XP wraps below the name rather than making it narrower than this.
+  person: { flexGrow: 1, flexBasis: 136 },
   ownRow: { backgroundColor: colors.accentSoft },
   rank: {
     minWidth: 28,

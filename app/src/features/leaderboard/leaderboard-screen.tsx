@@ -21,6 +21,7 @@ import { Segmented } from '../../ui/segmented.tsx';
 import { Column } from '../../ui/stack.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useToday } from '../home/use-today.ts';
 import { EntryRow } from './entry-row.tsx';
 import { OwnRankCard } from './own-rank-card.tsx';
 import { useStrings } from './strings.ts';
@@ -73,7 +74,11 @@ function TeamLeaderboard({ defaultTeamId }: { defaultTeamId: string }) {
   const t = useStrings();
   const me = useMe();
   const { queries } = useSession();
-  const [{ team: teamId = defaultTeamId, week }, setParams] = useParams('Leaderboard');
+  const [{ team: teamId = defaultTeamId, week: requestedWeek }, setParams] =
+    useParams('Leaderboard');
+  const workDate = useToday().data?.workDate;
+  // Undefined selects the current week, which is polled and stored on the device.
+  const week = workDate && requestedWeek === mondayOf(workDate) ? undefined : requestedWeek;
   const { data, error, refetch, isPlaceholderData } = useScreenQuery({
     ...queries.leaderboard.get.queryOptions({ input: { id: teamId, week } }),
     ...(!week && { ...POLLED, ...KEPT }),
@@ -95,10 +100,8 @@ function TeamLeaderboard({ defaultTeamId }: { defaultTeamId: string }) {
       {data && (
         <WeekStepper
           value={mondayOf(week ?? data.today)}
-          today={data.today}
-          onChange={(monday) =>
-            setParams({ week: monday === mondayOf(data.today) ? undefined : monday })
-          }
+          today={workDate ?? data.today}
+          onChange={(monday) => setParams({ week: monday })}
         />
       )}
     </>

@@ -1,4 +1,5 @@
 import type { Leaderboard, LeaderboardEntry } from '@standup/contract/leaderboard';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/card.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -18,7 +19,7 @@ export function OwnRankCard({ leaderboard: { team, entries }, ownEntry }: Props)
     <Card>
       <Row gap={12} wrap>
         <Text preset="display">{t('ownRank', { rank: ownEntry.rank })}</Text>
-        <Column grow>
+        <Column style={styles.summary}>
           <Text preset="label">{t('outOf', { count: entries.length, team: team.name })}</Text>
           <Text preset="secondary" color="textMuted">
             {nextEntry
@@ -33,3 +34,8 @@ export function OwnRankCard({ leaderboard: { team, entries }, ownEntry }: Props)
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Sized by its content, so that with large text it wraps onto a line of its own.
+  summary: { flexGrow: 1, flexShrink: 1 },
+});

@@ -5,6 +5,7 @@ export const useStrings = defineStrings('leaderboard', {
   team: 'Team',
   noTeam: 'The leaderboard ranks a team, and you are not in one yet',
   noXp: 'No XP earned in this week',
+  noRank: '–',
   you: 'You',
   xp: '{{xp}} XP',
   ownRank: '#{{rank}}',
@@ -17,5 +18,5 @@ export const useStrings = defineStrings('leaderboard', {
   ownEntryLabel: 'Rank {{rank}}: {{name}} (you), {{xp}} XP',
   footnote: 'XP counts from Monday to Sunday. Streaks are as of today.',
   game: 'Daily game',
-  gameReward: 'One short puzzle a day, worth {{xp}} XP',
+  gameReward: 'A short puzzle for {{xp}} XP',
 });
