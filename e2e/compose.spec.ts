@@ -45,3 +45,35 @@ test('a draft started on Friday is still unposted on Monday', async ({ server, p
   );
   expect((await member.api.home.get()).update).toBeNull();
 });
+
+test("a draft does not hide another device's post", async ({ server, page, openAs }) => {
+  const { member } = await server.createOrganisation({ member: {} });
+  await server.setTime('2027-01-15T09:05:00Z');
+  await openAs(member, '/compose');
+  await page.getByRole('textbox', { name: 'Finished' }).fill('Typed on the laptop');
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  const update = await member.postUpdate({ finished: 'Posted from the phone' });
+
+  await page.goto(`/updates/${update.id}`);
+  await expect(page.getByRole('button', { name: 'Draft your next update' })).toBeVisible();
+  await page.getByRole('button', { name: 'Edit' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Finished' })).toHaveValue(
+    'Posted from the phone\nTyped on the laptop',
+  );
+});
+
+test('text typed before midnight moves to the new date', async ({ server, page, openAs }) => {
+  const { member } = await server.createOrganisation({ member: {} });
+  await server.setTime('2027-01-17T23:50:00Z');
+  await page.clock.install();
+  await openAs(member, '/compose');
+  await page.getByRole('textbox', { name: 'Finished' }).fill('Typed on Sunday');
+  await expect(page.getByText('Draft saved')).toBeVisible();
+
+  await server.setTime('2027-01-18T00:01:00Z');
+  await page.clock.fastForward('11:00');
+
+  await expect(page.getByRole('dialog')).toContainText('Monday 18 January');
+  await expect(page.getByRole('textbox', { name: 'Finished' })).toHaveValue('Typed on Sunday');
+});

@@ -9,7 +9,7 @@ interface SuggestionSources {
 }
 
 /** The distinct `candidates`, each as one line, that `fieldText` does not contain yet. */
-function listMissingLines(fieldText: string, candidates: string[]): string[] {
+export function listMissingLines(fieldText: string, candidates: string[]): string[] {
   const typedKeys = new Set(linesOf(fieldText).map(lineKey));
   const singleLines = candidates.map((candidate) => candidate.replace(/\s+/g, ' '));
   return linesOf(singleLines.join('\n')).filter((line) => !typedKeys.has(lineKey(line)));

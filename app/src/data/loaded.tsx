@@ -22,7 +22,7 @@ export function Loaded<Data>({ query, skeleton, inset, children }: Props<Data>) 
   const t = useDataStrings();
   const isOnline = useOnline();
   const getFailureMessage = useFailureMessage();
-  const retryButton = <Button small label={t('retry')} onPress={() => void refetch()} />;
+  const retryQuery = () => void refetch();
 
   if (isRefusal(error)) return <EmptyState icon={CircleAlert} message={error.message} />;
   if (data !== undefined) {
@@ -31,7 +31,7 @@ export function Loaded<Data>({ query, skeleton, inset, children }: Props<Data>) 
         {error && isOnline && (
           <View style={inset && styles.inset}>
             <Notice tone="danger" message={t('notRefreshed')}>
-              {retryButton}
+              <Button small ground="surface" label={t('retry')} onPress={retryQuery} />
             </Notice>
           </View>
         )}
@@ -42,6 +42,7 @@ export function Loaded<Data>({ query, skeleton, inset, children }: Props<Data>) 
   if (!isOnline) return <EmptyState icon={CloudOff} message={t('needsConnection')} />;
   if (error) {
     const message = getFailureMessage(error);
+    const retryButton = <Button small label={t('retry')} onPress={retryQuery} />;
     return <EmptyState icon={CircleAlert} tone="danger" message={message} action={retryButton} />;
   }
   return (

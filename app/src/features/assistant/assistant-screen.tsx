@@ -7,8 +7,6 @@ import { useAction } from '../../data/use-action.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { ConfirmSheet } from '../../ui/sheet.tsx';
-import { Column } from '../../ui/stack.tsx';
-import { RowBones } from '../../ui/states.tsx';
 import { Conversation } from './conversation.tsx';
 import { QuestionField } from './question-field.tsx';
 import { useStrings } from './strings.ts';
@@ -76,11 +74,6 @@ export function AssistantScreen() {
       <QuestionField onAsk={askQuestion} />
     </>
   );
-  const skeleton = (
-    <Column padding={16}>
-      <RowBones />
-    </Column>
-  );
 
   return (
     <Screen
@@ -89,7 +82,7 @@ export function AssistantScreen() {
       actions={messages.length > 0 && <ClearHistoryButton />}
       footer={footer}
     >
-      <Loaded query={historyQuery} skeleton={skeleton}>
+      <Loaded query={historyQuery} inset>
         {() =>
           isEmpty ? (
             <SuggestionList {...suggestionProps} />

@@ -2,6 +2,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import { ScrollView, StyleSheet } from 'react-native';
 import { RowGroup, Section } from '../../ui/card.tsx';
+import { ChipScroller } from '../../ui/chip-scroller.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { Icon, IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -50,24 +51,12 @@ export function SuggestionList({ suggestions, disabled, onAsk }: Props) {
 export function SuggestionChips({ suggestions, disabled, onAsk }: Props) {
   const t = useStrings();
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={t('suggestions')}
-      keyboardShouldPersistTaps="handled"
-      style={styles.chipScroller}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipScroller label={t('suggestions')}>
       {suggestions.map((text) => (
         <Chip key={text} label={text} disabled={disabled} onPress={() => onAsk(text)} />
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { padding: 16, paddingTop: 4, gap: 24 },
-  // Cancels the footer's padding, so that the chips scroll to the edge of the screen.
-  chipScroller: { marginHorizontal: -16 },
-  chips: { gap: 8, paddingHorizontal: 16 },
-});
+const styles = StyleSheet.create({ list: { padding: 16, paddingTop: 4, gap: 24 } });

@@ -13,7 +13,7 @@ import { editUpdate, postUpdate } from '../home/writes.ts';
 import { Audience } from './audience.tsx';
 import { ComposeLayout } from './compose-layout.tsx';
 import { Deadline } from './deadline.tsx';
-import { type Draft, EMPTY_WRITING } from './drafts.ts';
+import { type Draft, EMPTY_WRITING, rebaseDraft } from './drafts.ts';
 import { useStrings } from './strings.ts';
 import { type UpdateForm, UpdateFields } from './update-fields.tsx';
 import { useSavedDraft } from './use-saved-draft.ts';
@@ -35,7 +35,9 @@ export function ComposeForm({ today, draft, onClose }: Props) {
   const defaultValues = { ...EMPTY_WRITING, ...(existing && textOf(existing)) };
   // An earlier date's draft can prefill a new update, but must not replace a posted one.
   const restoredDraft = existing && draft?.workDate !== workDate ? null : draft;
-  const initialValues = { ...(restoredDraft ?? defaultValues), id: existing?.id ?? newId() };
+  const draftValues =
+    restoredDraft && existing ? rebaseDraft(restoredDraft, existing) : restoredDraft;
+  const initialValues = { ...(draftValues ?? defaultValues), id: existing?.id ?? newId() };
 
   const form: UpdateForm = useForm({
     schema: updateForm,
@@ -48,20 +50,20 @@ export function ComposeForm({ today, draft, onClose }: Props) {
         viaVoice,
         workDate,
       });
-      await savedDraft.discard();
+      await savedDraft.discardDraft();
       onClose();
     },
   });
   const savedDraft = useSavedDraft({
     workDate,
     restoredFrom: restoredDraft?.workDate,
-    blank: defaultValues,
-    writing: form.values,
+    baseText: defaultValues,
+    values: form.values,
   });
 
   function clearDraft() {
     const previousValues = form.values;
-    form.set(EMPTY_WRITING);
+    form.set(defaultValues);
     toast({
       message: t('draftCleared'),
       action: { label: t('undo'), onPress: () => form.set(previousValues) },
@@ -81,6 +83,11 @@ export function ComposeForm({ today, draft, onClose }: Props) {
       {savedDraft.saved && restoredDraft && restoredDraft.workDate !== workDate && (
         <Notice message={t('earlierDraft', { date: formatDate(restoredDraft.workDate, 'long') })}>
           <Button small ground="surface" label={t('startAfresh')} onPress={clearDraft} />
+        </Notice>
+      )}
+      {savedDraft.saved && restoredDraft && existing && (
+        <Notice message={t('unsavedChanges')}>
+          <Button small ground="surface" label={t('discardChanges')} onPress={clearDraft} />
         </Notice>
       )}
       <UpdateFields

@@ -1,15 +1,15 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { Button } from '../../ui/button.tsx';
-import type { Today } from '../home/today.ts';
+import { isUpdateDue, type Today } from '../home/today.ts';
 import { useStrings } from './strings.ts';
 
-/** Opens the next working day's draft. Renders nothing until today's update is submitted. */
+/** Opens the next working day's draft. Renders nothing while today's update is due. */
 export function NextDraftButton({ today }: { today: Today }) {
   const t = useStrings();
   const navigation = useNavigator();
   const nextDay = today.schedule.find(({ date, shift }) => date > today.workDate && shift);
-  if (!nextDay || !(today.update ?? today.unsent)) return null;
+  if (!nextDay || isUpdateDue(today)) return null;
   return (
     <Button
       small

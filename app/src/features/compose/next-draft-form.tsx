@@ -29,8 +29,8 @@ export function NextDraftForm({ today, workDate, draft, onClose }: Props) {
   const savedDraft = useSavedDraft({
     workDate,
     restoredFrom: restoredDraft?.workDate,
-    blank: EMPTY_WRITING,
-    writing: form.values,
+    baseText: EMPTY_WRITING,
+    values: form.values,
   });
 
   return (

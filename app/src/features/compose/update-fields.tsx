@@ -3,9 +3,11 @@ import { listLineSuggestions } from '@standup/domain/line-suggestions';
 import { withLines } from '@standup/domain/lines';
 import { UPDATE_FIELDS, type UpdateField } from '@standup/domain/update-text';
 import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet } from 'react-native';
 import type { useForm } from '../../data/use-form.ts';
+import { ChipScroller } from '../../ui/chip-scroller.tsx';
 import { Chip } from '../../ui/chip.tsx';
-import { Column, Row } from '../../ui/stack.tsx';
+import { Column } from '../../ui/stack.tsx';
 import { useTasks } from '../tasks/use-tasks.ts';
 import type { Writing } from './drafts.ts';
 import { FocusMarks } from './focus-marks.tsx';
@@ -27,17 +29,18 @@ function LineSuggestions({ field, lines, onAdd }: SuggestionsProps) {
   const t = useStrings();
   if (lines.length === 0) return null;
   return (
-    <Row wrap style={{ rowGap: 0 }}>
+    <ChipScroller label={t('suggestions')}>
       {lines.slice(0, MAX_VISIBLE_SUGGESTIONS).map((line) => (
-        <Chip
-          key={line}
-          icon={Plus}
-          label={line}
-          aria-label={t('addLine', { field: t(field), line })}
-          onPress={() => onAdd(line)}
-        />
+        <Column key={line} justify="center" style={styles.suggestion}>
+          <Chip
+            icon={Plus}
+            label={line}
+            aria-label={t('addLine', { field: t(field), line })}
+            onPress={() => onAdd(line)}
+          />
+        </Column>
       ))}
-    </Row>
+    </ChipScroller>
   );
 }
 
@@ -78,3 +81,6 @@ export function UpdateFields({ form, focusItems, lastPostedAt }: Props) {
     </>
   );
 }
+
+// Narrower than a phone, so that the start of the next suggestion is visible.
+const styles = StyleSheet.create({ suggestion: { maxWidth: 280 } });

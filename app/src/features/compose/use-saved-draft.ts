@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@standup/domain/calendar-date';
-import { isSameText, textOf } from '@standup/domain/update-text';
+import { isSameText, textOf, type UpdateText } from '@standup/domain/update-text';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useSession } from '../../data/session.ts';
 import { draftsOf, type Writing } from './drafts.ts';
@@ -8,38 +8,37 @@ interface Options {
   workDate: CalendarDate;
   /** The date of the draft that the form was filled from, if any. */
   restoredFrom: CalendarDate | undefined;
-  /** What the form would hold with no draft. The same again is not worth keeping. */
-  blank: Writing;
-  writing: Writing;
+  /** The form's text without a draft. No draft is stored while `values` equals it. */
+  baseText: UpdateText;
+  values: Writing;
 }
 
-/** Keeps every change on the device as it is made. */
-export function useSavedDraft({ workDate, restoredFrom, blank, writing }: Options) {
+/** Stores `values` on the device on every change. */
+export function useSavedDraft({ workDate, restoredFrom, baseText, values }: Options) {
   const drafts = draftsOf(useSession());
   const [state, setState] = useState<{ saved: boolean; error?: unknown }>({
     saved: restoredFrom !== undefined,
   });
-  const opened = useRef(writing);
+  const initialValues = useRef(values);
 
-  async function discard() {
+  async function discardDraft() {
     await drafts.remove(workDate);
     if (restoredFrom) await drafts.remove(restoredFrom);
   }
 
-  const keep = useEffectEvent(async () => {
-    const { focus, viaVoice } = writing;
-    const saved = !isSameText(writing, blank) || focus.length > 0;
-    await (saved
-      ? drafts.set(workDate, { ...textOf(writing), focus, viaVoice, workDate })
-      : discard());
+  const storeDraft = useEffectEvent(async () => {
+    const { focus, viaVoice } = values;
+    const draft = { ...textOf(values), focus, viaVoice, workDate, baseText: textOf(baseText) };
+    const hasChanges = !isSameText(values, baseText) || focus.length > 0;
+    await (hasChanges ? drafts.set(workDate, draft) : discardDraft());
     if (restoredFrom && restoredFrom !== workDate) await drafts.remove(restoredFrom);
-    setState({ saved });
+    setState({ saved: hasChanges });
   });
 
   useEffect(() => {
-    if (writing !== opened.current)
-      keep().catch((error: unknown) => setState({ saved: false, error }));
-  }, [writing]);
+    if (values !== initialValues.current)
+      storeDraft().catch((error: unknown) => setState({ saved: false, error }));
+  }, [values]);
 
-  return { ...state, discard };
+  return { ...state, discardDraft };
 }

@@ -1,5 +1,6 @@
 import type { FocusItem } from '@standup/contract/focus';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Target from 'lucide-react-native/icons/target';
 import { useSession } from '../../data/session.ts';
@@ -75,13 +76,14 @@ function FocusRow({
   );
 }
 
-export function FocusList({ today: { focus, workDate } }: { today: Today }) {
+export function FocusList({ today: { focus, workDate, unsentFocusTexts } }: { today: Today }) {
   const t = useStrings();
   const current = focus.filter(({ forDate }) => forDate <= workDate);
   const later = focus.filter(({ forDate }) => forDate > workDate);
+  const hasNextUp = later.length > 0 || unsentFocusTexts.length > 0;
   return (
     <>
-      {(current.length > 0 || later.length === 0) && (
+      {(current.length > 0 || !hasNextUp) && (
         <Section title={t('focus')}>
           <RowGroup>
             {current.map((item) => (
@@ -91,11 +93,19 @@ export function FocusList({ today: { focus, workDate } }: { today: Today }) {
           </RowGroup>
         </Section>
       )}
-      {later.length > 0 && (
+      {hasNextUp && (
         <Section title={t('nextUp')}>
           <RowGroup>
             {later.map((item) => (
               <FocusRow key={item.id} item={item} dated />
+            ))}
+            {unsentFocusTexts.map((text) => (
+              <ListRow
+                key={text}
+                title={text}
+                subtitle={t('addedWhenSent')}
+                leading={<Icon glyph={CloudUpload} size={22} color="outline" />}
+              />
             ))}
           </RowGroup>
         </Section>

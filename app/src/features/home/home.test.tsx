@@ -40,3 +40,13 @@ test('Compose shows a field error for an empty update', async () => {
 
   expect(await screen.findByText('Fill in Finished or Next')).toBeOnTheScreen();
 });
+
+test("on a day off, Home opens the next working day's draft", async () => {
+  const { member } = await server.createOrganisation({ member: {} });
+  await server.setTime('2027-01-10T19:00:00Z');
+  await renderAppAs(member);
+
+  await pressButton('Draft your next update');
+
+  expect(await screen.findByText('Monday 11 January')).toBeOnTheScreen();
+});

@@ -14,7 +14,7 @@ import { PostingLine } from '../attendance/posting-line.tsx';
 import { useAttendanceStrings } from '../attendance/strings.ts';
 import { NextDraftButton } from '../compose/next-draft-button.tsx';
 import { useStrings } from './strings.ts';
-import type { Today } from './today.ts';
+import { isUpdateDue, type Today } from './today.ts';
 
 function useHeading(day: ScheduledDay | undefined): { label: string; headline?: string } {
   const t = useStrings();
@@ -55,7 +55,6 @@ export function TodayCard({ today }: { today: Today }) {
   const { day, update, unsent } = today;
   const { label, headline } = useHeading(day);
   const advice = useAdvice(today);
-  const isDue = !update && !unsent && day?.shift !== null;
   const openUpdate = () =>
     update && !unsent
       ? navigation.navigate('Update', { id: update.id })
@@ -83,12 +82,21 @@ export function TodayCard({ today }: { today: Today }) {
             {advice}
           </Text>
         )}
+        {today.earlierUnsentDates.map((date) => (
+          <Row key={date}>
+            <Badge
+              tone="warning"
+              icon={CloudUpload}
+              label={t('earlierWaiting', { date: formatDate(date) })}
+            />
+          </Row>
+        ))}
       </Column>
       <Column gap={4}>
         <Button
           label={t('todaysUpdate')}
           onPress={openUpdate}
-          {...(isDue ? { kind: 'primary', icon: PenLine } : { ground: 'surface' })}
+          {...(isUpdateDue(today) ? { kind: 'primary', icon: PenLine } : { ground: 'surface' })}
         />
         <NextDraftButton today={today} />
       </Column>

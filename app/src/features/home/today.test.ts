@@ -41,3 +41,27 @@ test('the seven recent days end with the current date', () => {
     'present,pending,pending,holiday,pending,off,off',
   );
 });
+
+const TUESDAY = Date.parse('2027-01-12T15:00:00Z');
+const WEDNESDAY = Date.parse('2027-01-13T15:00:00Z');
+
+function createTuesdayWrite(kind, next) {
+  return { kind, input: { workDate: '2027-01-12', next, focus: [] } };
+}
+
+test('the unsent focus items are the Next lines of the latest queued edit', () => {
+  const writes = [
+    createTuesdayWrite('updates.post', 'Docs'),
+    createTuesdayWrite('updates.edit', '- Write the docs\n- Release'),
+  ];
+
+  const { unsentFocusTexts } = getToday(cachedOnMonday, writes, TUESDAY);
+
+  expect(unsentFocusTexts).toEqual(['Write the docs', 'Release']);
+});
+
+test("yesterday's queued update is still reported as unsent", () => {
+  const writes = [createTuesdayWrite('updates.post', 'Docs')];
+
+  expect(getToday(cachedOnMonday, writes, WEDNESDAY).earlierUnsentDates).toEqual(['2027-01-12']);
+});

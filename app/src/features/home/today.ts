@@ -1,6 +1,8 @@
 import type { FocusMark } from '@standup/contract/focus';
 import type { Home, ScheduledDay } from '@standup/contract/home';
 import { addDays, type CalendarDate, datesIn } from '@standup/domain/calendar-date';
+import { listMissingLines } from '@standup/domain/line-suggestions';
+import { linesOf } from '@standup/domain/lines';
 import { DAY, HOUR, type Instant } from '@standup/domain/time';
 import type { DayStatus } from '@standup/domain/vocabulary';
 import type { WaitingWrite } from '../../data/queued-write.ts';
@@ -15,6 +17,10 @@ export interface Today extends Home {
   localHour: number;
   /** The latest unsent post or edit of today's update. */
   unsent: WaitingWrite<UpdateWrite> | undefined;
+  /** The dates before `workDate` whose update is still in the outbox. */
+  earlierUnsentDates: CalendarDate[];
+  /** The lines under Next in unsent updates that are not focus items yet. */
+  unsentFocusTexts: string[];
 }
 
 const isUpdateWrite = (write: WaitingWrite): write is WaitingWrite<UpdateWrite> =>
@@ -63,6 +69,17 @@ function advanceHome(cached: Home, workDate: CalendarDate): Home {
   };
 }
 
+/** The latest queued version of each date's update, except those that the server rejected. */
+function listUnsentUpdates(writes: WaitingWrite[]): UpdateWrite[] {
+  const updateWrites = writes.filter(isUpdateWrite).filter(({ failure }) => !failure?.refused);
+  return [...new Map(updateWrites.map(({ input }) => [input.workDate, input])).values()];
+}
+
+/** Also true when `day` is unknown. */
+export function isUpdateDue({ day, update, unsent }: Today): boolean {
+  return !update && !unsent && day?.shift !== null;
+}
+
 export function getToday(cached: Home, writes: WaitingWrite[], now: Instant): Today {
   const localTime = wallClock(cached, now);
   const day = cached.schedule.find(({ closesAt }) => Date.parse(closesAt) > now);
@@ -72,5 +89,17 @@ export function getToday(cached: Home, writes: WaitingWrite[], now: Instant): To
     .filter(isUpdateWrite)
     .filter(({ input }) => input.workDate === workDate)
     .at(-1);
-  return { ...withMarks(home, writes.flatMap(marksOf)), ...localTime, day, unsent };
+  const unsentUpdates = listUnsentUpdates(writes);
+  const focusText = home.focus.map(({ text }) => text).join('\n');
+  const unsentNextLines = unsentUpdates.flatMap(({ next }) => linesOf(next));
+  return {
+    ...withMarks(home, writes.flatMap(marksOf)),
+    ...localTime,
+    day,
+    unsent,
+    earlierUnsentDates: unsentUpdates
+      .map((update) => update.workDate)
+      .filter((date) => date < workDate),
+    unsentFocusTexts: listMissingLines(focusText, unsentNextLines),
+  };
 }

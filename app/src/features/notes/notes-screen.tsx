@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
+import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { useNow } from '../../data/use-now.ts';
@@ -66,6 +67,7 @@ export function NotesScreen() {
   const { outbox, replicas } = useSession();
   const { newId } = useDevice();
   const showToast = useToast();
+  const isOnline = useOnline();
   const selection = useSelection('Notes', 'note');
   const [search, setSearch] = useState('');
   const deferredSearch = useDeferredValue(search);
@@ -115,7 +117,9 @@ export function NotesScreen() {
       </Loaded>
     </Screen>
   );
-  const editor = !!selection.selected && (
+  // Until the notes are loaded, an existing note's id would open as a new, empty note.
+  const isLoading = query.data === undefined && isOnline && !query.error;
+  const editor = !!selection.selected && !isLoading && (
     <NoteEditor
       key={selection.selected}
       id={selection.selected}

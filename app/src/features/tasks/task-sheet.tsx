@@ -11,17 +11,17 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useForm } from '../../data/use-form.ts';
-import { Button } from '../../ui/button.tsx';
 import { Divider } from '../../ui/card.tsx';
 import { DateField } from '../../ui/date-pickers.tsx';
 import { Field } from '../../ui/field.tsx';
+import { FormFooter } from '../../ui/form-sheet.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
-import { ConfirmSheet, Sheet } from '../../ui/sheet.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
 import { Column } from '../../ui/stack.tsx';
-import { Notice } from '../../ui/states.tsx';
 import { TextField } from '../../ui/text-field.tsx';
+import { DiscardSheet } from '../../ui/unsaved-changes.tsx';
 import { useStrings } from './strings.ts';
 import { STATUS_ICONS } from './task-icons.ts';
 import type { TaskActions } from './use-task-actions.ts';
@@ -110,7 +110,7 @@ export function TaskSheet({ task, today, actions, onClose }: Props) {
     <Sheet
       title={t('editTitle')}
       onClose={hasChanges ? () => setStep('confirmDiscard') : onClose}
-      footer={<Button kind="primary" label={t('save')} busy={form.busy} onPress={form.submit} />}
+      footer={<FormFooter form={form} />}
     >
       <TextField
         {...form.textField('title')}
@@ -133,16 +133,8 @@ export function TaskSheet({ task, today, actions, onClose }: Props) {
           options={TASK_PRIORITIES.map((value) => ({ value, label: t(value) }))}
         />
       </Field>
-      {form.failure !== undefined && <Notice tone="danger" message={form.failure} />}
       {step === 'confirmDiscard' && (
-        <ConfirmSheet
-          destructive
-          title={t('discardTitle')}
-          message={t('discardMessage')}
-          confirmLabel={t('discard')}
-          onConfirm={onClose}
-          onClose={() => setStep('form')}
-        />
+        <DiscardSheet onDiscard={onClose} onClose={() => setStep('form')} />
       )}
     </Sheet>
   );
