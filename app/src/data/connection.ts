@@ -1,6 +1,7 @@
 import { createORPCClient, createORPCErrorFromJson, isORPCErrorJson } from '@orpc/client';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
-import { type Api, contract } from '@standup/contract';
+import type { Api } from '@standup/contract';
+import routeTable from '@standup/contract/route-table.json';
 
 /** Our server gave no answer, though something else may have. */
 export class Unreachable extends Error {}
@@ -67,7 +68,7 @@ export function connect({ serverUrl, headers = {}, ...on }: Options) {
     throw createORPCErrorFromJson(body);
   }
 
-  const link = new OpenAPILink(contract, {
+  const link = new OpenAPILink(routeTable, {
     url: serverUrl,
     async fetch(request) {
       const body = await request.text();
