@@ -5,6 +5,7 @@ import {
 import { CommonActions } from '@react-navigation/native';
 import { use } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMe } from '../data/use-me.ts';
 import { Logo } from '../ui/logo.tsx';
 import { Column, Row } from '../ui/stack.tsx';
@@ -17,11 +18,15 @@ import { NavigationItem } from './navigation-item.tsx';
 import { useStrings } from './strings.ts';
 
 /** One set of destinations, drawn as bottom tabs, a rail, or a sidebar with More unfolded. */
-export function NavigationBar({ state, navigation, insets }: BottomTabBarProps) {
+export function NavigationBar({
+  state,
+  navigation,
+}: Pick<BottomTabBarProps, 'state' | 'navigation'>) {
   const t = useStrings();
   const styles = useStyles();
   const me = useMe();
-  const shape = useLayout().navigation;
+  const insets = useSafeAreaInsets();
+  const { navigation: shape, twoPanes: hasRoomForLogo } = useLayout();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const current = state.routes[state.index];
   const openUnderMore =
@@ -70,10 +75,12 @@ export function NavigationBar({ state, navigation, insets }: BottomTabBarProps) 
         tabs
       ) : (
         <ScrollView contentContainerStyle={styles.upright}>
-          <Row gap={12} padding={8} justify={shape === 'rail' ? 'center' : undefined}>
-            <Logo size={shape === 'rail' ? 36 : 28} />
-            {shape === 'sidebar' && <Text weight="strong">{t('appName')}</Text>}
-          </Row>
+          {hasRoomForLogo && (
+            <Row gap={12} padding={8} justify={shape === 'rail' ? 'center' : undefined}>
+              <Logo size={shape === 'rail' ? 36 : 28} />
+              {shape === 'sidebar' && <Text weight="strong">{t('appName')}</Text>}
+            </Row>
+          )}
           <Column>{tabs}</Column>
           {shape === 'sidebar' && (
             <>

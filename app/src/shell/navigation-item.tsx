@@ -65,7 +65,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    minHeight: TOUCH_TARGET,
+    // A browser this wide has a pointer, and shorter rows fit every destination on a laptop.
+    minHeight: Platform.OS === 'web' ? 36 : TOUCH_TARGET,
     paddingHorizontal: 12,
     borderRadius: radius.control,
   },

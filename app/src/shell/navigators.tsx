@@ -7,6 +7,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { useMe } from '../data/use-me.ts';
 import type { ScreenDefinition, ScreenName } from '../navigation/feature.ts';
+import { Column, Row } from '../ui/stack.tsx';
 import { useColors, useTheme } from '../ui/theme.ts';
 import { useLayout } from '../ui/use-layout.ts';
 import { CrashBoundary } from './crash-boundary.tsx';
@@ -49,12 +50,21 @@ function TabStack({ first }: { first: ScreenName }) {
 }
 
 function Tabs() {
-  const tabBarPosition = useLayout().navigation === 'tabs' ? 'bottom' : 'left';
+  const hasBottomTabs = useLayout().navigation === 'tabs';
+  // `left` would reorder the navigator's children, which resets every scroll position. `layout`
+  // renders the rail and the sidebar instead.
+  const tabBarPosition = hasBottomTabs ? 'bottom' : 'right';
   return (
     <FocusBoundary>
       <Tab.Navigator
         backBehavior={TAB_BACK_BEHAVIOR}
-        tabBar={(props) => <NavigationBar {...props} />}
+        tabBar={(props) => hasBottomTabs && <NavigationBar {...props} />}
+        layout={({ state, navigation, children }) => (
+          <Row grow gap={0} align="stretch">
+            {!hasBottomTabs && <NavigationBar state={state} navigation={navigation} />}
+            <Column grow>{children}</Column>
+          </Row>
+        )}
         screenOptions={{ headerShown: false, tabBarPosition }}
       >
         {tabsFor(useMe()).map(({ tab, screen }) => (

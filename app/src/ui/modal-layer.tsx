@@ -7,6 +7,7 @@ export const IsInModalContext = createContext(false);
 
 interface Props {
   label: string;
+  isCovered: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -25,7 +26,7 @@ function WindowOverlay({ children }: { children: ReactNode }) {
 }
 
 /** Renders `children` over the whole window. */
-export function ModalLayer({ label, onClose, children }: Props) {
+export function ModalLayer({ label, isCovered, onClose, children }: Props) {
   // If nested modals unmount together, iOS dismisses only the inner one. The outer one stays
   // presented, invisible, and blocks every touch.
   const isNested = use(IsInModalContext);
@@ -38,6 +39,7 @@ export function ModalLayer({ label, onClose, children }: Props) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
     >

@@ -14,6 +14,12 @@ import { useUiStrings } from './strings.ts';
 import { Text } from './text.tsx';
 import { useAndroidBackButton } from './use-android-back-button.ts';
 import { useLayout } from './use-layout.ts';
+import { useTextScale } from './use-text-scale';
+
+// The header does not scroll, so its text grows less than the content's.
+const MAX_TEXT_SCALE = 1.4;
+// Actions that would leave the title less than this wrap to a second line.
+const MIN_TITLE_WIDTH = 80;
 
 export interface HeaderProps {
   title: string;
@@ -59,6 +65,7 @@ export function ScreenHeader({
   const stackBack = useBack();
   const back = onClose ?? (detail ? detail.back : stackBack);
   const besideList = detail?.back === null;
+  const titleMinWidth = MIN_TITLE_WIDTH * useTextScale();
   useAndroidBackButton(onClose ?? detail?.back);
 
   useEffect(() => {
@@ -66,7 +73,7 @@ export function ScreenHeader({
   }, [navigation, documentTitle, besideList]);
 
   return (
-    <Row gap={4} style={[styles.header, back && styles.withBack]}>
+    <Row wrap gap={4} style={[styles.header, back && styles.withBack]}>
       {back && (
         <IconButton
           label={t(onClose ? 'close' : 'back')}
@@ -75,9 +82,14 @@ export function ScreenHeader({
           onPress={back}
         />
       )}
-      <Column grow>
+      <Column grow style={{ minWidth: titleMinWidth }}>
         {!!overline && (
-          <Text preset="secondary" weight="medium" color="textMuted">
+          <Text
+            preset="secondary"
+            weight="medium"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
             {overline}
           </Text>
         )}
@@ -85,21 +97,32 @@ export function ScreenHeader({
           preset={back || detail ? 'heading' : 'title'}
           headingLevel={besideList ? 2 : 1}
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
           {title}
         </Text>
         {!!subtitle && (
-          <Text preset="secondary" color="textMuted">
+          <Text
+            preset="secondary"
+            color="textMuted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
             {subtitle}
           </Text>
         )}
       </Column>
-      {actions}
+      {!!actions && (
+        <Row wrap gap={4} justify="flex-end" style={styles.actions}>
+          {actions}
+        </Row>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 72, paddingHorizontal: 16, paddingVertical: 12 },
+  header: { alignContent: 'center', minHeight: 72, paddingHorizontal: 16, paddingVertical: 12 },
+  actions: { marginLeft: 'auto', maxWidth: '100%' },
   withBack: { paddingLeft: 4 },
 });

@@ -51,7 +51,14 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.fill,
   },
-  segment: { flexGrow: 1, minHeight: TOUCH_TARGET, padding: 3, borderRadius: radius.control },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET,
+    padding: 3,
+    borderRadius: radius.control,
+  },
   face: {
     flexGrow: 1,
     paddingHorizontal: 4,

@@ -5,6 +5,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button.tsx';
 import { KeyboardAvoidingView } from './keyboard';
 import { ModalLayer } from './modal-layer.tsx';
+import { useSheetRegistration } from './sheet-stack.ts';
 import { Column, Row } from './stack.tsx';
 import { useUiStrings } from './strings.ts';
 import { Text } from './text.tsx';
@@ -29,8 +30,9 @@ export function Sheet({ title, onClose, header, footer, flush, children }: Sheet
   const t = useUiStrings();
   const styles = useStyles();
   const isCentered = useLayout().twoPanes;
+  const { isCovered } = useSheetRegistration();
   return (
-    <ModalLayer label={title} onClose={onClose}>
+    <ModalLayer label={title} isCovered={isCovered} onClose={onClose}>
       <SafeAreaProvider>
         <KeyboardAvoidingView
           behavior="padding"
@@ -66,7 +68,7 @@ export function Sheet({ title, onClose, header, footer, flush, children }: Sheet
             )}
           </SafeAreaView>
         </KeyboardAvoidingView>
-        <SheetToast />
+        <SheetToast isCovered={isCovered} />
       </SafeAreaProvider>
     </ModalLayer>
   );

@@ -26,6 +26,14 @@ export const textStyles = StyleSheet.create(
   ) as Record<TextPreset, TextStyle>,
 );
 
+/** A browser ignores `maxFontSizeMultiplier`, so there the limit is part of the size. */
+function getLimitedSize(preset: TextPreset, maxMultiplier: number): TextStyle {
+  const limitLength = (pixels: number) =>
+    `min(${scalable(pixels)}, ${pixels * maxMultiplier}px)` as unknown as number;
+  const { size, line } = typeScale[preset];
+  return { fontSize: limitLength(size), lineHeight: limitLength(line) };
+}
+
 interface Props extends TextProps {
   preset?: TextPreset;
   color?: ColorName;
@@ -56,6 +64,9 @@ export function Text({
       {...props}
       style={[
         textStyles[preset],
+        Platform.OS === 'web' &&
+          !!props.maxFontSizeMultiplier &&
+          getLimitedSize(preset, props.maxFontSizeMultiplier),
         styles.base,
         { color: useColors()[color] },
         weight && styles[weight],
@@ -69,7 +80,8 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  base: { flexShrink: 1 },
+  // Without `minWidth`, a browser cannot shrink text in a row below its longest word.
+  base: { flexShrink: 1, minWidth: 0, textAlign: 'left' },
   medium: { fontWeight: '500' },
   strong: { fontWeight: '600' },
   tabular: { fontVariant: ['tabular-nums'] },

@@ -1,8 +1,9 @@
-import { createContext, type ReactNode, use, useEffect, useId, useState } from 'react';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button.tsx';
 import { KeyboardStickyView } from './keyboard';
+import { useIsAnySheetOpen } from './sheet-stack.ts';
 import { Row } from './stack.tsx';
 import { Text } from './text.tsx';
 import { themedStyles } from './theme.ts';
@@ -14,22 +15,11 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-interface ToastState {
-  toast: Toast | null;
-  /** The open sheets, from the lowest to the topmost. */
-  sheetIds: string[];
-  setSheetIds: (update: (sheetIds: string[]) => string[]) => void;
-}
-
 const TOAST_DURATION_MS = 6000;
 const TAB_BAR_CLEARANCE = 76;
 
 const SetToastContext = createContext<(toast: Toast | null) => void>(() => undefined);
-const ToastStateContext = createContext<ToastState>({
-  toast: null,
-  sheetIds: [],
-  setSheetIds: () => undefined,
-});
+const ToastContext = createContext<Toast | null>(null);
 
 /** Returns a function that shows one line with at most one action, such as Undo. */
 export const useToast = () => use(SetToastContext);
@@ -66,19 +56,12 @@ function ToastRegion({ toast, style }: { toast: Toast | null; style?: ViewStyle[
 }
 
 /** A sheet covers `ToastHost`, so the topmost one shows new toasts at the top of the window. */
-export function SheetToast() {
+export function SheetToast({ isCovered }: { isCovered: boolean }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { toast, sheetIds, setSheetIds } = use(ToastStateContext);
+  const toast = use(ToastContext);
   const [toastBeforeOpening] = useState(toast);
-  const sheetId = useId();
-
-  useEffect(() => {
-    setSheetIds((ids) => [...ids, sheetId]);
-    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
-  }, [sheetId, setSheetIds]);
-
-  const isVisible = sheetIds.at(-1) === sheetId && toast !== toastBeforeOpening;
+  const isVisible = !isCovered && toast !== toastBeforeOpening;
   return <ToastRegion toast={isVisible ? toast : null} style={[styles.anchor, { top: top + 8 }]} />;
 }
 
@@ -86,7 +69,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
-  const [sheetIds, setSheetIds] = useState<string[]>([]);
+  const isAnySheetOpen = useIsAnySheetOpen();
 
   useEffect(() => {
     if (!toast) return;
@@ -97,12 +80,12 @@ export function ToastHost({ children }: { children: ReactNode }) {
 
   return (
     <SetToastContext value={setToast}>
-      <ToastStateContext value={{ toast, sheetIds, setSheetIds }}>{children}</ToastStateContext>
+      <ToastContext value={toast}>{children}</ToastContext>
       <KeyboardStickyView
         offset={{ opened: bottom }}
         style={[styles.anchor, { bottom: bottom + TAB_BAR_CLEARANCE }]}
       >
-        <ToastRegion toast={sheetIds.length === 0 ? toast : null} />
+        <ToastRegion toast={isAnySheetOpen ? null : toast} />
       </KeyboardStickyView>
     </SetToastContext>
   );
