@@ -67,6 +67,16 @@ describe('matching', () => {
     expect(await searchIds(asha, { q: 'alpha beta gamma' })).toEqual([id]);
   });
 
+  // The vectors of these texts are just under and far over the limit of `updates_search_inline`.
+  test.each([400, 660])('a lead finds an update of %i distinct words', async (wordCount) => {
+    const { asha, lead } = await createTeam();
+    const letters = [...'abcdefghijklmnopqrstuvwxyz'];
+    const words = letters.flatMap((first) => letters.map((second) => first + second));
+    const { id } = await asha.postUpdate({ finished: words.slice(0, wordCount).join(' ') });
+
+    expect(await searchIds(lead, { q: 'ab' })).toEqual([id]);
+  });
+
   test('an edit replaces the searchable text', async () => {
     const { asha } = await createTeam();
     const { id } = await asha.postUpdate({ finished: 'original' });

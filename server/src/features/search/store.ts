@@ -24,6 +24,13 @@ function selectReadableRanges(db: Db, viewer: Viewer) {
 
 type UpdateRange = ReturnType<typeof selectReadableRanges>['ownRange'];
 
+/** Splits a team's range by the predicates of `updates_search_inline` and `updates_search_overflow`. */
+function splitBySearchIndex(teamRange: UpdateRange): UpdateRange[] {
+  return (['<=', '>'] as const).map((operator) =>
+    teamRange.where(sql`octet_length(search_vector::text)`, operator, sql.lit(2000)),
+  );
+}
+
 function selectMatches(
   range: UpdateRange,
   { terms, userId, from, to, cursor, limit }: UpdateFilter,
@@ -41,7 +48,7 @@ function selectMatches(
     query = query.where(sql<boolean>`search_vector @@ ${formatPrefixQuery(terms)}::tsquery`);
   }
   return query
-    .select(['id', 'user_id', 'work_date', 'finished', 'next', 'blockers'])
+    .select(['user_id', 'work_date'])
     .orderBy('work_date', 'desc')
     .orderBy('user_id')
     .limit(limit);
@@ -53,21 +60,28 @@ export function findReadableUpdates(db: Db, viewer: Viewer, filter: UpdateFilter
   const selectPage = (range: UpdateRange) =>
     db.selectFrom(selectMatches(range, filter).as('page')).selectAll();
 
+  const teamPages = teamRanges.flatMap(splitBySearchIndex).map(selectPage);
+  const pageKeys = db
+    .selectFrom(selectPage(ownRange).union(teamPages).as('matches'))
+    .selectAll()
+    .orderBy('work_date', 'desc')
+    .orderBy('user_id')
+    .limit(filter.limit);
   return db
-    .selectFrom(selectPage(ownRange).union(teamRanges.map(selectPage)).as('matches'))
+    .selectFrom('updates')
     .select([
-      'matches.id',
-      'matches.user_id as userId',
+      'id',
+      'user_id as userId',
       // A join here is planned as a scan of all users.
-      sql<string>`(select name from users where id = matches.user_id)`.as('authorName'),
-      'matches.work_date as workDate',
-      'matches.finished',
-      'matches.next',
-      'matches.blockers',
+      sql<string>`(select name from users where id = updates.user_id)`.as('authorName'),
+      'work_date as workDate',
+      'finished',
+      'next',
+      'blockers',
     ])
-    .orderBy('matches.work_date', 'desc')
-    .orderBy('matches.user_id')
-    .limit(filter.limit)
+    .where(sql<boolean>`(user_id, work_date) in ${pageKeys}`)
+    .orderBy('work_date', 'desc')
+    .orderBy('user_id')
     .execute();
 }
 
