@@ -1,4 +1,5 @@
 import type { AuditFilter } from '@standup/contract/audit';
+import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
 import { containsWords } from '../people/text-search.ts';
@@ -28,6 +29,13 @@ export async function insertAuditEvents(
   await db.insertInto('audit_events').values(rows).execute();
 }
 
+/** The trigram index finds one or two letters only at the start of a word. */
+function createWordCondition(word: string) {
+  if (!/^[a-z]{1,2}$/i.test(word)) return containsWords('audit_events.search_text', word);
+  const pattern = `(^|[ (-])${word.toLowerCase()}`;
+  return sql<boolean>`audit_events.search_text ~ ${pattern}`;
+}
+
 export function findAuditEvents(db: Db, orgId: string, filter: AuditFilter, limit: number) {
   const { search, actorId, subjectId, before } = filter;
   let query = db
@@ -45,7 +53,7 @@ export function findAuditEvents(db: Db, orgId: string, filter: AuditFilter, limi
       ).as('actor'),
     ])
     .where('org_id', '=', orgId);
-  if (search) query = query.where(containsWords('audit_events.search_text', search));
+  for (const word of search?.match(/\S+/g) ?? []) query = query.where(createWordCondition(word));
   if (actorId) query = query.where('actor_id', '=', actorId);
   if (subjectId) query = query.where('subject_id', '=', subjectId);
   if (before) query = query.where('id', '<', Number(before));
