@@ -18,7 +18,7 @@ import { findGroup, findGroupUserIds, findTimesheetUsers, type UserGroup } from 
 export type { UserGroup };
 
 /** Bounds the response time of a page of totals, whatever the range. */
-const MAX_DAYS_PER_PAGE = 1100;
+const MAX_DAYS_PER_PAGE = 750;
 const MAX_USERS_PER_BATCH = 50;
 
 /** `userId` defaults to the actor. `teamId` keeps only the days recorded with that team. */

@@ -127,7 +127,7 @@ test('pages of totals list everyone once, also when names repeat', async () => {
   } while (pages.at(-1).nextCursor);
 
   const userIds = pages.flatMap(({ items }) => items.map(({ id }) => id));
-  expect([pages.length, userIds.length, new Set(userIds).size]).toEqual([4, 10, 10]);
+  expect([pages.length, userIds.length, new Set(userIds).size]).toEqual([5, 10, 10]);
 });
 
 test('start-up records the three days that closed while the server was down', async () => {
