@@ -1,6 +1,6 @@
 import { createORPCClient, createORPCErrorFromJson, isORPCErrorJson } from '@orpc/client';
 import { OpenAPILink } from '@orpc/openapi-client/fetch';
-import type { Api } from '@standup/contract';
+import type { Api, contract } from '@standup/contract';
 import routeTable from '@standup/contract/route-table.json';
 
 /** Our server gave no answer, though something else may have. */
@@ -68,7 +68,8 @@ export function connect({ serverUrl, headers = {}, ...on }: Options) {
     throw createORPCErrorFromJson(body);
   }
 
-  const link = new OpenAPILink(routeTable, {
+  // The link reads only each procedure's route, and a JSON import widens `method` to string.
+  const link = new OpenAPILink(routeTable as unknown as typeof contract, {
     url: serverUrl,
     async fetch(request) {
       const body = await request.text();

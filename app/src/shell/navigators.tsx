@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Me } from '@standup/contract/me';
@@ -61,7 +61,12 @@ function Tabs() {
         tabBar={(props) => hasBottomTabs && <NavigationBar {...props} />}
         layout={({ state, navigation, children }) => (
           <Row grow gap={0} align="stretch">
-            {!hasBottomTabs && <NavigationBar state={state} navigation={navigation} />}
+            {!hasBottomTabs && (
+              <NavigationBar
+                state={state}
+                navigation={navigation as BottomTabBarProps['navigation']}
+              />
+            )}
             <Column grow>{children}</Column>
           </Row>
         )}
