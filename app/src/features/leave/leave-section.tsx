@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { LeaveEntry, LeavePeriod } from '@standup/contract/leave';
 import { type CalendarDate, isWithin } from '@standup/domain/calendar-date';
 import { useInfiniteQuery } from '@tanstack/react-query';
@@ -11,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
+import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Badge } from '../../ui/badge.tsx';
 import { Button, IconButton } from '../../ui/button.tsx';
@@ -47,7 +47,7 @@ function useLeavePages(scope: AttendanceScope, period: LeavePeriod) {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
-    enabled: useIsFocused(),
+    enabled: useDeferredFocus(),
   });
 }
 

@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import SearchIcon from 'lucide-react-native/icons/search';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
+import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 import { useParams, useSelection } from '../../navigation/hooks.ts';
 import { Button } from '../../ui/button.tsx';
 import { LongList } from '../../ui/long-list.tsx';
@@ -34,7 +34,7 @@ function SearchResults({ selectedId, onSelect, onClear }: ResultsProps) {
       getNextPageParam: ({ nextCursor }) => nextCursor,
       // Offline, the previous results would stay on screen as if they matched the new query.
       placeholderData: useOnline() ? keepPreviousData : undefined,
-      enabled: useIsFocused(),
+      enabled: useDeferredFocus(),
     }),
   );
 
@@ -86,9 +86,10 @@ export function SearchScreen() {
   const [text, setText] = useState(params.q ?? '');
   const debouncedText = useDebouncedValue(text.trim());
 
-  useEffect(() => {
-    setParams({ q: debouncedText || undefined });
-  }, [debouncedText, setParams]);
+  const saveQuery = useEffectEvent((query: string | undefined) => {
+    if (query !== params.q) setParams({ q: query });
+  });
+  useEffect(() => saveQuery(debouncedText || undefined), [debouncedText]);
 
   function clearSearch() {
     setText('');

@@ -1,7 +1,7 @@
 import type { SummaryPerson } from '@standup/contract/summaries';
 import { getDisplayStatus } from '@standup/domain/attendance-totals';
 import { type CalendarDate, datesIn, weekOf } from '@standup/domain/calendar-date';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../ui/avatar.tsx';
 import { RowGroup } from '../../ui/card.tsx';
@@ -23,6 +23,9 @@ const TOTAL_COLUMN_WIDTH = 56;
 
 /** The window width that seven short weekday names need. */
 const WEEKDAY_NAMES_WIDTH = 280;
+
+/** About the rows that a phone shows before scrolling. The others render after the first paint. */
+const INITIAL_ROW_COUNT = 8;
 
 interface WeekProps {
   week: CalendarDate;
@@ -171,6 +174,7 @@ export function TeamGrid({
 }: WeekProps & { people: SummaryPerson[]; onOpenPerson: (userId: string) => void }) {
   const t = useStrings();
   const { hasAllColumns } = useTableLayout();
+  const rowCount = useDeferredValue(people.length, INITIAL_ROW_COUNT);
   return (
     <RowGroup>
       <View aria-hidden style={styles.row}>
@@ -184,7 +188,7 @@ export function TeamGrid({
           )}
         />
       </View>
-      {people.map((person) => (
+      {people.slice(0, rowCount).map((person) => (
         <MemberRow
           key={person.id}
           person={person}
