@@ -5,7 +5,7 @@ import { Text } from '../../ui/text.tsx';
 export function DetailRow({ label, value }: { label: string; value: string }) {
   return (
     <Row wrap gap={0} justify="space-between" style={styles.row}>
-      <Text preset="secondary" color="textMuted">
+      <Text preset="secondary" color="textMuted" style={styles.label}>
         {label}
       </Text>
       <Text selectable style={styles.value}>
@@ -16,6 +16,7 @@ export function DetailRow({ label, value }: { label: string; value: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: 16, paddingVertical: 12, columnGap: 16 },
+  row: { paddingHorizontal: 16, paddingVertical: 12 },
+  label: { paddingRight: 16 },
   value: { maxWidth: '100%' },
 });

@@ -9,6 +9,7 @@ import { Button } from '../../ui/button.tsx';
 import { DateField } from '../../ui/date-pickers.tsx';
 import { ConfirmSheet } from '../../ui/sheet.tsx';
 import { Notice } from '../../ui/states.tsx';
+import type { ColorName } from '../../ui/tokens.ts';
 import { useConfirmChange } from '../admin/use-confirm-change.ts';
 import { usePeopleStrings } from './strings.ts';
 
@@ -59,7 +60,13 @@ function DeactivateSheet({ person, onClose }: { person: Person; onClose: () => v
   );
 }
 
-export function DeactivateButton({ person }: { person: Person }) {
+export function DeactivateButton({
+  person,
+  ground = 'dangerSoft',
+}: {
+  person: Person;
+  ground?: ColorName;
+}) {
   const t = usePeopleStrings();
   const isOnline = useOnline();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -67,6 +74,7 @@ export function DeactivateButton({ person }: { person: Person }) {
     <>
       <Button
         kind="danger"
+        ground={ground}
         label={t('deactivate')}
         disabled={!isOnline}
         onPress={() => setIsConfirming(true)}

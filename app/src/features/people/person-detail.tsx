@@ -56,7 +56,7 @@ function PersonSections({ person }: { person: Person }) {
       {!active && <DeactivatedNotice person={person} />}
       {active && isPastLastDay && (
         <Notice tone="warning" message={t('pastLastDayWarning')}>
-          <DeactivateButton person={person} />
+          <DeactivateButton person={person} ground="surface" />
         </Notice>
       )}
       {active && <LockNotice userId={id} name={name} />}

@@ -1,6 +1,7 @@
 import type { Person, PersonFields } from '@standup/contract/people';
 import { ROLES } from '@standup/domain/vocabulary';
 import type { useForm } from '../../data/use-form.ts';
+import { useMe } from '../../data/use-me.ts';
 import { Field } from '../../ui/field.tsx';
 import { PickerField } from '../../ui/picker.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
@@ -21,11 +22,13 @@ interface Props {
 export function PersonFormFields({ form, person }: Props) {
   const t = usePeopleStrings();
   const { teams, teamOptions, locationOptions } = useGroupOptions();
+  const isOwnAccount = useMe().id === person?.id;
   const { role, teamId } = form.values;
 
   function getRoleHint(): string {
     const ledTeamNames = person?.ledTeams.map(({ name }) => name) ?? [];
     const team = teams.find(({ id }) => id === teamId);
+    if (isOwnAccount && role !== 'admin') return t('losesAdmin');
     if (role === 'member' && ledTeamNames.length > 0) {
       return t('stopsLeading', { teams: ledTeamNames.join(', ') });
     }

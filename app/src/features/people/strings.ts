@@ -47,6 +47,7 @@ export const usePeopleStrings = defineStrings('people', {
   memberHint: 'Posts updates and sees their own attendance.',
   leadHint: "Also reads their team's updates and attendance.",
   adminHint: 'Manages accounts, schedules and settings, and sees all attendance.',
+  losesAdmin: 'You will lose the Admin tab. Only another admin can give it back.',
   replacesLead: 'Replaces {{lead}} as the lead of {{team}}.',
   keepsLeading: 'They still lead {{teams}}. Change that under Teams.',
   stopsLeading: 'They will no longer lead {{teams}}.',

@@ -36,6 +36,14 @@ function selectSummaries(db: Db, orgId: string) {
     .where('users.org_id', '=', orgId);
 }
 
+/** A phone number also matches without its punctuation and its leading zeros. */
+function matchesSearch(search: string) {
+  const asText = containsWords('users.search_text', search);
+  const digits = search.replace(/[\s().+-]/g, '').replace(/^0+/, '');
+  if (!/^\d{6,}$/.test(digits)) return asText;
+  return sql<boolean>`(${asText} or ${containsWords('users.search_text', digits)})`;
+}
+
 export function findPeople(db: Db, viewer: Viewer, filter: PeopleFilter, limit: number) {
   const { search, status, role, teamId, locationId, missing, after } = filter;
   let query = selectSummaries(db, viewer.orgId).where('active', '=', status !== 'deactivated');
@@ -45,7 +53,7 @@ export function findPeople(db: Db, viewer: Viewer, filter: PeopleFilter, limit: 
     );
   }
   if (status === 'past-last-day') query = query.where(isPastLastDay);
-  if (search) query = query.where(containsWords('users.search_text', search));
+  if (search) query = query.where(matchesSearch(search));
   if (role) query = query.where('role', '=', role);
   if (teamId) query = query.where('team_id', '=', teamId);
   if (locationId) query = query.where('location_id', '=', locationId);

@@ -26,7 +26,7 @@ describe('a small organisation', async () => {
     expect(await listNames(admin)).toEqual(['Admin', 'émile Roux', 'Lead', 'Zoë Dvořák']);
   });
 
-  test.each(['DVORAK', 'dvoř zo', 'zoe@', '7700 900123', 'hr-1042'])(
+  test.each(['DVORAK', 'dvoř zo', 'zoe@', '7700 900123', '(07700) 900-123', 'hr-1042'])(
     'finds a person by %j',
     async (search) => {
       expect(await listNames(admin, { search })).toEqual(['Zoë Dvořák']);
