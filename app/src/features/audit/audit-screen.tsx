@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { AuditEntry } from '@standup/contract/audit';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -7,6 +6,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';
+import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 import { useParams } from '../../navigation/hooks.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { formatDate } from '../../ui/dates.ts';
@@ -51,7 +51,7 @@ export function AuditScreen() {
       initialPageParam: undefined,
       getNextPageParam: ({ items, more }) => (more ? items.at(-1)?.id : undefined),
       placeholderData: keepPreviousData,
-      enabled: useIsFocused(),
+      enabled: useDeferredFocus(),
     }),
   );
   const timezone = query.data?.pages[0]?.timezone;

@@ -36,5 +36,3 @@ export async function listAuditEntries({ db, actor }: ActorScope, filter: AuditF
   }));
   return { items, more: rows.length > PAGE_SIZE, timezone };
 }
-
-export { recordAuditEvents as audit };
