@@ -32,7 +32,8 @@ test('the checklist leads a new admin through setup and then disappears', async 
   openAs,
 }) => {
   const { admin } = await server.createOrganisation({ admin: ADMIN });
-  await openAs(admin, '/admin');
+  await openAs(admin);
+  await getButton(page, /^Set up Example/).click();
   await expect(page.getByText('0 of 4 done')).toBeVisible();
 
   await getButton(page, 'Confirm time zone and holidays').click();

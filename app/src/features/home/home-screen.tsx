@@ -14,6 +14,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { Bone, RowBones } from '../../ui/states.tsx';
 import { useLayout } from '../../ui/use-layout.ts';
+import { SetupPrompt } from '../admin/setup-prompt.tsx';
 import { ReminderOffer } from '../reminders/permission-notices.tsx';
 import { FailedWrites } from './failed-writes.tsx';
 import { FocusList } from './focus-list.tsx';
@@ -95,6 +96,7 @@ export function HomeScreen() {
       onRefresh={query.refetch}
     >
       <FailedWrites />
+      <SetupPrompt />
       <Loaded query={query} skeleton={skeleton}>
         {(loaded) => <Cards today={loaded} />}
       </Loaded>
