@@ -1,5 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 import { newPassword } from '@standup/contract/sign-in';
+import { isRepeatOrSequence } from '@standup/domain/password-pattern';
 import * as v from 'valibot';
 import { invalidField } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
@@ -12,6 +13,7 @@ const normalisePassword = (password: string) => password.normalize('NFKC');
 async function isCommonPassword(password: string): Promise<boolean> {
   const { COMMON_PASSWORDS } = await import('./common-passwords.ts');
   const lowerCase = normalisePassword(password).trim().toLowerCase();
+  if (isRepeatOrSequence(lowerCase)) return true;
   const withoutSuffix = lowerCase.replace(/[\d!?.@#$*]+$/, '');
   return COMMON_PASSWORDS.has(lowerCase) || COMMON_PASSWORDS.has(withoutSuffix);
 }
