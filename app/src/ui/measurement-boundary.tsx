@@ -1,0 +1,2 @@
+// On phones, a covered screen keeps its layout, so its children can go on measuring themselves.
+export { Fragment as MeasurementBoundary } from 'react';
