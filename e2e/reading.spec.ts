@@ -90,6 +90,16 @@ test.describe('reading', () => {
     await expect(page.getByRole('heading', { name: 'Bruno' })).toBeVisible();
   });
 
+  test('Escape leaves the comment field', async ({ server, page, openAs }) => {
+    const { lead, ashaUpdate } = await createTeamWithUpdates(server);
+    await openAs(lead, `/team?update=${ashaUpdate.id}`);
+    const field = page.getByRole('textbox', { name: 'Add a comment' });
+
+    await field.press('Escape');
+
+    await expect(field).not.toBeFocused();
+  });
+
   test('the feed flags stalled work', async ({ server, page, openAs }) => {
     const { lead, asha } = await createTeam(server);
     await asha.postUpdate({ next: 'Write the migration', blockers: 'No VPN' });

@@ -1,6 +1,7 @@
 import { type Comment, commentForm } from '@standup/contract/comments';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useForm } from '../../data/use-form.ts';
@@ -71,7 +72,8 @@ export function CommentField({ updateId }: { updateId: string }) {
       await cache.invalidateQueries({ queryKey: queries.updates.key() });
     },
   });
-  useShortcuts({ 'Mod+Enter': form.submit });
+  // Escape blurs the field, so that the single-key shortcuts apply again.
+  useShortcuts({ 'Mod+Enter': form.submit, Escape: () => Keyboard.dismiss() });
   const { error, ...input } = form.textField('body');
   const errorMessage = error ?? form.failure;
 
