@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MeasurementBoundary } from './measurement-boundary';
 import { useRefreshControl } from './screen.tsx';
 import { themedStyles } from './theme.ts';
 import { radius } from './tokens.ts';
@@ -25,28 +26,30 @@ export function LongList<Item>({
 }: Props<Item>) {
   const styles = useStyles();
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={useRefreshControl(onRefresh)}
-      contentContainerStyle={styles.content}
-      {...props}
-      data={items}
-      renderItem={({ item, index }) => (
-        <View
-          style={
-            look === 'grouped' && [
-              styles.row,
-              index === 0 && styles.first,
-              index === items.length - 1 && styles.last,
-            ]
-          }
-        >
-          {renderRow(item, index)}
-        </View>
-      )}
-    />
+    <MeasurementBoundary>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={useRefreshControl(onRefresh)}
+        contentContainerStyle={styles.content}
+        {...props}
+        data={items}
+        renderItem={({ item, index }) => (
+          <View
+            style={
+              look === 'grouped' && [
+                styles.row,
+                index === 0 && styles.first,
+                index === items.length - 1 && styles.last,
+              ]
+            }
+          >
+            {renderRow(item, index)}
+          </View>
+        )}
+      />
+    </MeasurementBoundary>
   );
 }
 
