@@ -1,0 +1,49 @@
+import { expect, test } from './support/fixtures.ts';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+/** Presses Tab `count` times, and returns the text of each button that gets the focus. */
+async function listFocusedButtons(page, count) {
+  const texts = [];
+  for (let index = 0; index < count; index++) {
+    await page.keyboard.press('Tab');
+    texts.push(...(await page.locator('button:focus').allInnerTexts()));
+  }
+  return texts;
+}
+
+test.beforeEach(async ({ server, openAs }) => {
+  const { member } = await server.createOrganisation({ member: {} });
+  await server.setTime('2027-01-11T09:00:00Z');
+  await openAs(member, '/');
+});
+
+test('Tab skips the screen behind a dialog', async ({ page }) => {
+  await getButton(page, "Today's update").press('Enter');
+  await expect(getButton(page, 'Post')).toBeVisible();
+
+  const buttonTexts = await listFocusedButtons(page, 15);
+
+  expect(buttonTexts).toContain('Post');
+  expect(buttonTexts).not.toContain('Tasks');
+});
+
+test('closing a dialog returns the focus to the button that opened it', async ({ page }) => {
+  await getButton(page, "Today's update").press('Enter');
+  await getButton(page, 'Post').focus();
+
+  await page.keyboard.press('Escape');
+
+  await expect(getButton(page, "Today's update")).toBeFocused();
+});
+
+test('Tab skips a hidden tab', async ({ page }) => {
+  await expect(getButton(page, "Today's update")).toBeVisible();
+  await getButton(page, 'More').click();
+  await expect(getButton(page, 'Settings')).toBeVisible();
+
+  const buttonTexts = await listFocusedButtons(page, 20);
+
+  expect(buttonTexts).toContain('Settings');
+  expect(buttonTexts).not.toContain("Today's update");
+});
