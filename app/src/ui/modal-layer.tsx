@@ -39,7 +39,8 @@ export function ModalLayer({ label, isCovered, onClose, children }: Props) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
-      aria-hidden={isCovered}
+      // In a browser, a covered modal keeps `aria-modal` but loses its `dialog` role.
+      aria-hidden={Platform.select({ web: isCovered })}
       onRequestClose={onClose}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
     >
