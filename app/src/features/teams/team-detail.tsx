@@ -13,7 +13,7 @@ export function TeamDetail({ team, onDeleted }: { team: Team; onDeleted: () => v
   const { api } = useSession();
   const [isEditing, setIsEditing] = useState(false);
   const openEditor = () => setIsEditing(true);
-  const { id, name, lead, memberCount } = team;
+  const { id, name, memberCount } = team;
 
   return (
     <Screen title={name} actions={<EditButton onPress={openEditor} />}>
