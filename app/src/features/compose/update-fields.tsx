@@ -83,4 +83,4 @@ export function UpdateFields({ form, focusItems, lastPostedAt }: Props) {
 }
 
 // Narrower than a phone, so that the start of the next suggestion is visible.
-const styles = StyleSheet.create({ suggestion: { maxWidth: 280 } });
+const styles = StyleSheet.create({ suggestion: { maxWidth: 280, paddingTop: 4 } });
