@@ -102,3 +102,19 @@ test('two tabs continue one note offline without a conflict', async ({
     .map(({ body }) => JSON.parse(body).writeId);
   expect(writeIds).toEqual([...new Set(writeIds)]);
 });
+
+test('a long list renders no further rows while the editor covers it', async ({
+  member,
+  page,
+  openAs,
+}) => {
+  for (let index = 0; index < 60; index++) await createNote(member, `Meeting ${index}`);
+  await openAs(member, '/notes');
+  const rows = page.getByRole('button', { name: /Meeting/, includeHidden: true });
+
+  await rows.first().click();
+  await getNoteEditor(page).fill('Agenda');
+  await expect.poll(() => listNoteBodies(member)).toContain('Agenda');
+
+  expect(await rows.count()).toBeLessThan(40);
+});
