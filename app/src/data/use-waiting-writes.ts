@@ -1,5 +1,6 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
-import type { QueuedWrite, WaitingWrite } from './queued-write.ts';
+import type { WaitingWrite } from './queued-write.ts';
 import { useSession } from './session.ts';
 
 export function useOutbox(): WaitingWrite[] {
@@ -7,11 +8,16 @@ export function useOutbox(): WaitingWrite[] {
   return useSyncExternalStore(outbox.subscribe, outbox.snapshot);
 }
 
-/** The unsent writes of one kind, oldest first, to lay over cached data. */
-export function useWaitingWrites<Input>({ kind }: QueuedWrite<Input>): WaitingWrite<Input>[] {
-  const all = useOutbox();
-  return useMemo(
-    () => all.filter((write) => write.kind === kind) as WaitingWrite<Input>[],
-    [all, kind],
-  );
+/** The unsent writes of `kinds`, oldest first. Other writes cause no render. `kinds` must be stable. */
+export function useWaitingWrites(kinds: string[]): WaitingWrite[] {
+  const { outbox } = useSession();
+  const getSnapshot = useMemo(() => {
+    let snapshot: WaitingWrite[] = [];
+    return () => {
+      const writes = outbox.snapshot().filter(({ kind }) => kinds.includes(kind));
+      snapshot = replaceEqualDeep(snapshot, writes);
+      return snapshot;
+    };
+  }, [outbox, kinds]);
+  return useSyncExternalStore(outbox.subscribe, getSnapshot);
 }

@@ -2,17 +2,20 @@ import { MINUTE } from '@standup/domain/time';
 import { useQuery } from '@tanstack/react-query';
 import { useSession } from '../../data/session.ts';
 import { useNow } from '../../data/use-now.ts';
-import { useOutbox } from '../../data/use-waiting-writes.ts';
+import { useWaitingWrites } from '../../data/use-waiting-writes.ts';
 import { homeQuery } from './queries.ts';
 import { getToday } from './today.ts';
+import { editUpdate, postUpdate, tickFocus } from './writes.ts';
 
-/** The person's day, right even when offline. Any screen that needs "today" takes it from here. */
+const HOME_WRITE_KINDS = [postUpdate.kind, editUpdate.kind, tickFocus.kind];
+
+/** The user's current day, also while offline. Every screen that needs the date uses this hook. */
 export function useToday() {
   const { data, error, refetch } = useQuery({
     ...homeQuery(useSession().queries),
     staleTime: MINUTE,
   });
-  const waiting = useOutbox();
+  const writes = useWaitingWrites(HOME_WRITE_KINDS);
   const now = useNow();
-  return { data: data && getToday(data, waiting, now), error, refetch };
+  return { data: data && getToday(data, writes, now), error, refetch };
 }
