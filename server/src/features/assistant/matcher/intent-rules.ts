@@ -45,6 +45,7 @@ export const OUT_OF_SCOPE: Patterns = {
   'who has overdue tasks': 'others task|workload|timesheet|hours -self -standup -blocker -stuck',
   'how much XP does Tom have': 'person xp|score -self',
   'how many days was Tom absent': 'person count days|leave',
+  'who is not off today': 'who negation off|leave -standup -pending -lateness -work -office',
   'which tasks did I finish':
     'task completed -negation -pending -taskState -must -due -overdue -deadline -before',
   'which tasks are not urgent':
