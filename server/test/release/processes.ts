@@ -14,6 +14,9 @@ const DEFAULT_ENVIRONMENT = {
   PORT: '0',
 };
 
+// As in `npm start` and docs/operations.md.
+const HEAP_LIMIT_OPTION = '--max-old-space-size=1024';
+
 /** Builds the server's release in a temporary directory outside the checkout. */
 export async function buildTestRelease() {
   const directory = await mkdtemp(join(tmpdir(), 'standup-release-'));
@@ -32,7 +35,7 @@ export function runReleaseCommand(directory: string, env: object, args: string[]
 
 /** Starts `node server.js` in `directory` and resolves when it listens. */
 export async function startReleaseProcess(directory: string, env: object) {
-  const child = spawn(process.execPath, ['server.js'], {
+  const child = spawn(process.execPath, [HEAP_LIMIT_OPTION, 'server.js'], {
     cwd: directory,
     env: { ...DEFAULT_ENVIRONMENT, ...env },
   });
