@@ -147,8 +147,10 @@ describe('an export of several batches', () => {
         : query.call(this, statement, ...rest);
     });
 
+    // With gzip, the first batch can still be buffered at the failure, which then gives a 500.
     const response = await admin.fetch(
       `/api/organisation/timesheet.csv?${new URLSearchParams(YEAR)}`,
+      { headers: { 'accept-encoding': 'identity' } },
     );
 
     expect(response.status).toBe(200);
