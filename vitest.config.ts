@@ -2,10 +2,22 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{domain,contract,server,app}/**/*.test.ts'],
-    // Far from every zone that the tests use, so that nothing can lean on the server's own.
+    projects: [
+      // Each file has its own database. Sharing the loaded modules nearly halves the run time.
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['{domain,contract,server}/**/*.test.ts'],
+          isolate: false,
+        },
+      },
+      { extends: true, test: { name: 'app', include: ['app/**/*.test.ts'] } },
+    ],
+    // Differs from every organisation's zone, so that no result can depend on the server's.
     env: { TZ: 'Pacific/Chatham' },
     setupFiles: ['domain/test/seed-properties.ts'],
+    restoreMocks: true,
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },
