@@ -1,9 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/chromium.ts';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: Math.min(3, availableParallelism()),
   forbidOnly: true,
   reporter: 'list',
   // Timeouts only stop a hung test. They are long enough for a loaded two-core machine.

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -17,6 +18,8 @@ export default defineConfig({
     // Differs from every organisation's zone, so that no result can depend on the server's.
     env: { TZ: 'Pacific/Chatham' },
     setupFiles: ['domain/test/seed-properties.ts'],
+    // More workers could exceed PostgreSQL's default of 100 connections.
+    maxWorkers: Math.min(4, availableParallelism()),
     restoreMocks: true,
     testTimeout: 120_000,
     hookTimeout: 120_000,

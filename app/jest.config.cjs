@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -23,5 +25,6 @@ const createProject = (platform) => ({
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 180_000,
 };
