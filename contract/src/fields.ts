@@ -16,7 +16,7 @@ export const wallTime = v.pipe(
 const isStorable = (value: string) => !value.includes('\0') && !/\p{Surrogate}/u.test(value);
 
 /** Text that keeps its outer whitespace. `limit` counts code points without that whitespace. */
-export function untrimmedText(limit: number) {
+export function createUntrimmedTextSchema(limit: number) {
   return v.pipe(
     v.string(),
     v.check((value) => lengthOf(value) <= limit, formatLengthLimit(limit)),
@@ -26,7 +26,7 @@ export function untrimmedText(limit: number) {
 
 /** Trimmed text of at most `limit` code points. */
 export function text(limit: number) {
-  return v.pipe(untrimmedText(limit), v.trim());
+  return v.pipe(createUntrimmedTextSchema(limit), v.trim());
 }
 
 export function requiredText(limit: number, whenEmpty: string) {

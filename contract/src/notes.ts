@@ -1,11 +1,11 @@
 import { LIMITS } from '@standup/domain/limits';
 import * as v from 'valibot';
 import { changeQuery, createChangePageSchema, recordVersion } from './changes.ts';
-import { byId, id, noInput, queuedWrite, untrimmedText } from './fields.ts';
+import { byId, id, noInput, queuedWrite, createUntrimmedTextSchema } from './fields.ts';
 import { instant, listOf, uuid } from './replies.ts';
 import { route } from './route.ts';
 
-const noteBody = untrimmedText(LIMITS.note);
+const noteBody = createUntrimmedTextSchema(LIMITS.note);
 
 const noteMetadata = v.object({
   id: uuid,

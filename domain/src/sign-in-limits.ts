@@ -1,7 +1,7 @@
 import { HOUR, type Instant, MINUTE } from './time.ts';
 
 export const CODE_LIFETIME = 10 * MINUTE;
-export const CODE_SEND_INTERVAL = MINUTE;
+const CODE_SEND_INTERVAL = MINUTE;
 export const CODE_SEND_WINDOW = HOUR;
 const MAX_SENDS_PER_WINDOW = 5;
 

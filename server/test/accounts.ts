@@ -5,7 +5,7 @@ import { createApiClient, PASSWORD } from './test-user.ts';
 let phoneCount = 0;
 
 /** A distinct, valid British mobile number on each call. */
-export function createPhoneNumber(): string {
+function createPhoneNumber(): string {
   return `+447400${String(123_000 + phoneCount++)}`;
 }
 

@@ -14,7 +14,7 @@ import { beginScope } from '../src/services.ts';
 import { createUserClient, type TestUser } from './test-user.ts';
 
 /** A Friday. Organisations are created at this instant, and tests start on the Monday after. */
-export const SETUP_TIME = '2027-01-08T12:00:00Z';
+const SETUP_TIME = '2027-01-08T12:00:00Z';
 
 export interface TestServerOptions extends Partial<ServerParts> {
   /** Runs before the server listens, to register more routes. */

@@ -15,8 +15,6 @@ interface Options {
   onSessionEnded?(code: string): void;
 }
 
-export type Connection = ReturnType<typeof connect>;
-
 const JSON_TIMEOUT_MS = 30_000;
 const FILE_TIMEOUT_MS = 10 * 60_000;
 

@@ -5,7 +5,7 @@ import { type WorkDay, workDayAt } from '@standup/domain/work-day';
 import { isTimeZone } from '@standup/domain/zone';
 import { invalidField, reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
-import { findPeopleInAttendance, findSchedules, type ScheduleRow } from './store.ts';
+import { findSchedules, type ScheduleRow } from './store.ts';
 
 /** The dates that can bear on which work date an instant has, in any zone from UTC-12 to UTC+14. */
 export function datesAround(instant: Instant): DateRange {
@@ -35,11 +35,6 @@ export async function workDayOf(
 ): Promise<WorkDay> {
   const [schedule] = await loadSchedules(scope, [userId], datesAround(instant));
   return workDayAt(reachable(schedule), instant);
-}
-
-/** Those whom an edit to the organisation's calendar can reach. */
-export function everyoneIn({ db }: Scope, orgId: string): Promise<string[]> {
-  return findPeopleInAttendance(db, orgId);
 }
 
 export function requireTimeZone(name: string): void {

@@ -135,14 +135,3 @@ export const findSchedules = prepared((db, p: Params<DateRange & { userIds: stri
     .select('users.org_id as orgId')
     .where('users.id', '=', matchAnyId(p.userIds)),
 );
-
-export async function findPeopleInAttendance(db: Db, orgId: string): Promise<string[]> {
-  const people = await db
-    .selectFrom('users')
-    .innerJoin('standings', 'standings.user_id', 'users.id')
-    .select('id')
-    .where('org_id', '=', orgId)
-    .where('next_close_at', 'is not', null)
-    .execute();
-  return people.map(({ id }) => id);
-}

@@ -20,7 +20,7 @@ export function listConfiguredChannels(sender: CodeSender): Channel[] {
   return CHANNELS.filter((channel) => (channel === 'email' ? sender.sendEmail : sender.sendSms));
 }
 
-export function getAddress(recipient: Addresses, channel: Channel): string | null {
+function getAddress(recipient: Addresses, channel: Channel): string | null {
   return channel === 'email' ? recipient.email : recipient.phone;
 }
 
