@@ -1,10 +1,7 @@
-import { type RefObject, useEffect, useState } from 'react';
+import { type RefObject, useEffect } from 'react';
 
-/** Moves the keyboard focus into the dialog, and back to the previous element on unmount. */
+/** Moves the keyboard focus into the dialog, unless an `autoFocus` input already has it. */
 export function useDialogFocus(dialogRef: RefObject<unknown>): void {
-  // Read during the first render, before an `autoFocus` input takes the focus.
-  const [previousElement] = useState(() => document.activeElement);
-
   useEffect(() => {
     const dialog = dialogRef.current;
     if (dialog instanceof HTMLElement && !dialog.contains(document.activeElement)) {
@@ -12,8 +9,5 @@ export function useDialogFocus(dialogRef: RefObject<unknown>): void {
       dialog.style.outline = 'none';
       dialog.focus();
     }
-    return () => {
-      if (previousElement instanceof HTMLElement) previousElement.focus();
-    };
-  }, [dialogRef, previousElement]);
+  }, [dialogRef]);
 }
