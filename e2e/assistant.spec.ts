@@ -71,15 +71,13 @@ test('a server error keeps the typed question', async ({ server, page, openAs })
   const { member } = await server.createOrganisation({ member: {} });
   await openAs(member, '/assistant');
   await expect(page.getByRole('heading', { name: 'Suggested questions' })).toBeVisible();
-  await page
-    .context()
-    .route('**/api/assistant/messages', (route) =>
-      route.fulfill({
-        status: 500,
-        headers: { 'x-server-time': String(server.clock.now()) },
-        json: { defined: false, code: 'SERVER_ERROR', status: 500, message: 'Failed' },
-      }),
-    );
+  await page.context().route('**/api/assistant/messages', (route) =>
+    route.fulfill({
+      status: 500,
+      headers: { 'x-server-time': String(server.clock.now()) },
+      json: { defined: false, code: 'SERVER_ERROR', status: 500, message: 'Failed' },
+    }),
+  );
 
   await submitQuestion(page, 'my streak');
 
