@@ -45,6 +45,12 @@ async function runDigestAt(isoTime) {
 
 /** Skips the queue's backoff, which runs on real time. */
 async function retryJobs() {
+  // graphile-worker unlocks a failed job in the background, and reschedule_jobs skips a locked one.
+  const findLockedJobs = sql`select from graphile_worker.jobs where locked_at is not null`;
+  await vi.waitUntil(async () => (await findLockedJobs.execute(server.db)).rows.length === 0, {
+    timeout: 30_000,
+    interval: 10,
+  });
   await sql`
     select graphile_worker.reschedule_jobs(
       array(select id from graphile_worker.jobs), run_at => 'epoch')`.execute(server.db);
