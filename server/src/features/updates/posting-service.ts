@@ -6,8 +6,8 @@ import { planFocus } from '@standup/domain/focus-plan';
 import { LIMITS } from '@standup/domain/limits';
 import { nextWorkingDay, type Schedule } from '@standup/domain/schedule';
 import { isLocked } from '@standup/domain/settlement';
-import { creditFor, isDelayShown } from '@standup/domain/submission';
-import { DAY } from '@standup/domain/time';
+import { creditFor } from '@standup/domain/submission';
+import { DAY, type Instant } from '@standup/domain/time';
 import { applyEdit, applySecondPost, textOf } from '@standup/domain/update-text';
 import { workDayAt } from '@standup/domain/work-day';
 import type { ActorScope } from '../../http/context.ts';
@@ -65,10 +65,9 @@ async function storeUpdate(
 /** A queued post that was submitted before sharing was turned on stays private. */
 function wasSharingOnAtSubmit(
   { teamShares, sharingChangedAt }: WritingState,
-  { postedAt, receivedAt }: Pick<NewSubmission, 'postedAt' | 'receivedAt'>,
+  postedAt: Instant,
 ): boolean {
-  const wasQueued = isDelayShown(postedAt, receivedAt);
-  return teamShares && !(wasQueued && postedAt < (sharingChangedAt ?? 0));
+  return teamShares && postedAt >= (sharingChangedAt ?? 0);
 }
 
 export function postUpdate(outer: ActorScope, input: UpdateWriting): Promise<Posted> {
@@ -107,7 +106,7 @@ export function postUpdate(outer: ActorScope, input: UpdateWriting): Promise<Pos
           userId: actor.id,
           teamId,
           workDate: day.date,
-          shared: teamId === ledger.teamId && wasSharingOnAtSubmit(state, times),
+          shared: teamId === ledger.teamId && wasSharingOnAtSubmit(state, times.postedAt),
           blockerIds: [],
           revision: 1,
           otherTexts: [],

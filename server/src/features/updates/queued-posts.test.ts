@@ -93,3 +93,14 @@ describe('past the offline allowance', () => {
     ).rejects.toThrow('over 30 days');
   });
 });
+
+test('a post submitted one second before sharing was turned on stays private', async () => {
+  const { member, lead, teams } = await server.createOrganisation({
+    member: {},
+    lead: { role: 'lead' },
+  });
+  await server.setTime('2027-01-12T09:20Z');
+  await lead.api.feed.setSharing({ id: teams.Core, shares: true });
+
+  expect((await member.postUpdate({ queuedMs: 1000 })).shared).toBe(false);
+});
