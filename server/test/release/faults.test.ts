@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { withPeopleLocked } from '../../src/features/attendance/service.ts';
+import { waitForBlockedStatement } from '../locks.ts';
 import { startSuiteServer } from '../suite-server.ts';
 import { createApiClient } from '../test-user.ts';
 import { startDatabaseProxy } from './database-proxy.ts';
@@ -67,11 +68,6 @@ const getExpectedRows = (count) => ({
   blockers: count,
 });
 
-async function waitForBlockedStatement() {
-  const query = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  await vi.waitUntil(async () => (await query.execute(server.db)).rows.length > 0, POLL_OPTIONS);
-}
-
 test('killing one of two processes during a burst of posts loses and duplicates nothing', async () => {
   const [killed, survivor] = await Promise.all([startProcess(), startProcess()]);
   const users = await createUsers(60);
@@ -103,7 +99,7 @@ test('SIGTERM lets a request in flight finish before the process exits', async (
     [user.id],
     async () => {
       const response = sendUpdate(releaseProcess, user);
-      await waitForBlockedStatement();
+      await waitForBlockedStatement(server.db);
       const exitCode = releaseProcess.stop('SIGTERM');
       await vi.waitUntil(() => releaseProcess.getOutput().includes('Shutting down'), POLL_OPTIONS);
       return { response, exitCode };

@@ -1,20 +1,36 @@
 import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
 import { anyOf, matchAnyId, epochMs } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { selectSchedules } from '../schedules/store.ts';
 
-/** Always in the same order, so that two transactions cannot each wait for the other. */
-export const lockStandings = prepared((db, p: Params<{ userIds: string[] }>) =>
-  db
+function getAllUsersLockKey(orgId: Expression<string>) {
+  return sql`hashtextextended('users/' || ${orgId}, 0)`;
+}
+
+/**
+ * Locks the rows in id order, which prevents deadlocks. The array is built first, and acquires the
+ * advisory lock of `lockAllUsers` in shared mode.
+ */
+export const lockStandings = prepared((db, p: Params<{ userIds: string[] }>) => {
+  const userIds = sql<string[]>`array(
+    select id from users, pg_advisory_xact_lock_shared(${getAllUsersLockKey(sql.ref('org_id'))})
+    where id = ${matchAnyId(p.userIds)}
+  )`;
+  return db
     .selectFrom('standings')
     .select('user_id')
-    .where('user_id', '=', matchAnyId(p.userIds))
+    .where('user_id', '=', anyOf(userIds))
     .orderBy('user_id')
-    .forUpdate(),
-);
+    .forUpdate();
+});
+
+/** Conflicts with `lockStandings` for any user of the organisation, without locking a row. */
+export async function lockAllUsers(db: Db, orgId: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(${getAllUsersLockKey(sql.val(orgId))})`.execute(db);
+}
 
 export const findLedgers = prepared((db, p: Params<DateRange & { userIds: string[] }>) => {
   // Reaches back to wherever the sweep stopped, however long the outage.

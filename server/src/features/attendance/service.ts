@@ -10,7 +10,7 @@ import { transact } from '../../db/transaction.ts';
 import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
 import { datesAround } from '../schedules/service.ts';
-import { findUnsettledUserIds, lockStandings } from './ledger-store.ts';
+import { findUnsettledUserIds, lockAllUsers, lockStandings } from './ledger-store.ts';
 import { inBatches, loadLedgers, settleLedgers } from './settle.ts';
 import { insertGameXp, insertStandings, type PersonLedger } from './store.ts';
 
@@ -25,6 +25,18 @@ export function withPeopleLocked<Outer extends Scope, Result>(
   return transact(outer, async (scope) => {
     await lockStandings(scope.db, { userIds });
     return work(scope);
+  });
+}
+
+/** `withPeopleLocked` for every user of `orgId`, in constant time. Lock no user before calling it. */
+export function withAllUsersLocked<Outer extends Scope, Result>(
+  outer: Outer,
+  orgId: string,
+  operation: (scope: Outer) => Promise<Result>,
+): Promise<Result> {
+  return transact(outer, async (scope) => {
+    await lockAllUsers(scope.db, orgId);
+    return operation(scope);
   });
 }
 

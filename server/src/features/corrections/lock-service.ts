@@ -4,10 +4,10 @@ import { localDateAt } from '@standup/domain/zone';
 import { formatDateText } from '@standup/domain/date-text';
 import type { ActorScope } from '../../http/context.ts';
 import { invalidField } from '../../refusal.ts';
-import { settleDays, withPeopleLocked } from '../attendance/service.ts';
+import { settleDays, withAllUsersLocked } from '../attendance/service.ts';
 import { recordAuditEvents } from '../audit/service.ts';
 import { withOrganisationLock } from '../organisation/lock.ts';
-import { findLock, findOrganisationUserIds, findTextOnlyPosts, saveLockDate } from './store.ts';
+import { findLock, findTextOnlyPosts, saveLockDate } from './store.ts';
 
 export async function getLock({ db, actor, now }: ActorScope): Promise<AttendanceLock> {
   const { lockedThrough, closedThrough, timezone } = await findLock(db, actor.orgId);
@@ -63,9 +63,10 @@ export function setLock(
   outer: ActorScope,
   lockedThrough: CalendarDate | null,
 ): Promise<AttendanceLock> {
-  return withOrganisationLock(outer, async (scope) => {
-    const userIds = await findOrganisationUserIds(scope.db, scope.actor.orgId);
+  return withOrganisationLock(outer, (scope) =>
     // Waits for changes in progress, which read the old lock date and would commit after the new one.
-    return withPeopleLocked(scope, userIds, (locked) => changeLockDate(locked, lockedThrough));
-  });
+    withAllUsersLocked(scope, scope.actor.orgId, (lockedScope) =>
+      changeLockDate(lockedScope, lockedThrough),
+    ),
+  );
 }

@@ -8,7 +8,9 @@ import {
   getDay,
   listAuditSummaries,
 } from '../../../test/attendance.ts';
+import { waitForBlockedStatement } from '../../../test/locks.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
+import { withPeopleLocked } from '../attendance/service.ts';
 
 const MONDAY = '2027-01-11';
 const TUESDAY = '2027-01-12';
@@ -130,4 +132,27 @@ test('a date that a night shift keeps open cannot be locked', async () => {
     status: 400,
     message: 'Choose 11 Jan 2027 or earlier. Later days have not closed for everyone.',
   });
+});
+
+test("locking waits for a change in progress to a user's days", async () => {
+  const { admin, member } = await createAttendanceTeam(server);
+
+  const { response } = await withPeopleLocked(server.createScope(), [member.id], async () => {
+    const response = setLock(admin, '2027-01-01');
+    await waitForBlockedStatement(server.db);
+    return { response };
+  });
+
+  expect((await response).lockedThrough).toBe('2027-01-01');
+});
+
+test('locking does not wait for a change in another organisation', async () => {
+  const { member: otherMember } = await createAttendanceTeam(server);
+  const { admin } = await createAttendanceTeam(server);
+
+  const { lockedThrough } = await withPeopleLocked(server.createScope(), [otherMember.id], () =>
+    setLock(admin, '2027-01-01'),
+  );
+
+  expect(lockedThrough).toBe('2027-01-01');
 });

@@ -137,11 +137,6 @@ export async function saveLockDate(
     .execute();
 }
 
-export async function findOrganisationUserIds(db: Db, orgId: string): Promise<string[]> {
-  const users = await db.selectFrom('users').select('id').where('org_id', '=', orgId).execute();
-  return users.map(({ id }) => id);
-}
-
 /** By date, the users with a submission after `afterDate` that counts for its text only. */
 export function findTextOnlyPosts(db: Db, orgId: string, afterDate: CalendarDate | null) {
   return db
