@@ -26,7 +26,11 @@ export function createFakeDevice(overrides = {}) {
     storage: createMemoryStorage(),
     secureStore: createMemoryStorage(),
     tabs,
-    files: { share: async (file) => void sharedFiles.push(file), pick: async () => null },
+    files: {
+      share: async (file) => void sharedFiles.push(file),
+      deleteSharedCopies: () => void sharedFiles.splice(0),
+      pick: async () => null,
+    },
     localReminders: null,
     useRecorder: () => ({ start: async () => 'denied' }),
     newId: randomUUID,

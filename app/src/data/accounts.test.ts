@@ -85,6 +85,27 @@ test("signing out erases the user's data from the device", async () => {
   expect(listAccountKeys(device)).toEqual([]);
 });
 
+test('signing out deletes the files that were shared', async () => {
+  const { accounts, device } = await queueNoteOffline();
+  await device.files.share({ name: 'standup-recovery-codes.txt' });
+
+  await accounts.signOut();
+
+  expect(device.sharedFiles).toEqual([]);
+});
+
+test('an unreadable keychain ends the session as expired', async () => {
+  const { device, proxy, session } = await queueNoteOffline();
+  await session.close();
+  proxy.setFault('none');
+  device.secureStore.get = () => Promise.reject(new Error('Could not decrypt the value'));
+
+  const accounts = await startAccounts(device);
+
+  await waitForState(accounts, (state) => state.session === null);
+  expect(accounts.snapshot().ended).toBe('expired');
+});
+
 test('a response that arrives after signing out is not stored', async () => {
   const { accounts, device, session, draft } = await queueNoteOffline();
   await accounts.signOut();

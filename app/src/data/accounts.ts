@@ -123,6 +123,7 @@ export class Accounts {
     // After expiry, unsent writes stay until the same user signs in again.
     if (reason !== 'expired') await session.erase();
     this.updateState({ session: null, ended: reason });
+    this.device.files.deleteSharedCopies();
   }
 
   private restoreSession(): Promise<void> {
@@ -132,7 +133,8 @@ export class Accounts {
       const [account, chosenServerUrl, token = null] = await Promise.all([
         this.current.get('account'),
         this.server.get('url'),
-        device.secureStore?.get(TOKEN),
+        // If the keychain fails, the server rejects the session and the user signs in again.
+        device.secureStore?.get(TOKEN).catch(() => null),
       ]);
 
       const onEnded = (code: string) => {

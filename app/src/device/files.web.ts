@@ -7,6 +7,7 @@ export const files: Files = {
     // Safari reads the address only after the click has returned.
     setTimeout(() => URL.revokeObjectURL(href), 60_000);
   },
+  deleteSharedCopies: () => undefined,
   pick: () =>
     new Promise((resolve) => {
       const input = Object.assign(document.createElement('input'), { type: 'file' });
