@@ -18,7 +18,7 @@ export interface PickedFile {
 export interface Files {
   /** The share sheet on a phone, and a download in a browser. */
   share(file: NamedFile): Promise<void>;
-  /** Deletes the files that `share` wrote. It cannot: Android's target app reads them later. */
+  /** `share` leaves its file in place, because on Android the receiving app reads it later. */
   deleteSharedCopies(): void;
   /** Null when the user cancels. */
   pick(): Promise<PickedFile | null>;

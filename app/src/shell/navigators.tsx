@@ -7,6 +7,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { useMe } from '../data/use-me.ts';
 import type { ScreenDefinition, ScreenName } from '../navigation/feature.ts';
+import { IsInModalContext } from '../ui/modal-layer.tsx';
 import { Column, Row } from '../ui/stack.tsx';
 import { useColors, useTheme } from '../ui/theme.ts';
 import { useLayout } from '../ui/use-layout.ts';
@@ -86,11 +87,15 @@ function Tabs() {
   );
 }
 
+function renderDialogLayout(props: { children: ReactElement }) {
+  return <IsInModalContext value>{STACK.screenLayout(props)}</IsInModalContext>;
+}
+
 export function SignedInScreens() {
   return (
     <Stack.Navigator {...STACK}>
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Group screenOptions={DIALOG}>
+      <Stack.Group screenOptions={DIALOG} screenLayout={renderDialogLayout}>
         {stackScreens(screensFor(useMe()).filter(({ place }) => place === 'dialog'))}
       </Stack.Group>
     </Stack.Navigator>

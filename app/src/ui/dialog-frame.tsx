@@ -1,6 +1,5 @@
 import { createContext, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IsInModalContext } from './modal-layer.tsx';
 import { themedStyles } from './theme.ts';
 import { FLOATING_SHADOW, radius } from './tokens.ts';
 import { useDialogFocus } from './use-dialog-focus';
@@ -44,11 +43,9 @@ export function DialogFrame({
         onLayout={(event) => setVerticalMargin(event.nativeEvent.layout.y)}
         style={[styles.frame, isFloating && [styles.floating, { maxHeight }]]}
       >
-        <IsInModalContext value>
-          <DialogMarginContext value={isFloating ? verticalMargin : 0}>
-            {children}
-          </DialogMarginContext>
-        </IsInModalContext>
+        <DialogMarginContext value={isFloating ? verticalMargin : 0}>
+          {children}
+        </DialogMarginContext>
       </View>
     </View>
   );

@@ -1,5 +1,6 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 import { fillField, pressButton, renderAppAs, server } from '../../../test/render-app.tsx';
 
 async function renderAsAdmin(path) {
@@ -88,4 +89,17 @@ test('Audit log lists an admin action', async () => {
   await renderAsAdmin('admin/audit');
 
   expect(await screen.findByText('Created the team Sales')).toBeOnTheScreen();
+});
+
+test("an invitee's setup link is no nested Modal on iOS", async () => {
+  const codeSender = jest.replaceProperty(server.services, 'codeSender', {});
+  await renderAsAdmin('admin/people/invite');
+  await fillField('Name', 'Chen Wei');
+  await fillField('Work email', 'chen@example.com');
+
+  await pressButton('Send invitation');
+  await screen.findByText('Issue a setup link for Chen Wei?');
+  codeSender.restore();
+
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
 });
