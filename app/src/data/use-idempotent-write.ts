@@ -5,9 +5,9 @@ import { useDevice } from '../device/device.ts';
  * Wraps `sendWrite` so that a retry with the same input has the same write id. The server then
  * applies the write once, even if only its response was lost.
  */
-export function useIdempotentWrite<Input>(
-  sendWrite: (input: Input, writeId: string) => Promise<unknown>,
-): (input: Input) => Promise<void> {
+export function useIdempotentWrite<Input, Result>(
+  sendWrite: (input: Input, writeId: string) => Promise<Result>,
+): (input: Input) => Promise<Result> {
   const { newId } = useDevice();
   const lastAttempt = useRef<{ writeId: string; inputJson: string }>(null);
 
@@ -16,7 +16,8 @@ export function useIdempotentWrite<Input>(
     if (lastAttempt.current?.inputJson !== inputJson) {
       lastAttempt.current = { writeId: newId(), inputJson };
     }
-    await sendWrite(input, lastAttempt.current.writeId);
+    const result = await sendWrite(input, lastAttempt.current.writeId);
     lastAttempt.current = null;
+    return result;
   };
 }

@@ -6,8 +6,6 @@ export const useUiStrings = defineStrings('ui', {
   cancel: 'Cancel',
   done: 'Done',
   save: 'Save',
-  undo: 'Undo',
-  retry: 'Retry',
   clear: 'Clear',
   search: 'Search',
   choose: 'Choose',

@@ -1,23 +1,20 @@
 import type { AssistantMessage } from '@standup/contract/assistant';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { PAGED_BY_ID } from '../../data/pagination.ts';
 import { useSession } from '../../data/session.ts';
 import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
-import { useDevice } from '../../device/device.ts';
+import { useIdempotentWrite } from '../../data/use-idempotent-write.ts';
 
 export function useConversation() {
   const { api, cache, queries } = useSession();
-  const { newId } = useDevice();
   const historyOptions = queries.assistant.list.infiniteOptions({
     input: (before: string | undefined) => ({ before }),
-    initialPageParam: undefined,
-    getNextPageParam: ({ items, more }) => (more ? items.at(-1)?.id : undefined),
+    ...PAGED_BY_ID,
     enabled: useDeferredFocus(),
   });
   const historyQuery = useInfiniteQuery(historyOptions);
-  // A retry of the same text reuses its id, in case only the response was lost.
-  const unansweredQuestion = useRef<{ id: string; text: string }>(null);
+  const sendQuestion = useIdempotentWrite((text: string, id) => api.assistant.ask({ id, text }));
 
   async function addToHistory(message: AssistantMessage) {
     const { queryKey } = historyOptions;
@@ -33,13 +30,8 @@ export function useConversation() {
   }
 
   const askMutation = useMutation({
-    mutationFn(text: string) {
-      if (unansweredQuestion.current?.text !== text)
-        unansweredQuestion.current = { id: newId(), text };
-      return api.assistant.ask(unansweredQuestion.current);
-    },
+    mutationFn: sendQuestion,
     async onSuccess(message) {
-      unansweredQuestion.current = null;
       AccessibilityInfo.announceForAccessibility(message.answer);
       await addToHistory(message);
     },

@@ -5,6 +5,7 @@ import Terminal from 'lucide-react-native/icons/terminal';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';
+import { flattenPages, loadNextPage, PAGED_BY_ID } from '../../data/pagination.ts';
 import { useSession } from '../../data/session.ts';
 import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 import { useParams } from '../../navigation/hooks.ts';
@@ -48,8 +49,7 @@ export function AuditScreen() {
   const query = useInfiniteQuery(
     useSession().queries.audit.list.infiniteOptions({
       input: (before: string | undefined) => ({ ...filter, before }),
-      initialPageParam: undefined,
-      getNextPageParam: ({ items, more }) => (more ? items.at(-1)?.id : undefined),
+      ...PAGED_BY_ID,
       placeholderData: keepPreviousData,
       enabled: useDeferredFocus(),
     }),
@@ -81,15 +81,15 @@ export function AuditScreen() {
       }
     >
       <Loaded inset query={query}>
-        {({ pages }) => (
+        {(data) => (
           <LongList
             key={JSON.stringify(filter)}
             // The rows are not focusable, so keyboard users need the list itself to scroll it.
             tabIndex={0}
-            items={pages.flatMap((page) => page.items)}
+            items={flattenPages(data)}
             keyExtractor={({ id }) => id}
             renderRow={(entry) => <AuditRow entry={entry} />}
-            onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={() => loadNextPage(query)}
             onEndReachedThreshold={2}
             onRefresh={query.refetch}
             ListEmptyComponent={<EmptyState icon={ScrollText} message={emptyMessage} />}

@@ -8,6 +8,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';
+import { flattenPages, PAGED_BY_CURSOR } from '../../data/pagination.ts';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
@@ -44,9 +45,8 @@ function useLeavePages(scope: AttendanceScope, period: LeavePeriod) {
       if (scope === ORGANISATION_SCOPE) return api.leave.listOrganisation({ period, after });
       return api.leave.listTeam({ id: scope, period, after });
     },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    ...PAGED_BY_CURSOR,
+    select: flattenPages<LeaveEntry>,
     enabled: useDeferredFocus(),
   });
 }

@@ -2,6 +2,7 @@ import type { Notification } from '@standup/contract/notifications';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import { Loaded } from '../../data/loaded.tsx';
+import { flattenPages, PAGED_BY_ID } from '../../data/pagination.ts';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
@@ -26,8 +27,7 @@ export function NotificationsScreen() {
   const query = useInfiniteQuery(
     queries.notifications.list.infiniteOptions({
       input: (before: string | undefined) => ({ before }),
-      initialPageParam: undefined,
-      getNextPageParam: ({ items, more }) => (more ? items.at(-1)?.id : undefined),
+      ...PAGED_BY_ID,
       enabled: useDeferredFocus(),
       ...POLLED,
     }),
@@ -45,9 +45,9 @@ export function NotificationsScreen() {
     <UpdatePanes selection={selection} prompt={t('choose')}>
       <Screen title={t('title')} onRefresh={query.refetch}>
         <Loaded query={query}>
-          {({ pages }) => {
-            const items = pages.flatMap((page) => page.items);
-            const count = pages[0]?.unread ?? 0;
+          {(data) => {
+            const items = flattenPages(data);
+            const count = data.pages[0]?.unread ?? 0;
             if (items.length === 0) return <EmptyState icon={Bell} message={t('none')} />;
             return (
               <Section

@@ -12,7 +12,7 @@ import { useStrings } from './strings.ts';
 
 export function ResultStep({ result, onRestart }: { result: ImportResult; onRestart: () => void }) {
   const t = useStrings();
-  const navigator = useNavigator();
+  const navigation = useNavigator();
   const { addedCount, skippedCount, newTeamCount, uninvitedCount } = result;
   const details = [
     addedCount > uninvitedCount && t('invited'),
@@ -39,7 +39,7 @@ export function ResultStep({ result, onRestart }: { result: ImportResult; onRest
           <Button
             kind="primary"
             label={t('viewPeople')}
-            onPress={() => navigator.popTo('People')}
+            onPress={() => navigation.popTo('People')}
           />
           <Button label={t('importAnother')} onPress={onRestart} />
         </Column>

@@ -6,6 +6,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';
+import { loadNextPage } from '../../data/pagination.ts';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { LongList } from '../../ui/long-list.tsx';
@@ -63,10 +64,6 @@ export function PeopleList({ openPersonId, onOpen }: Props) {
     );
   }
 
-  function handleEndReached() {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-  }
-
   const browseProps = {
     title: t('title'),
     actions: (
@@ -122,7 +119,7 @@ export function PeopleList({ openPersonId, onOpen }: Props) {
             items={people}
             keyExtractor={({ id }) => id}
             renderRow={renderRow}
-            onEndReached={handleEndReached}
+            onEndReached={() => loadNextPage(query)}
             onEndReachedThreshold={2}
             onRefresh={query.refetch}
             ListEmptyComponent={<EmptyState icon={Search} message={t('noMatches')} />}

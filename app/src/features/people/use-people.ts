@@ -1,5 +1,6 @@
-import type { PeopleFilter } from '@standup/contract/people';
+import type { PeopleFilter, PersonSummary } from '@standup/contract/people';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { flattenPages, PAGED_BY_ID } from '../../data/pagination.ts';
 import { useSession } from '../../data/session.ts';
 import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 
@@ -8,9 +9,8 @@ export function usePeople(filter: Partial<PeopleFilter>) {
   return useInfiniteQuery(
     useSession().queries.people.list.infiniteOptions({
       input: (after: string | undefined) => ({ ...filter, after }),
-      initialPageParam: undefined,
-      getNextPageParam: ({ items, more }) => (more ? items.at(-1)?.id : undefined),
-      select: ({ pages }) => pages.flatMap((page) => page.items),
+      ...PAGED_BY_ID,
+      select: flattenPages<PersonSummary>,
       placeholderData: keepPreviousData,
       enabled: useDeferredFocus(),
     }),

@@ -28,7 +28,7 @@ const DEFAULT_SPECIAL_HOURS = { start: '09:00', end: '13:00' };
 function AddSaturdaysForm({ today }: { today: CalendarDate }) {
   const t = useStrings();
   const { api, queries } = useSession();
-  const navigator = useNavigator();
+  const navigation = useNavigator();
   const confirmChange = useConfirmCalendarChange();
   const [recurrence, setRecurrence] = useState(() => createDefaultRecurrence(today));
   const [selectionOverrides, setSelectionOverrides] = useState<Record<CalendarDate, boolean>>({});
@@ -46,7 +46,7 @@ function AddSaturdaysForm({ today }: { today: CalendarDate }) {
   async function saveSaturdays(values: typeof INITIAL_VALUES): Promise<void> {
     const change = await api.saturdays.add({ ...values, dates });
     await confirmChange(t('added', { count: change.count }), change);
-    navigator.popTo('Saturdays');
+    navigation.popTo('Saturdays');
   }
 
   const footer = <FormFooter form={form} submitLabel={t('submit', { count: dates.length })} />;

@@ -4,6 +4,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
+import { loadNextPage } from '../../data/pagination.ts';
 import { useNavigator, useParams } from '../../navigation/hooks.ts';
 import { formatShift } from '../../ui/dates.ts';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -46,14 +47,14 @@ function SaturdayRow({ saturday, isPast, onPress }: SaturdayRowProps) {
 
 export function SaturdaysScreen() {
   const t = useStrings();
-  const navigator = useNavigator();
+  const navigation = useNavigator();
   const [{ period = 'upcoming' }, setParams] = useParams('Saturdays');
   const [selected, setSelected] = useState<WorkingSaturday | null>(null);
   const query = useSaturdays(period);
   const hasRows = !!query.data?.length;
 
   const addButton = (
-    <AddButton icon={Plus} label={t('add')} onPress={() => navigator.navigate('AddSaturdays')} />
+    <AddButton icon={Plus} label={t('add')} onPress={() => navigation.navigate('AddSaturdays')} />
   );
   const toolbar = (
     <>
@@ -85,7 +86,7 @@ export function SaturdaysScreen() {
                   onPress={() => setSelected(saturday)}
                 />
               )}
-              onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+              onEndReached={() => loadNextPage(query)}
               onRefresh={query.refetch}
             />
           )

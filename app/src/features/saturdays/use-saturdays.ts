@@ -1,5 +1,6 @@
-import type { SaturdayPeriod } from '@standup/contract/saturdays';
+import type { SaturdayPeriod, WorkingSaturday } from '@standup/contract/saturdays';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { flattenPages, PAGED_BY_ID } from '../../data/pagination.ts';
 import { useSession } from '../../data/session.ts';
 import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 
@@ -8,9 +9,8 @@ export function useSaturdays(period: SaturdayPeriod) {
   return useInfiniteQuery(
     useSession().queries.saturdays.list.infiniteOptions({
       input: (after: string | undefined) => ({ period, after }),
-      initialPageParam: undefined,
-      getNextPageParam: ({ items, more }) => (more ? items.at(-1)?.id : undefined),
-      select: ({ pages }) => pages.flatMap((page) => page.items),
+      ...PAGED_BY_ID,
+      select: flattenPages<WorkingSaturday>,
       enabled: useDeferredFocus(),
     }),
   );

@@ -2,6 +2,7 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import SearchIcon from 'lucide-react-native/icons/search';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
+import { flattenPages, loadNextPage, PAGED_BY_CURSOR } from '../../data/pagination.ts';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
@@ -30,17 +31,12 @@ function SearchResults({ selectedId, onSelect, onClear }: ResultsProps) {
   const query = useInfiniteQuery(
     queries.search.updates.infiniteOptions({
       input: (cursor: string | undefined) => ({ q, userId: person, from, to, cursor }),
-      initialPageParam: undefined,
-      getNextPageParam: ({ nextCursor }) => nextCursor,
+      ...PAGED_BY_CURSOR,
       // Offline, the previous results would stay on screen as if they matched the new query.
       placeholderData: useOnline() ? keepPreviousData : undefined,
       enabled: useDeferredFocus(),
     }),
   );
-
-  function fetchNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
 
   const isFiltered = [q, person, from, to].some(Boolean);
   const emptyState = (
@@ -53,8 +49,8 @@ function SearchResults({ selectedId, onSelect, onClear }: ResultsProps) {
 
   return (
     <Loaded query={query} inset>
-      {({ pages }) => {
-        const results = pages.flatMap(({ items }) => items);
+      {(data) => {
+        const results = flattenPages(data);
         if (results.length === 0) return emptyState;
         return (
           <LongList
@@ -63,7 +59,7 @@ function SearchResults({ selectedId, onSelect, onClear }: ResultsProps) {
             items={results}
             keyExtractor={({ updateId }) => updateId}
             keyboardDismissMode="on-drag"
-            onEndReached={fetchNextPage}
+            onEndReached={() => loadNextPage(query)}
             onRefresh={query.refetch}
             renderRow={(result) => (
               <SearchResultRow
