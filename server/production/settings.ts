@@ -1,20 +1,12 @@
 import { SECOND } from '@standup/domain/time';
 import * as v from 'valibot';
+import { createIntegerSchema } from './integer-schema.ts';
 import { listMessagingErrors, messagingEntries } from './messaging/settings.ts';
 import { speechEnvironmentEntries } from './speech/settings.ts';
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_DISTINCT_CHARACTER_PAIRS = 24;
 const SECRET_HINT = 'generate one with `openssl rand -base64 32`';
-
-function createIntegerSchema(min: number, max: number) {
-  const message = `must be an integer from ${min} to ${max}`;
-  return v.pipe(
-    v.string(),
-    v.transform(Number),
-    v.check((value) => Number.isInteger(value) && value >= min && value <= max, message),
-  );
-}
 
 function createListSchema(itemSchema: v.GenericSchema<string>) {
   return v.pipe(

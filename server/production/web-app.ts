@@ -10,8 +10,6 @@ const CONTENT_SECURITY_POLICY = {
   // React Native for Web inserts its style rules at run time.
   styleSrc: ["'self'", "'unsafe-inline'"],
   imgSrc: ["'self'", 'data:'],
-  // A voice recording is read from a blob URL.
-  connectSrc: ["'self'", 'blob:'],
   objectSrc: ["'none'"],
   baseUri: ["'none'"],
   formAction: ["'self'"],

@@ -1,18 +1,12 @@
 import * as v from 'valibot';
+import { createIntegerSchema } from '../integer-schema.ts';
 
 const optionalText = v.optional(v.string());
 
 /** Spread into the schema of the process environment. */
 export const messagingEntries = {
   SMTP_HOST: optionalText,
-  SMTP_PORT: v.optional(
-    v.pipe(
-      v.string(),
-      v.digits('must be a number'),
-      v.transform(Number),
-      v.maxValue(65_535, 'must be at most 65535'),
-    ),
-  ),
+  SMTP_PORT: v.optional(createIntegerSchema(1, 65_535)),
   SMTP_SECURITY: v.optional(
     v.picklist(['starttls', 'tls', 'none'], 'must be starttls, tls or none'),
     'starttls',

@@ -1,11 +1,11 @@
 import { SECOND } from '@standup/domain/time';
 import * as v from 'valibot';
 import type { Transcriber } from '../../src/ports.ts';
+import { createIntegerSchema } from '../integer-schema.ts';
 import { createOpenAiTranscriber } from './openai-transcriber.ts';
 
 // Node's fetch stops waiting for response headers after 300 seconds.
 const MAX_TIMEOUT_SECONDS = 300;
-const TIMEOUT_MESSAGE = `must be an integer from 1 to ${MAX_TIMEOUT_SECONDS}`;
 
 /** Entries for the schema of `process.env`. */
 export const speechEnvironmentEntries = {
@@ -21,13 +21,7 @@ export const speechEnvironmentEntries = {
   ),
   SPEECH_MODEL: v.optional(v.string(), 'whisper-1'),
   SPEECH_API_KEY: v.optional(v.string()),
-  SPEECH_TIMEOUT_SECONDS: v.pipe(
-    v.optional(v.string(), '120'),
-    v.digits(TIMEOUT_MESSAGE),
-    v.transform(Number),
-    v.minValue(1, TIMEOUT_MESSAGE),
-    v.maxValue(MAX_TIMEOUT_SECONDS, TIMEOUT_MESSAGE),
-  ),
+  SPEECH_TIMEOUT_SECONDS: v.optional(createIntegerSchema(1, MAX_TIMEOUT_SECONDS), '120'),
 };
 
 type SpeechEnvironment = v.InferOutput<v.ObjectSchema<typeof speechEnvironmentEntries, undefined>>;
