@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { ADMIN, createEmail, listAuditSummaries } from '../../../test/administration.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
+import { sendAddressChangeMessage } from './jobs.ts';
 
 const server = await startSuiteServer();
 
@@ -199,4 +200,17 @@ describe('the last admin', () => {
       ]);
     },
   );
+});
+
+test('an address change message is not retried after an SMS timeout', async () => {
+  const sendSms = () => Promise.reject(new DOMException('Timed out', 'TimeoutError'));
+  const scope = { ...server.createScope(), codeSender: { sendSms } };
+
+  const jobRun = sendAddressChangeMessage.run(scope, {
+    id: '',
+    email: null,
+    phone: '+447700900123',
+  });
+
+  await expect(jobRun).resolves.toBeUndefined();
 });

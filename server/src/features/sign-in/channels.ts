@@ -1,5 +1,6 @@
 import { type Channel, CHANNELS } from '@standup/contract/sign-in';
 import type { CodeSender } from '../../ports.ts';
+import type { Scope } from '../../services.ts';
 
 interface Addresses {
   email: string | null;
@@ -47,4 +48,22 @@ export async function sendMessage(
     return sender.sendEmail(address, emailText, subject);
   if (address && channel === 'sms' && sender.sendSms) return sender.sendSms(address, smsText);
   throw new Error(`Channel ${channel} is not available for user ${recipient.id}`);
+}
+
+/** Sends on the first channel of `recipient`, if any. It rejects only if the job should be retried. */
+export async function sendQueuedMessage(
+  { codeSender, logger }: Scope,
+  recipient: Recipient,
+  message: Message,
+): Promise<void> {
+  const [channel] = listRecipientChannels(codeSender, recipient);
+  if (!channel) return;
+  try {
+    await sendMessage(codeSender, recipient, channel, message);
+  } catch (error) {
+    const isSmsTimeout = channel === 'sms' && (error as Error).name === 'TimeoutError';
+    if (!isSmsTimeout) throw error;
+    // The gateway may have accepted and billed the message.
+    logger.warn({ userId: recipient.id }, 'The SMS gateway timed out');
+  }
 }
