@@ -46,7 +46,7 @@ function useLeavePages(scope: AttendanceScope, period: LeavePeriod) {
       return api.leave.listTeam({ id: scope, period, after });
     },
     ...PAGED_BY_CURSOR,
-    select: flattenPages<LeaveEntry>,
+    select: (data) => flattenPages(data),
     enabled: useDeferredFocus(),
   });
 }
