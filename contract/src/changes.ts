@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { queryInteger } from './fields.ts';
 import { uuid } from './replies.ts';
 
 /** A record's latest state. `record` is null once it is deleted. */
@@ -19,14 +20,7 @@ export interface ChangePage<Value> {
 export const recordVersion = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(2e9));
 
 export const changeQuery = v.object({
-  since: v.optional(
-    v.pipe(
-      v.union([v.number(), v.pipe(v.string(), v.digits(), v.transform(Number))]),
-      v.safeInteger(),
-      v.minValue(0),
-    ),
-    0,
-  ),
+  since: v.optional(v.pipe(queryInteger, v.minValue(0)), 0),
 });
 
 export function createChangeSchema<Schema extends v.GenericSchema>(record: Schema) {

@@ -12,6 +12,12 @@ export const wallTime = v.pipe(
   v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time written HH:MM'),
 );
 
+/** An integer that may arrive as digits in a query string. */
+export const queryInteger = v.pipe(
+  v.union([v.number(), v.pipe(v.string(), v.digits(), v.transform(Number))]),
+  v.safeInteger(),
+);
+
 /** PostgreSQL stores neither NUL nor half of a surrogate pair. */
 const isStorable = (value: string) => !value.includes('\0') && !/\p{Surrogate}/u.test(value);
 

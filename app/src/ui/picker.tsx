@@ -1,7 +1,7 @@
 import { searchKey } from '@standup/domain/search-key';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Button } from './button.tsx';
 import { type FieldProps, OpenerField } from './field.tsx';
 import { Icon } from './icon.tsx';
@@ -24,34 +24,43 @@ interface PickerProps<Value> {
   onChange: (value: Value) => void;
 }
 
-const SEARCHABLE_FROM = 9;
+interface PickerSheetProps<Value> extends PickerProps<Value> {
+  title: string;
+  onClose: () => void;
+}
+
+interface OptionSheetProps<Value> extends PickerSheetProps<Value> {
+  /** Undefined hides the search field. */
+  search: string | undefined;
+  onSearchChange: (search: string) => void;
+  hasMore: boolean;
+  onShowMore: () => void;
+  /** The loading or error state, while `options` is incomplete. */
+  status?: ReactNode;
+}
+
+export const MIN_SEARCHABLE_COUNT = 9;
 const PAGE_SIZE = 40;
 
-export function PickerSheet<Value>({
-  title,
-  options,
-  value,
-  onChange,
-  onClose,
-}: PickerProps<Value> & { title: string; onClose: () => void }) {
-  const t = useUiStrings();
-  const [search, setSearch] = useState('');
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+export function filterOptions<Value>(options: readonly Option<Value>[], search: string) {
   const query = searchKey(search.trim());
-  const matches = options.filter(({ label, detail = '' }) =>
+  return options.filter(({ label, detail = '' }) =>
     searchKey(`${label} ${detail}`).includes(query),
   );
-  // In a list of more than one page, the selected option comes first so that it is always visible.
-  if (matches.length > PAGE_SIZE)
-    matches.sort((first, second) => Number(second.value === value) - Number(first.value === value));
-  const header = options.length >= SEARCHABLE_FROM && (
-    <SearchField label={t('search')} value={search} onChange={setSearch} autoFocus />
+}
+
+/** Shows `options` as given. The caller searches and pages them. */
+export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
+  const { title, options, value, search, hasMore, status, onChange, onClose } = props;
+  const t = useUiStrings();
+  const header = search !== undefined && (
+    <SearchField label={t('search')} value={search} onChange={props.onSearchChange} autoFocus />
   );
 
   return (
     <Sheet title={title} onClose={onClose} header={header} flush>
       <Column role="radiogroup" aria-label={title}>
-        {matches.slice(0, visibleCount).map((option) => (
+        {options.map((option) => (
           <ListRow
             key={String(option.value)}
             role="radio"
@@ -66,14 +75,9 @@ export function PickerSheet<Value>({
           />
         ))}
       </Column>
-      {matches.length > visibleCount && (
-        <Button
-          kind="quiet"
-          label={t('showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
-      {matches.length === 0 && (
+      {status}
+      {hasMore && <Button kind="quiet" label={t('showMore')} onPress={props.onShowMore} />}
+      {options.length === 0 && !status && (
         <Column padding={24}>
           <Text color="textMuted" center>
             {t('noMatches')}
@@ -81,6 +85,28 @@ export function PickerSheet<Value>({
         </Column>
       )}
     </Sheet>
+  );
+}
+
+/** Searches and pages `options` on the device. */
+export function PickerSheet<Value>(props: PickerSheetProps<Value>) {
+  const { options, value } = props;
+  const [search, setSearch] = useState('');
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const matches = filterOptions(options, search);
+  // In a list of more than one page, the selected option comes first so that it is always visible.
+  if (matches.length > PAGE_SIZE)
+    matches.sort((first, second) => Number(second.value === value) - Number(first.value === value));
+
+  return (
+    <OptionSheet
+      {...props}
+      options={matches.slice(0, visibleCount)}
+      search={options.length >= MIN_SEARCHABLE_COUNT ? search : undefined}
+      onSearchChange={setSearch}
+      hasMore={matches.length > visibleCount}
+      onShowMore={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+    />
   );
 }
 

@@ -1,12 +1,12 @@
-import { searchKey } from '@standup/domain/search-key';
 import type { UseQueryResult } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { Button } from '../../ui/button.tsx';
 import type { Glyph } from '../../ui/icon.tsx';
 import { LongList } from '../../ui/long-list.tsx';
+import { MIN_SEARCHABLE_COUNT } from '../../ui/picker.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { useUiStrings } from '../../ui/strings.ts';
@@ -14,32 +14,28 @@ import { SearchField } from '../../ui/text-field.tsx';
 import { AddButton } from './add-button.tsx';
 import { OfflineNotice } from './offline-notice.tsx';
 
-const SEARCH_THRESHOLD = 8;
-
 interface Props<Group> {
   title: string;
   addLabel: string;
   emptyIcon: Glyph;
   emptyMessage: string;
-  query: UseQueryResult<{ items: Group[] }>;
-  /** A filter control, and the predicate that it sets. */
+  /** `data` holds the groups that match `search` and the filters in `toolbar`. */
+  query: Pick<UseQueryResult<Group[]>, 'data' | 'error'> & { refetch: () => Promise<unknown> };
+  /** How many groups are loaded with no search or filter. */
+  unfilteredCount: number | undefined;
+  search: string;
   toolbar?: ReactNode;
-  isIncluded?: (group: Group) => boolean;
   renderRow: (group: Group) => ReactElement;
+  onSearchChange: (search: string) => void;
+  onEndReached?: () => void;
   onAdd: () => void;
 }
 
-/** The list pane of Teams and of Locations. Both load whole, so search runs on the device. */
-export function GroupList<Group extends { id: string; name: string }>(props: Props<Group>) {
-  const { title, addLabel, emptyIcon, emptyMessage, query, toolbar, renderRow, onAdd } = props;
+/** The list pane of Teams and of Locations. */
+export function GroupList<Group extends { id: string }>(props: Props<Group>) {
+  const { title, addLabel, query, unfilteredCount, search, toolbar, renderRow, onAdd } = props;
   const t = useUiStrings();
-  const [search, setSearch] = useState('');
-  const isSearchable = search !== '' || (query.data?.items.length ?? 0) > SEARCH_THRESHOLD;
-
-  function isMatch(group: Group): boolean {
-    const hasName = searchKey(group.name).includes(searchKey(search.trim()));
-    return hasName && (props.isIncluded?.(group) ?? true);
-  }
+  const isSearchable = search !== '' || (unfilteredCount ?? 0) >= MIN_SEARCHABLE_COUNT;
 
   return (
     <Screen
@@ -48,25 +44,29 @@ export function GroupList<Group extends { id: string; name: string }>(props: Pro
       actions={<AddButton label={addLabel} icon={Plus} onPress={onAdd} />}
       toolbar={
         <>
-          {isSearchable && <SearchField label={t('search')} value={search} onChange={setSearch} />}
+          {isSearchable && (
+            <SearchField label={t('search')} value={search} onChange={props.onSearchChange} />
+          )}
           {toolbar}
           <OfflineNotice />
         </>
       }
     >
       <Loaded inset query={query}>
-        {({ items }) =>
-          items.length === 0 ? (
+        {(groups) =>
+          unfilteredCount === 0 ? (
             <EmptyState
-              icon={emptyIcon}
-              message={emptyMessage}
+              icon={props.emptyIcon}
+              message={props.emptyMessage}
               action={<Button small label={addLabel} onPress={onAdd} />}
             />
           ) : (
             <LongList
-              items={items.filter(isMatch)}
+              items={groups}
               keyExtractor={({ id }) => id}
               renderRow={renderRow}
+              onEndReached={props.onEndReached}
+              onEndReachedThreshold={2}
               onRefresh={query.refetch}
               ListEmptyComponent={<EmptyState icon={Search} message={t('noMatches')} />}
             />

@@ -1,25 +1,15 @@
 import { useState } from 'react';
-import { useSession } from '../../data/session.ts';
 import { useMe } from '../../data/use-me.ts';
-import { useScreenQuery } from '../../data/use-screen-query.ts';
 import { isAdmin } from '../../navigation/feature.ts';
 import { PickerSheet } from '../../ui/picker.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
+import { TeamPickerSheet } from '../teams/team-picker.tsx';
+import { useTeamName, useTeams } from '../teams/use-teams.ts';
 import { FilterItem } from './filter-bar.tsx';
 import { type AttendanceScope, getScopeTeamId, ORGANISATION_SCOPE, OWN_SCOPE } from './scope.ts';
 import { useAttendanceStrings } from './strings.ts';
 
 const TEAM_SEGMENT = 'team';
-
-/** Every team for an admin, otherwise the teams that the user leads. */
-export function useOverseenTeams(): { id: string; name: string }[] {
-  const me = useMe();
-  const query = useScreenQuery({
-    ...useSession().queries.teams.list.queryOptions(),
-    enabled: isAdmin(me),
-  });
-  return (isAdmin(me) && query.data?.items) || me.ledTeams;
-}
 
 interface Props {
   value: AttendanceScope;
@@ -32,14 +22,15 @@ interface Props {
 export function ScopePicker({ value, onChange, withOrganisation }: Props) {
   const t = useAttendanceStrings();
   const me = useMe();
-  const teams = useOverseenTeams();
+  const loadedTeams = useTeams().data;
+  const teams = (isAdmin(me) && loadedTeams) || me.ledTeams;
   const [isPickingTeam, setIsPickingTeam] = useState(false);
   const teamId = getScopeTeamId(value);
   const onlyTeam = teams.length === 1 ? teams[0] : undefined;
-  const namedTeam = onlyTeam ?? teams.find(({ id }) => id === teamId);
+  const teamName = useTeamName(teamId) ?? onlyTeam?.name;
 
   const options = [{ value: OWN_SCOPE, label: t('mine') }];
-  if (teams.length > 0) options.push({ value: TEAM_SEGMENT, label: namedTeam?.name ?? t('team') });
+  if (teams.length > 0) options.push({ value: TEAM_SEGMENT, label: teamName ?? t('team') });
   if (withOrganisation && isAdmin(me))
     options.push({ value: ORGANISATION_SCOPE, label: t('organisation') });
   if (options.length === 1) return null;
@@ -50,6 +41,14 @@ export function ScopePicker({ value, onChange, withOrganisation }: Props) {
     else setIsPickingTeam(true);
   }
 
+  function renderTeamSheet() {
+    const onClose = () => setIsPickingTeam(false);
+    const sheetProps = { title: t('team'), value: teamId, onChange, onClose };
+    if (isAdmin(me)) return <TeamPickerSheet {...sheetProps} />;
+    const ledTeamOptions = me.ledTeams.map(({ id, name }) => ({ value: id, label: name }));
+    return <PickerSheet {...sheetProps} options={ledTeamOptions} />;
+  }
+
   return (
     <FilterItem>
       <Segmented
@@ -58,15 +57,7 @@ export function ScopePicker({ value, onChange, withOrganisation }: Props) {
         value={teamId ? TEAM_SEGMENT : value}
         onChange={handleChange}
       />
-      {isPickingTeam && (
-        <PickerSheet
-          title={t('team')}
-          options={teams.map(({ id, name }) => ({ value: id, label: name }))}
-          value={teamId}
-          onChange={onChange}
-          onClose={() => setIsPickingTeam(false)}
-        />
-      )}
+      {isPickingTeam && renderTeamSheet()}
     </FilterItem>
   );
 }

@@ -1,4 +1,5 @@
 import type { Location } from '@standup/contract/locations';
+import { searchKey } from '@standup/domain/search-key';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useSession } from '../../data/session.ts';
@@ -20,8 +21,14 @@ export function LocationsScreen() {
   const adminText = useAdminStrings();
   const { selected, select, close } = useSelection('Locations', 'location');
   const [isCreating, setIsCreating] = useState(false);
-  const query = useScreenQuery(useSession().queries.locations.list.queryOptions());
-  const location = query.data?.items.find(({ id }) => id === selected);
+  const [search, setSearch] = useState('');
+  const { data, error, refetch } = useScreenQuery(
+    useSession().queries.locations.list.queryOptions(),
+  );
+  const location = data?.items.find(({ id }) => id === selected);
+  const matches = data?.items.filter(({ name }) =>
+    searchKey(name).includes(searchKey(search.trim())),
+  );
 
   function renderRow({ id, name, timezone, memberCount }: Location) {
     return (
@@ -45,7 +52,10 @@ export function LocationsScreen() {
             addLabel={t('add')}
             emptyIcon={MapPin}
             emptyMessage={t('empty')}
-            query={query}
+            query={{ data: matches, error, refetch }}
+            unfilteredCount={data?.items.length}
+            search={search}
+            onSearchChange={setSearch}
             renderRow={renderRow}
             onAdd={() => setIsCreating(true)}
           />

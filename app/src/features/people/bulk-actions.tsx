@@ -8,9 +8,10 @@ import { Button } from '../../ui/button.tsx';
 import { PickerSheet } from '../../ui/picker.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { useConfirmChange } from '../admin/use-confirm-change.ts';
-import { useGroupOptions } from '../admin/use-group-options.ts';
+import { useLocationOptions } from '../admin/use-location-options.ts';
 import { ShiftsSheet } from '../shifts/shifts-sheet.tsx';
 import { useShiftStrings } from '../shifts/strings.ts';
+import { TeamPickerSheet } from '../teams/team-picker.tsx';
 import { usePeopleStrings } from './strings.ts';
 
 export function BulkActions({ userIds, onDone }: { userIds: string[]; onDone: () => void }) {
@@ -18,7 +19,7 @@ export function BulkActions({ userIds, onDone }: { userIds: string[]; onDone: ()
   const shiftText = useShiftStrings();
   const { api } = useSession();
   const confirmChange = useConfirmChange();
-  const { teamOptions, locationOptions } = useGroupOptions();
+  const locationOptions = useLocationOptions();
   const isOnline = useOnline();
   const [sheet, setSheet] = useState<'shift' | 'team' | 'location' | null>(null);
   const closeSheet = () => setSheet(null);
@@ -62,9 +63,9 @@ export function BulkActions({ userIds, onDone }: { userIds: string[]; onDone: ()
         />
       )}
       {sheet === 'team' && (
-        <PickerSheet
+        <TeamPickerSheet
           title={t('moveToTeam')}
-          options={[{ value: null, label: t('noTeam') }, ...teamOptions]}
+          otherOptions={[{ value: null, label: t('noTeam') }]}
           value={undefined}
           onChange={(teamId) => move.run({ teamId })}
           onClose={closeSheet}

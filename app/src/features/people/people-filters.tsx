@@ -2,14 +2,16 @@ import type { PeopleFilter } from '@standup/contract/people';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useParams } from '../../navigation/hooks.ts';
 import { Chip } from '../../ui/chip.tsx';
 import type { Glyph } from '../../ui/icon.tsx';
 import { type Option, PickerSheet } from '../../ui/picker.tsx';
 import { Row } from '../../ui/stack.tsx';
-import { useGroupOptions } from '../admin/use-group-options.ts';
+import { useLocationOptions } from '../admin/use-location-options.ts';
+import { TeamPickerSheet } from '../teams/team-picker.tsx';
+import { useTeamName } from '../teams/use-teams.ts';
 import { usePeopleStrings } from './strings.ts';
 
 /** The values of the `show` parameter. */
@@ -30,48 +32,84 @@ export function usePeopleFilter(): Partial<PeopleFilter> {
   return { ...preset?.filter, teamId: team, locationId: location };
 }
 
-interface FilterChipProps {
+interface FilterLabels {
   label: string;
   /** The label of the option that clears the filter. */
   clearLabel: string;
   icon: Glyph;
-  options: Option<string>[];
+}
+
+interface FilterValue {
   value: string | undefined;
   onChange: (value: string | undefined) => void;
 }
 
-function FilterChip({ label, clearLabel, icon, options, value, onChange }: FilterChipProps) {
+interface FilterChipProps extends FilterLabels {
+  isActive: boolean;
+  selectedLabel: string | undefined;
+  renderSheet: (onClose: () => void) => ReactNode;
+}
+
+function FilterChip(props: FilterChipProps) {
+  const { label, clearLabel, icon, isActive, selectedLabel, renderSheet } = props;
   const [isOpen, setIsOpen] = useState(false);
-  const selectedLabel = options.find((option) => option.value === value)?.label;
   return (
     <>
       <Chip
         icon={icon}
         label={selectedLabel ?? label}
         aria-label={`${label}: ${selectedLabel ?? clearLabel}`}
-        tone={value ? 'accent' : undefined}
+        tone={isActive ? 'accent' : undefined}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
+      {isOpen && renderSheet(() => setIsOpen(false))}
+    </>
+  );
+}
+
+function OptionFilter(props: FilterLabels & FilterValue & { options: Option<string>[] }) {
+  const { options, value, onChange, ...labels } = props;
+  return (
+    <FilterChip
+      {...labels}
+      isActive={!!value}
+      selectedLabel={options.find((option) => option.value === value)?.label}
+      renderSheet={(onClose) => (
         <PickerSheet
-          title={label}
-          options={[{ value: undefined, label: clearLabel }, ...options]}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
+          title={labels.label}
+          options={[{ value: undefined, label: labels.clearLabel }, ...options]}
+          {...{ value, onChange, onClose }}
         />
       )}
-    </>
+    />
+  );
+}
+
+function TeamFilter({ value, onChange, ...labels }: FilterLabels & FilterValue) {
+  const teamName = useTeamName(value);
+  return (
+    <FilterChip
+      {...labels}
+      isActive={!!value}
+      selectedLabel={teamName}
+      renderSheet={(onClose) => (
+        <TeamPickerSheet
+          title={labels.label}
+          otherOptions={[{ value: undefined, label: labels.clearLabel }]}
+          {...{ value, onChange, onClose }}
+        />
+      )}
+    />
   );
 }
 
 export function PeopleFilters() {
   const t = usePeopleStrings();
   const [params, setParams] = useParams('People');
-  const { teamOptions, locationOptions } = useGroupOptions();
+  const locationOptions = useLocationOptions();
   return (
     <Row wrap gap={4} style={styles.filters}>
-      <FilterChip
+      <OptionFilter
         label={t('show')}
         clearLabel={t('active')}
         icon={ListFilter}
@@ -79,16 +117,15 @@ export function PeopleFilters() {
         value={params.show}
         onChange={(show) => setParams({ show })}
       />
-      <FilterChip
+      <TeamFilter
         label={t('team')}
         clearLabel={t('allTeams')}
         icon={Users}
-        options={teamOptions}
         value={params.team}
         onChange={(team) => setParams({ team })}
       />
       {locationOptions.length > 0 && (
-        <FilterChip
+        <OptionFilter
           label={t('location')}
           clearLabel={t('allLocations')}
           icon={MapPin}

@@ -6,7 +6,9 @@ import { Field } from '../../ui/field.tsx';
 import { PickerField } from '../../ui/picker.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
 import { TextField } from '../../ui/text-field.tsx';
-import { useGroupOptions } from '../admin/use-group-options.ts';
+import { useLocationOptions } from '../admin/use-location-options.ts';
+import { TeamPickerField } from '../teams/team-picker.tsx';
+import { useTeam } from '../teams/use-teams.ts';
 import { usePeopleStrings } from './strings.ts';
 
 export type PersonValues = Pick<PersonFields, 'role' | 'teamId' | 'locationId'> &
@@ -21,13 +23,13 @@ interface Props {
 /** The fields that the invitation and the edit form share. */
 export function PersonFormFields({ form, person }: Props) {
   const t = usePeopleStrings();
-  const { teams, teamOptions, locationOptions } = useGroupOptions();
+  const locationOptions = useLocationOptions();
   const isOwnAccount = useMe().id === person?.id;
   const { role, teamId } = form.values;
+  const team = useTeam(teamId);
 
   function getRoleHint(): string {
     const ledTeamNames = person?.ledTeams.map(({ name }) => name) ?? [];
-    const team = teams.find(({ id }) => id === teamId);
     if (isOwnAccount && role !== 'admin') return t('losesAdmin');
     if (role === 'member' && ledTeamNames.length > 0) {
       return t('stopsLeading', { teams: ledTeamNames.join(', ') });
@@ -72,9 +74,9 @@ export function PersonFormFields({ form, person }: Props) {
         autoComplete="off"
         {...form.textField('phone')}
       />
-      <PickerField
+      <TeamPickerField
         label={t('team')}
-        options={[{ value: null, label: t('noTeam') }, ...teamOptions]}
+        otherOptions={[{ value: null, label: t('noTeam') }]}
         {...form.field('teamId')}
       />
       {locationOptions.length > 0 && (

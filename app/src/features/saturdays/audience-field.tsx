@@ -2,7 +2,7 @@ import type { SaturdayAudience } from '@standup/contract/saturdays';
 import { useSession } from '../../data/session.ts';
 import { useFailureMessage } from '../../data/strings.ts';
 import { useScreenQuery } from '../../data/use-screen-query.ts';
-import { PickerField } from '../../ui/picker.tsx';
+import { TeamPickerField } from '../teams/team-picker.tsx';
 import { useStrings } from './strings.ts';
 
 interface Props {
@@ -14,26 +14,23 @@ export function AudienceField({ value, onChange }: Props) {
   const t = useStrings();
   const { queries } = useSession();
   const getFailureMessage = useFailureMessage();
-  const locationsQuery = useScreenQuery(queries.locations.list.queryOptions());
-  const teamsQuery = useScreenQuery(queries.teams.list.queryOptions());
-  const locations = locationsQuery.data?.items ?? [];
-  const teams = teamsQuery.data?.items ?? [];
-  const error = locationsQuery.error ?? teamsQuery.error;
+  const { data, error } = useScreenQuery(queries.locations.list.queryOptions());
+  const locations = data?.items ?? [];
 
   function handleChange(id: string | null) {
-    const isTeam = teams.some((team) => team.id === id);
-    onChange(isTeam ? { teamId: id, locationId: null } : { teamId: null, locationId: id });
+    const isLocation = locations.some((location) => location.id === id);
+    onChange(isLocation ? { teamId: null, locationId: id } : { teamId: id, locationId: null });
   }
 
   return (
-    <PickerField
+    <TeamPickerField
       label={t('appliesTo')}
       error={error ? getFailureMessage(error) : undefined}
-      options={[
+      otherOptions={[
         { value: null, label: t('everyone') },
         ...locations.map(({ id, name }) => ({ value: id, label: name, detail: t('location') })),
-        ...teams.map(({ id, name }) => ({ value: id, label: name, detail: t('team') })),
       ]}
+      teamDetail={t('team')}
       value={value.teamId ?? value.locationId}
       onChange={handleChange}
     />

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { PickerField } from '../../ui/picker.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
 import { Column } from '../../ui/stack.tsx';
-import { useGroupOptions } from '../admin/use-group-options.ts';
+import { useLocationOptions } from '../admin/use-location-options.ts';
 import { PersonPickerField, type PickedPerson } from '../people/person-picker-field.tsx';
+import { TeamPickerField } from '../teams/team-picker.tsx';
 import { useShiftStrings } from './strings.ts';
 
 const TARGET_KINDS = ['people', 'team', 'location', 'organisation'] as const;
@@ -17,7 +18,7 @@ interface Props {
 
 export function ShiftTargetField({ value: target, error, onChange }: Props) {
   const t = useShiftStrings();
-  const { teamOptions, locationOptions } = useGroupOptions();
+  const locationOptions = useLocationOptions();
   const [kind, setKind] = useState<ShiftTarget['kind']>('team');
   const [person, setPerson] = useState<PickedPerson | null>(null);
   const kinds = TARGET_KINDS.filter((value) => value !== 'location' || locationOptions.length > 0);
@@ -50,10 +51,9 @@ export function ShiftTargetField({ value: target, error, onChange }: Props) {
         />
       )}
       {kind === 'team' && (
-        <PickerField
+        <TeamPickerField
           label={t(kind)}
           error={error}
-          options={teamOptions}
           value={target?.kind === kind ? target.teamId : undefined}
           onChange={(teamId) => onChange({ kind, teamId })}
         />

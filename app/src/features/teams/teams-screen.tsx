@@ -2,8 +2,6 @@ import type { Team } from '@standup/contract/teams';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { useSession } from '../../data/session.ts';
-import { useScreenQuery } from '../../data/use-screen-query.ts';
 import { useParams, useSelection } from '../../navigation/hooks.ts';
 import { Chip } from '../../ui/chip.tsx';
 import { IconTile } from '../../ui/icon.tsx';
@@ -11,11 +9,13 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Panes } from '../../ui/panes.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { EmptyState } from '../../ui/states.tsx';
+import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 import { GroupList } from '../admin/group-list.tsx';
 import { useAdminStrings } from '../admin/strings.ts';
 import { useStrings } from './strings.ts';
 import { TeamDetail } from './team-detail.tsx';
 import { TeamSheet } from './team-sheet.tsx';
+import { useTeam, useTeams } from './use-teams.ts';
 
 function isMissingLead(team: Team): boolean {
   return team.lead === null && team.memberCount > 0;
@@ -27,9 +27,19 @@ export function TeamsScreen() {
   const [{ show }, setParams] = useParams('Teams');
   const { selected, select, close } = useSelection('Teams', 'team');
   const [isCreating, setIsCreating] = useState(false);
-  const query = useScreenQuery(useSession().queries.teams.list.queryOptions());
-  const selectedTeam = query.data?.items.find(({ id }) => id === selected);
+  const [search, setSearch] = useState('');
   const isFiltered = show === 'no-lead';
+  const query = useTeams({
+    search: useDebouncedValue(search.trim()),
+    missing: isFiltered ? 'lead' : undefined,
+  });
+  const unfilteredCount = useTeams().data?.length;
+  const hasTeamWithoutLead = !!useTeams({ missing: 'lead' }).data?.length;
+  const selectedTeam = useTeam(selected);
+
+  function handleEndReached() {
+    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  }
 
   function renderRow(team: Team) {
     const memberCount = adminText('memberCount', { count: team.memberCount });
@@ -51,7 +61,7 @@ export function TeamsScreen() {
     );
   }
 
-  const filterChip = (isFiltered || query.data?.items.some(isMissingLead)) && (
+  const filterChip = (isFiltered || hasTeamWithoutLead) && (
     <Row>
       <Chip
         label={t('noLead')}
@@ -72,9 +82,12 @@ export function TeamsScreen() {
             emptyIcon={Users}
             emptyMessage={t('empty')}
             query={query}
+            unfilteredCount={unfilteredCount}
+            search={search}
             toolbar={filterChip}
-            isIncluded={isFiltered ? isMissingLead : undefined}
             renderRow={renderRow}
+            onSearchChange={setSearch}
+            onEndReached={handleEndReached}
             onAdd={() => setIsCreating(true)}
           />
         }

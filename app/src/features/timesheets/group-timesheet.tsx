@@ -1,10 +1,8 @@
 import type { DateRange } from '@standup/domain/calendar-date';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
 import Table2 from 'lucide-react-native/icons/table-2';
 import { type ReactNode, useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
-import { useSession } from '../../data/session.ts';
 import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 import { useMe } from '../../data/use-me.ts';
 import { useNavigator } from '../../navigation/hooks.ts';
@@ -13,30 +11,18 @@ import { LongList } from '../../ui/long-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Column } from '../../ui/stack.tsx';
 import { EmptyState } from '../../ui/states.tsx';
-import { useOverseenTeams } from '../attendance/scope-picker.tsx';
 import { type AttendanceScope, getScopeTeamId } from '../attendance/scope.ts';
 import { useAttendanceStrings } from '../attendance/strings.ts';
 import { DeviceTimesLink } from '../corrections/device-times-link.tsx';
 import { PersonPickerSheet } from '../people/person-picker-field.tsx';
+import { useTeamName } from '../teams/use-teams.ts';
 import { ExportButton } from './export-button.tsx';
+import { GrandTotal } from './grand-total.tsx';
 import { PersonTotalsRow, TotalsTableHeader } from './person-totals-row.tsx';
 import { useStrings } from './strings.ts';
 import { TABLE_MAX_WIDTH } from './table.tsx';
-import { TimesheetTotals } from './totals.tsx';
-
-function useGroupTotals(teamId: string | undefined, range: DateRange) {
-  const { api, queries } = useSession();
-  return useInfiniteQuery({
-    queryKey: [...queries.timesheets.key(), { teamId, range }],
-    queryFn: ({ pageParam: after }) =>
-      teamId
-        ? api.timesheets.listTeamTotals({ ...range, id: teamId, after })
-        : api.timesheets.listOrganisationTotals({ ...range, after }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    enabled: useDeferredFocus(),
-  });
-}
+import { TimesheetTotals, TotalsGrid } from './totals.tsx';
+import { useTotalsPages } from './use-group-totals.ts';
 
 interface Props {
   /** A team or the organisation. */
@@ -52,8 +38,9 @@ export function GroupTimesheet({ scope, range, filters }: Props) {
   const { organisation } = useMe();
   const [isSearching, setIsSearching] = useState(false);
   const teamId = getScopeTeamId(scope);
-  const team = useOverseenTeams().find(({ id }) => id === teamId);
-  const query = useGroupTotals(teamId, range);
+  const teamName = useTeamName(teamId);
+  const isFocused = useDeferredFocus();
+  const query = useTotalsPages({ teamId, range });
   const people = query.data?.pages.flatMap(({ items }) => items) ?? [];
   const openPerson = ({ id }: { id: string }) =>
     navigation.push('PersonTimesheet', { of: scope, person: id, ...range });
@@ -70,11 +57,14 @@ export function GroupTimesheet({ scope, range, filters }: Props) {
             <EmptyState icon={Table2} message={t('noDays')} />
           ) : (
             <>
-              <TimesheetTotals
-                totals={query.hasNextPage ? null : people.map(({ totals }) => totals)}
-                range={range}
-                lockedThrough={pages[0]?.lockedThrough ?? null}
-              />
+              <TimesheetTotals range={range} lockedThrough={pages[0]?.lockedThrough ?? null}>
+                {query.hasNextPage ? (
+                  // Leaving the screen discards the total, which a correction could make stale.
+                  <GrandTotal key={String(isFocused)} teamId={teamId} range={range} />
+                ) : (
+                  <TotalsGrid totals={people.map(({ totals }) => totals)} />
+                )}
+              </TimesheetTotals>
               <DeviceTimesLink />
               <TotalsTableHeader />
             </>
@@ -87,7 +77,7 @@ export function GroupTimesheet({ scope, range, filters }: Props) {
   const actions = (
     <>
       <IconButton label={t('findPerson')} icon={Search} onPress={() => setIsSearching(true)} />
-      <ExportButton subjectName={(team ?? organisation).name} range={range} teamId={teamId} />
+      <ExportButton subjectName={teamName ?? organisation.name} range={range} teamId={teamId} />
     </>
   );
 

@@ -17,7 +17,7 @@ import { DayRow, DayTableHeader } from './day-row.tsx';
 import { ExportButton } from './export-button.tsx';
 import { useStrings } from './strings.ts';
 import { TABLE_MAX_WIDTH } from './table.tsx';
-import { TimesheetTotals } from './totals.tsx';
+import { TimesheetTotals, TotalsGrid } from './totals.tsx';
 
 interface Props {
   userId: string;
@@ -50,7 +50,9 @@ export function PersonTimesheet({ userId, teamId, range, today, filters }: Props
             <EmptyState icon={Table2} message={t('noDays')} />
           ) : (
             <>
-              <TimesheetTotals totals={[totals]} range={range} lockedThrough={lockedThrough} />
+              <TimesheetTotals range={range} lockedThrough={lockedThrough}>
+                <TotalsGrid totals={[totals]} />
+              </TimesheetTotals>
               <DayTableHeader />
             </>
           )

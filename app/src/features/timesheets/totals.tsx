@@ -1,6 +1,7 @@
 import { type AttendanceTotals, sumDecimals } from '@standup/domain/attendance-totals';
 import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../ui/badge.tsx';
 import { formatDate } from '../../ui/dates.ts';
@@ -13,28 +14,33 @@ import { useStrings } from './strings.ts';
 
 export const DAY_COUNT_KEYS = ['present', 'late', 'absent', 'leave', 'holiday'] as const;
 
-interface Props {
-  /** The totals to add up, or null while only some of them are loaded. */
-  totals: AttendanceTotals[] | null;
-  range: DateRange;
-  lockedThrough: CalendarDate | null;
-}
-
-export function TimesheetTotals({ totals, range, lockedThrough }: Props) {
+/** Shows the sum of `totals`. */
+export function TotalsGrid({ totals }: { totals: AttendanceTotals[] }) {
   const t = useStrings();
   const attendance = useAttendanceStrings();
-  const stats = totals && [
+  const stats = [
     { label: t('hours'), value: sumDecimals(totals.map(({ hours }) => hours)) },
     ...DAY_COUNT_KEYS.map((key) => ({
       label: attendance(key),
       value: sumDecimals(totals.map((item) => item[key])),
     })),
   ];
+  return <StatGrid groups={[stats.slice(0, 3), stats.slice(3)]} />;
+}
 
+interface Props {
+  range: DateRange;
+  lockedThrough: CalendarDate | null;
+  /** The figures. */
+  children: ReactNode;
+}
+
+export function TimesheetTotals({ range, lockedThrough, children }: Props) {
+  const t = useStrings();
   return (
     <Column gap={8}>
       <OfflineNotice />
-      {stats && <StatGrid groups={[stats.slice(0, 3), stats.slice(3)]} />}
+      {children}
       <Row wrap justify="space-between" style={styles.notes}>
         <Text preset="caption" color="textFaint">
           {t('scheduledHours')}

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { isPastLastDay } from '../people/directory-store.ts';
+import { isMissingLead } from '../teams/store.ts';
 
 export interface NewOrganisation {
   name: string;
@@ -70,7 +71,6 @@ export async function saveSettings(
 export const findOverview = prepared((db, p: Params<{ orgId: string }>) => {
   const countPeople = sql`select count(*) from users where org_id = ${p.orgId} and active`;
   const countTeams = sql`select count(*) from teams where org_id = ${p.orgId}`;
-  const hasMembers = sql`exists (select from users where team_id = teams.id and active)`;
   return db
     .selectFrom('organisations')
     .select([
@@ -81,7 +81,7 @@ export const findOverview = prepared((db, p: Params<{ orgId: string }>) => {
       sql<number>`(${countPeople} and not has_shift)`.as('noShift'),
       sql<number>`(${countTeams})`.as('teams'),
       sql<number>`(${countTeams} and lead_id is not null)`.as('ledTeams'),
-      sql<number>`(${countTeams} and lead_id is null and ${hasMembers})`.as('noLead'),
+      sql<number>`(${countTeams} and ${isMissingLead})`.as('noLead'),
       sql<number>`(select count(*) from locations where org_id = ${p.orgId})`.as('locations'),
     ])
     .where('id', '=', p.orgId);

@@ -1,4 +1,4 @@
-import type { Team } from '@standup/contract/teams';
+import type { Team, TeamFilter, TeamPage } from '@standup/contract/teams';
 import type { ActorScope } from '../../http/context.ts';
 import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
@@ -13,7 +13,17 @@ import {
 } from './store.ts';
 
 export function listTeams({ db, actor }: ActorScope): Promise<Team[]> {
-  return findTeams(db, actor.orgId, actor.role === 'admin' ? undefined : actor.id);
+  return findTeams(db, actor, {});
+}
+
+export async function listTeamPage(
+  { db, actor }: ActorScope,
+  filter: TeamFilter,
+): Promise<TeamPage> {
+  const { limit } = filter;
+  const rows = await findTeams(db, actor, { ...filter, limit: limit && limit + 1 });
+  const items = rows.slice(0, limit);
+  return { items, more: rows.length > items.length };
 }
 
 export async function getTeam({ db, actor }: ActorScope, teamId: string): Promise<Team> {

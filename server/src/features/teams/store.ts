@@ -1,7 +1,14 @@
+import type { TeamFilter } from '@standup/contract/teams';
+import type { Viewer } from '@standup/domain/permissions';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
 import { packRows, unpackRows } from '../../db/expressions.ts';
+import { containsWords } from '../people/text-search.ts';
+
+/** A condition on `teams`: the team has active members and no lead. */
+export const isMissingLead = sql<boolean>`lead_id is null
+  and exists (select from users where team_id = teams.id and active)`;
 
 function selectTeams(db: Db, orgId: string) {
   return db
@@ -22,9 +29,22 @@ function selectTeams(db: Db, orgId: string) {
     .where('org_id', '=', orgId);
 }
 
-export function findTeams(db: Db, orgId: string, leadId?: string) {
-  const query = selectTeams(db, orgId).orderBy(sql`lower(name)`);
-  return (leadId ? query.where('lead_id', '=', leadId) : query).execute();
+export function findTeams(db: Db, viewer: Viewer, { search, missing, after, limit }: TeamFilter) {
+  const sortKey = sql<string>`lower(name)`;
+  let query = selectTeams(db, viewer.orgId);
+  if (viewer.role !== 'admin') query = query.where('lead_id', '=', viewer.id);
+  if (search) query = query.where(containsWords('teams.search_text', search));
+  if (missing === 'lead') query = query.where(isMissingLead);
+  if (after) {
+    const cursorKey = db
+      .selectFrom('teams')
+      .select(sortKey.as('key'))
+      .where('id', '=', after)
+      .where('org_id', '=', viewer.orgId);
+    query = query.where(sortKey, '>', cursorKey);
+  }
+  if (limit) query = query.limit(limit);
+  return query.orderBy(sortKey).execute();
 }
 
 export function findTeam(db: Db, orgId: string, teamId: string) {

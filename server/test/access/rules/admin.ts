@@ -48,6 +48,7 @@ export const rules: AccessRules = {
   'people.reactivate': { allowed: ['admin'], getInput: createDeactivatedPerson },
 
   'teams.list': { allowed: SIGNED_IN },
+  'teams.get': { allowed: ['admin'], getInput: ({ teams }) => ({ id: teams.Core }) },
   'teams.create': { allowed: ADMINS, getInput: () => ({ name: 'Support' }) },
   'teams.update': {
     allowed: ['admin'],
