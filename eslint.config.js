@@ -3,6 +3,23 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
+const BROWSER_ONLY_GLOBALS = [
+  'addEventListener',
+  'BroadcastChannel',
+  'crypto',
+  'document',
+  'getComputedStyle',
+  'history',
+  'HTMLElement',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'matchMedia',
+  'navigator',
+  'sessionStorage',
+  'window',
+];
+
 export default defineConfig(
   { ignores: ['**/dist/', '**/.expo/', 'test-results/', 'playwright-report/'] },
   js.configs.recommended,
@@ -30,6 +47,20 @@ export default defineConfig(
           allowTypeImports: true,
           message: 'Import lucide-react-native/icons/<name>, or the bundle gets every icon.',
         },
+      ],
+    },
+  },
+  {
+    // The app's types include the DOM for its `.web` files, so the compiler accepts these anywhere.
+    files: ['app/src/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.*', '**/*.test.*'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...BROWSER_ONLY_GLOBALS.map((name) => ({
+          name,
+          message: 'Phones lack it. Use it in a .web file.',
+        })),
       ],
     },
   },
