@@ -1,4 +1,9 @@
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from 'expo-secure-store';
 
 /** Keys may hold only letters, digits, `.`, `-` and `_`. */
 export interface SecureStore {
@@ -9,6 +14,8 @@ export interface SecureStore {
 
 export const secureStore: SecureStore | null = {
   get: getItemAsync,
-  set: setItemAsync,
+  // By default iOS refuses a read while the phone is locked, and restores the item to other phones.
+  set: (key, value) =>
+    setItemAsync(key, value, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
   remove: deleteItemAsync,
 };
