@@ -1,7 +1,7 @@
-import { DAY_STATUSES, LEAVE_KINDS, LEAVE_PARTS } from '@standup/domain/vocabulary';
+import { DAY_STATUSES } from '@standup/domain/vocabulary';
 import * as v from 'valibot';
 import { calendarDate, id } from './fields.ts';
-import { date, instant, localTime, named, uuid } from './replies.ts';
+import { date, dayLeave, instant, localTime, named, uuid } from './replies.ts';
 import { route } from './route.ts';
 import { posting, readState } from './updates.ts';
 
@@ -11,7 +11,7 @@ const row = v.object({
   workDate: date,
   status: v.picklist(DAY_STATUSES),
   holidayName: v.nullable(v.string()),
-  leave: v.nullable(v.object({ kind: v.picklist(LEAVE_KINDS), part: v.picklist(LEAVE_PARTS) })),
+  leave: v.nullable(dayLeave),
   deadline: v.nullable(instant),
   deadlineTime: v.nullable(localTime),
   ...posting.entries,

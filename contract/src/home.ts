@@ -1,14 +1,8 @@
-import {
-  DAY_KINDS,
-  DAY_STATUSES,
-  LEAVE_KINDS,
-  LEAVE_PARTS,
-  TIMINGS,
-} from '@standup/domain/vocabulary';
+import { DAY_KINDS, DAY_STATUSES, TIMINGS } from '@standup/domain/vocabulary';
 import * as v from 'valibot';
 import { noInput } from './fields.ts';
 import { focusItem } from './focus.ts';
-import { date, instant, localTime, shift, uuid } from './replies.ts';
+import { date, dayLeave, instant, localTime, shift, uuid } from './replies.ts';
 import { route } from './route.ts';
 import { posting, updateText } from './updates.ts';
 
@@ -16,7 +10,7 @@ const scheduledDay = v.object({
   date,
   kind: v.picklist(DAY_KINDS),
   holidayName: v.nullable(v.string()),
-  leave: v.nullable(v.object({ kind: v.picklist(LEAVE_KINDS), part: v.picklist(LEAVE_PARTS) })),
+  leave: v.nullable(dayLeave),
   /** What is left to work beside any leave. Null on a free day, as are deadline and reminder. */
   shift: v.nullable(shift),
   deadline: v.nullable(instant),

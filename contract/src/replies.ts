@@ -1,3 +1,4 @@
+import { LEAVE_KINDS, LEAVE_PARTS } from '@standup/domain/vocabulary';
 import * as v from 'valibot';
 
 // Replies are our own values, so these shapes describe them without checking their form again.
@@ -10,6 +11,7 @@ export const instant = v.string();
 export const localTime = v.string();
 
 export const shift = v.object({ start: localTime, end: localTime });
+export const dayLeave = v.object({ kind: v.picklist(LEAVE_KINDS), part: v.picklist(LEAVE_PARTS) });
 export const named = v.object({ id: uuid, name: v.string() });
 export const done = v.object({ ok: v.literal(true) });
 export const DONE = { ok: true } as const;

@@ -1,15 +1,9 @@
 import { type DateRange, daysBetween } from '@standup/domain/calendar-date';
 import { LIMITS } from '@standup/domain/limits';
-import {
-  DAY_KINDS,
-  DAY_STATUSES,
-  LEAVE_KINDS,
-  LEAVE_PARTS,
-  TIMINGS,
-} from '@standup/domain/vocabulary';
+import { DAY_KINDS, DAY_STATUSES, LEAVE_KINDS, TIMINGS } from '@standup/domain/vocabulary';
 import * as v from 'valibot';
 import { calendarDate, id } from './fields.ts';
-import { date, download, instant, localTime, named, shift, uuid } from './replies.ts';
+import { date, dayLeave, download, instant, localTime, named, shift, uuid } from './replies.ts';
 import { ADMIN_ONLY, route } from './route.ts';
 import { posting } from './updates.ts';
 
@@ -49,7 +43,7 @@ export const attendanceDay = v.object({
   /** Scheduled, not clocked. */
   hours: v.number(),
   timing: v.nullable(v.picklist(TIMINGS)),
-  leave: v.nullable(v.object({ kind: v.picklist(LEAVE_KINDS), part: v.picklist(LEAVE_PARTS) })),
+  leave: v.nullable(dayLeave),
 });
 
 const timesheetDay = v.object({

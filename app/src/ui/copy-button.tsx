@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
-import { useEffect, useState } from 'react';
-import type { ViewStyle } from 'react-native';
+import { type ComponentProps, useEffect, useState } from 'react';
 import { useDevice } from '../device/device.ts';
 import { Button } from './button.tsx';
 import { defineStrings } from './define-strings.ts';
@@ -13,14 +12,11 @@ const useStrings = defineStrings('copyButton', {
   failed: 'Not copied. Select the text instead.',
 });
 
-interface Props {
-  label: string;
+interface Props extends Omit<ComponentProps<typeof Button>, 'icon' | 'onPress'> {
   text: string;
-  kind?: 'primary' | 'secondary';
-  style?: ViewStyle;
 }
 
-/** Reports the result in its own label, because a sheet covers toasts. */
+/** Reports the result in its own label. */
 export function CopyButton({ label, text, ...button }: Props) {
   const t = useStrings();
   const { copyText } = useDevice();

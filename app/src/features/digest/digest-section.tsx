@@ -8,6 +8,7 @@ import { Card, RowGroup, Section } from '../../ui/card.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { TimeField } from '../../ui/time-field.tsx';
 import { SwitchRow } from '../../ui/toggles.tsx';
+import { formatZoneName } from '../organisation/time-zone-field.tsx';
 import { DeliveryStatus } from './delivery-status.tsx';
 import { useStrings } from './strings.ts';
 import { WebhookSheet } from './webhook-sheet.tsx';
@@ -92,7 +93,7 @@ export function DigestSection({ team, settings }: Props) {
       <Card>
         <TimeField
           label={t('sendTime')}
-          hint={t('sendTimeHint', { timezone: settings.timezone.replace(/_/g, ' ') })}
+          hint={t('sendTimeHint', { timezone: formatZoneName(settings.timezone) })}
           value={settings.sendTime}
           disabled={isDisabled}
           onChange={(sendTime) => update.run({ sendTime })}

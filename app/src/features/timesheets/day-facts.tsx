@@ -6,6 +6,7 @@ import { formatDate, formatShift } from '../../ui/dates.ts';
 import { Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useLeaveLabel } from '../attendance/use-leave-label.ts';
+import { formatZoneName } from '../organisation/time-zone-field.tsx';
 import { useStrings } from './strings.ts';
 
 /** The key of the sentence that says why the day has its status. */
@@ -54,7 +55,7 @@ export function DayFacts({ day }: { day: DayDetail }) {
     { label: t('streak'), value: day.status === 'pending' ? null : t(day.streakEffect) },
     { label: t('team'), value: day.teamName },
     { label: t('location'), value: day.locationName },
-    { label: t('zone'), value: day.zone },
+    { label: t('zone'), value: formatZoneName(day.zone) },
   ];
 
   return (
