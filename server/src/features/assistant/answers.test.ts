@@ -34,9 +34,14 @@ for (const task of [
   await asha.api.tasks.create({ id: randomUUID(), ...task });
 }
 await server.setTime('2027-01-11T09:10:00Z');
-await asha.postUpdate({ finished: 'Importer', blockers: 'No VPN access' });
+await asha.postUpdate({ finished: 'Importer', next: 'Changelog', blockers: 'No VPN access' });
 await server.setTime('2027-01-12T09:10:00Z');
-const update = await asha.postUpdate({ finished: 'Exporter', next: 'Docs' });
+const [focusItem] = (await asha.api.home.get()).focus;
+const update = await asha.postUpdate({
+  finished: 'Exporter',
+  next: 'Docs',
+  focus: [{ id: focusItem.id, state: 'done' }],
+});
 await server.setTime('2027-01-12T09:50:00Z');
 await bruno.postUpdate();
 await server.setTime('2027-01-12T12:00:00Z');
@@ -230,6 +235,7 @@ describe('member_update', () => {
       'Asha posted today, Tuesday 12 January.',
       'Finished:',
       '• Exporter',
+      '• Changelog',
       'Next:',
       '• Docs',
     ],
@@ -239,6 +245,8 @@ describe('member_update', () => {
       'You posted yesterday, Monday 11 January.',
       'Finished:',
       '• Importer',
+      'Next:',
+      '• Changelog',
       'Blockers:',
       '• No VPN access',
     ],

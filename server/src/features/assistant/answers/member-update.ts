@@ -1,7 +1,7 @@
 import type { Update } from '@standup/contract/updates';
 import { addDays, type CalendarDate } from '@standup/domain/calendar-date';
-import { linesOf } from '@standup/domain/lines';
 import { mayReadUpdate, ownsOrLeads } from '@standup/domain/permissions';
+import { listFinishedLines, listNextLines } from '@standup/domain/update-lines';
 import { getUpdate } from '../../updates/service.ts';
 import { getSingleDay } from '../matcher/date-resolvers.ts';
 import { findUserUpdates } from '../store.ts';
@@ -13,8 +13,8 @@ const DEFAULT_DAYS = 14;
 
 function describeUpdate(update: Update, subject: string, today: CalendarDate): Answer {
   const sections = {
-    Finished: linesOf(update.finished),
-    Next: linesOf([update.next, ...update.focusCarried.map(({ text }) => text)].join('\n')),
+    Finished: listFinishedLines(update),
+    Next: listNextLines(update).map(({ text }) => text),
     Blockers: update.blockerItems.map(({ text, status }) =>
       formatWithDetails(text, [status === 'resolved' && status]),
     ),

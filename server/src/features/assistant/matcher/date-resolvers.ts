@@ -8,6 +8,7 @@ import {
   weekdayOf,
   weekOf,
 } from '@standup/domain/calendar-date';
+import { getYear } from '@standup/domain/calendar-year';
 import { COUNTS, MONTHS, ORDINALS, WEEKDAYS } from './date-words.ts';
 
 export interface DateReference {
@@ -69,7 +70,8 @@ export const resolveCalendarPeriod: Resolver = ({ modifier, unit }, { today }) =
 
 export const resolveMonth: Resolver = ({ modifier, month = '', year }, { today, direction }) => {
   const offset = MONTHS.findIndex((name) => name.startsWith(month)) - getMonthIndex(today);
-  if (year) return monthOf(today, offset + 12 * (Number(year) - Number(today.slice(0, 4))));
+  if (year) return monthOf(today, offset + 12 * (Number(year) - getYear(today)));
+  if (offset === 0) return monthOf(today, 12 * getOffset(modifier));
   const isPast = getOffset(modifier) === 0 ? direction === 'past' : getOffset(modifier) < 0;
   return monthOf(today, isPast ? (offset - 12) % 12 : (offset + 12) % 12);
 };

@@ -63,6 +63,8 @@ describe('dates', () => {
     ['hours last week', '2027-01-04', '2027-01-10'],
     ['timesheet for last month', '2026-12-01', '2026-12-31'],
     ['my hours in December', '2026-12-01', '2026-12-31'],
+    ['my hours last January', '2026-01-01', '2026-01-31'],
+    ['holidays next January', '2028-01-01', '2028-01-31'],
     ['holidays in December', '2027-12-01', '2027-12-31'],
     ['am I working this weekend', '2027-01-16', '2027-01-17'],
     ['anything due in the next fortnight', '2027-01-12', '2027-01-26'],
