@@ -21,11 +21,11 @@ import {
 
 const HISTORY_DAYS = 42;
 
-function initialiseDemo(outer: Scope): Promise<DemoState> {
-  const firstStartAt = outer.now;
+function initialiseDemo(outerScope: Scope): Promise<DemoState> {
+  const firstStartAt = outerScope.now;
   const createdAt = firstStartAt - HISTORY_DAYS * DAY;
 
-  return transact({ ...outer, now: createdAt }, async (scope) => {
+  return transact({ ...outerScope, now: createdAt }, async (scope) => {
     const { timezone, userIdsByEmail } = await createDemoOrganisations(scope, firstStartAt);
     const users = {} as DemoContext['users'];
     for (const key of DEMO_USER_KEYS) {
@@ -45,8 +45,8 @@ function initialiseDemo(outer: Scope): Promise<DemoState> {
   });
 }
 
-async function runEvent(outer: Scope, userId: string, event: DemoEvent): Promise<void> {
-  await transact(outer, async (scope) => {
+async function runEvent(outerScope: Scope, userId: string, event: DemoEvent): Promise<void> {
+  await transact(outerScope, async (scope) => {
     const actor = await findActor(scope.db, userId);
     if (actor) await event.run({ ...scope, actor, now: event.at });
     await insertCompletedEvent(scope.db, event.key);

@@ -12,7 +12,7 @@ import { useAcceptAction } from './use-accept-action.ts';
 export function AcceptDeviceTimeNotice({ userId, date }: { userId: string; date: CalendarDate }) {
   const t = useStrings();
   const { api } = useSession();
-  const online = useOnline();
+  const isOnline = useOnline();
   const accept = useAcceptAction(() => api.corrections.acceptDeviceTime({ userId, date }));
   return (
     <Notice tone="warning" icon={CloudUpload} message={t('inDoubt')}>
@@ -20,7 +20,7 @@ export function AcceptDeviceTimeNotice({ userId, date }: { userId: string; date:
         small
         ground="surface"
         label={t('acceptDeviceTime')}
-        disabled={!online}
+        disabled={!isOnline}
         busy={accept.busy}
         onPress={accept.run}
       />

@@ -74,7 +74,7 @@ function ReviewLinks({ date }: { date: CalendarDate }) {
 function LockForm({ lock, today }: { lock: AttendanceLock; today: CalendarDate }) {
   const t = useStrings();
   const { api } = useSession();
-  const online = useOnline();
+  const isOnline = useOnline();
   const { lockedThrough, lockableThrough } = lock;
   const [date, setDate] = useState(() => getSuggestedDate(lock));
   const [unlockRequest, setUnlockRequest] = useState<Pick<AttendanceLock, 'lockedThrough'>>();
@@ -101,7 +101,7 @@ function LockForm({ lock, today }: { lock: AttendanceLock; today: CalendarDate }
           <Button
             icon={LockOpen}
             label={t('unlockAfter')}
-            disabled={!online}
+            disabled={!isOnline}
             busy={save.busy}
             onPress={() => setUnlockRequest({ lockedThrough: date })}
           />
@@ -110,7 +110,7 @@ function LockForm({ lock, today }: { lock: AttendanceLock; today: CalendarDate }
             kind="primary"
             icon={Lock}
             label={t('lock')}
-            disabled={!online || date === lockedThrough}
+            disabled={!isOnline || date === lockedThrough}
             busy={save.busy}
             onPress={() => save.run({ lockedThrough: date })}
           />
@@ -119,7 +119,7 @@ function LockForm({ lock, today }: { lock: AttendanceLock; today: CalendarDate }
           <Button
             kind="quiet"
             label={t('unlockAll')}
-            disabled={!online}
+            disabled={!isOnline}
             onPress={() => setUnlockRequest({ lockedThrough: null })}
           />
         )}

@@ -22,7 +22,7 @@ import { useStrings } from './strings.ts';
 function LeaveLists({ today }: { today: CalendarDate }) {
   const t = useStrings();
   const me = useMe();
-  const online = useOnline();
+  const isOnline = useOnline();
   const refreshAttendance = useRefreshAttendance();
   const [{ of: scope = getDefaultScope(me) }, setParams] = useParams('Leave');
   const [isEntering, setIsEntering] = useState(false);
@@ -37,7 +37,7 @@ function LeaveLists({ today }: { today: CalendarDate }) {
           kind="primary"
           icon={Plus}
           label={t('enterLeave')}
-          disabled={!online}
+          disabled={!isOnline}
           onPress={() => setIsEntering(true)}
         />
       }

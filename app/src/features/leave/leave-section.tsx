@@ -53,7 +53,7 @@ function useLeavePages(scope: AttendanceScope, period: LeavePeriod) {
 
 function LeaveRow({ entry, scope, period, today, onCancel }: Props & { entry: LeaveEntry }) {
   const t = useStrings();
-  const online = useOnline();
+  const isOnline = useOnline();
   const label = useLeaveLabel()(entry);
   const dates = formatRange(entry);
   const { person, enteredBy } = entry;
@@ -67,7 +67,7 @@ function LeaveRow({ entry, scope, period, today, onCancel }: Props & { entry: Le
     <IconButton
       icon={X}
       label={t('cancelEntry', { name: person.name, dates })}
-      disabled={!online}
+      disabled={!isOnline}
       onPress={() => onCancel(entry)}
       style={styles.cancel}
     />

@@ -74,7 +74,7 @@ function ExportSheet({ onClose, ...target }: Props & { onClose: () => void }) {
 
 export function ExportButton(props: Props) {
   const t = useStrings();
-  const online = useOnline();
+  const isOnline = useOnline();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -83,7 +83,7 @@ export function ExportButton(props: Props) {
         icon={Download}
         label={t('export')}
         aria-label={t('exportTitle')}
-        disabled={!online}
+        disabled={!isOnline}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <ExportSheet {...props} onClose={() => setIsOpen(false)} />}

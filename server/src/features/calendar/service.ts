@@ -77,15 +77,15 @@ function countAbsences(days: { status: DayStatus }[]): number {
 
 /** Turns the date's recorded absences and leave into holidays. Returns the number of absences. */
 export async function excuseHolidayAbsences(
-  outer: Scope,
+  outerScope: Scope,
   coverage: Coverage,
   { date, name }: { date: CalendarDate; name: string },
 ): Promise<number> {
-  if (date > datesAround(outer.now).to) return 0;
-  const days = await findExcusableDays(outer.db, coverage, date);
+  if (date > datesAround(outerScope.now).to) return 0;
+  const days = await findExcusableDays(outerScope.db, coverage, date);
   const userIds = days.map(({ userId }) => userId);
 
-  return withPeopleLocked(outer, userIds, async (scope) => {
+  return withPeopleLocked(outerScope, userIds, async (scope) => {
     const range = { from: date, to: date };
     await excuseAbsences(scope, userIds, range, { kind: 'holiday', holidayName: name });
     // A day that was corrected to absent keeps its correction.

@@ -73,8 +73,8 @@ async function acceptOnDate(
 }
 
 /** A device time that is not in doubt, as on a repeated request, is left unchanged. */
-export function acceptDeviceTime(outer: ActorScope, { userId, date }: UserDay) {
-  return withPeopleLocked(outer, [userId], async (scope) => {
+export function acceptDeviceTime(outerScope: ActorScope, { userId, date }: UserDay) {
+  return withPeopleLocked(outerScope, [userId], async (scope) => {
     const { user, entry } = await loadVisibleDay(scope, userId, date);
     assertUnrestricted(getEditRestriction(await loadEditor(scope), getEditedDay(user, entry)));
     if (!entry.record.deviceTimeInDoubt) return { acceptedCount: 0 };
@@ -85,11 +85,11 @@ export function acceptDeviceTime(outer: ActorScope, { userId, date }: UserDay) {
 
 /** `receivedThrough` excludes posts that arrived after the actor loaded the list. */
 export async function acceptAllDeviceTimes(
-  outer: ActorScope,
-  receivedThrough: Instant = outer.now,
+  outerScope: ActorScope,
+  receivedThrough: Instant = outerScope.now,
 ) {
-  const lockedUserIds = new Set((await listAcceptableDays(outer)).map(({ userId }) => userId));
-  return withPeopleLocked(outer, [...lockedUserIds], async (scope) => {
+  const lockedUserIds = new Set((await listAcceptableDays(outerScope)).map(({ userId }) => userId));
+  return withPeopleLocked(outerScope, [...lockedUserIds], async (scope) => {
     const days = (await listAcceptableDays(scope)).filter(
       ({ userId, receivedAt }) => lockedUserIds.has(userId) && receivedAt <= receivedThrough,
     );

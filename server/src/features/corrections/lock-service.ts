@@ -60,10 +60,10 @@ async function changeLockDate(
 
 /** An earlier date than the current one, or null, unlocks. */
 export function setLock(
-  outer: ActorScope,
+  outerScope: ActorScope,
   lockedThrough: CalendarDate | null,
 ): Promise<AttendanceLock> {
-  return withOrganisationLock(outer, (scope) =>
+  return withOrganisationLock(outerScope, (scope) =>
     // Waits for changes in progress, which read the old lock date and would commit after the new one.
     withAllUsersLocked(scope, scope.actor.orgId, (lockedScope) =>
       changeLockDate(lockedScope, lockedThrough),

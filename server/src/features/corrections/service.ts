@@ -13,10 +13,10 @@ import { isFutureDay, loadVisibleDay } from '../timesheets/day-detail.ts';
 import { getEditedDay } from '../timesheets/present.ts';
 import { insertCorrection } from './store.ts';
 
-export function correctDay(outer: ActorScope, correction: NewCorrection) {
+export function correctDay(outerScope: ActorScope, correction: NewCorrection) {
   const { writeId, userId, date, status, hours, reason } = correction;
   return once(
-    outer,
+    outerScope,
     { action: 'corrections.correctDay', writeId, concerns: [userId] },
     async (scope) => {
       const { user, entry } = await loadVisibleDay(scope, userId, date);

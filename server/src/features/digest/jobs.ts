@@ -8,8 +8,8 @@ import { digestDeliveryJob } from './delivery-job.ts';
 import { insertDelivery } from './delivery-store.ts';
 import { claimDigestDate, type DigestTeam, findEnabledDigestTeams } from './settings-store.ts';
 
-function queueDigest(outer: Scope, team: DigestTeam, date: CalendarDate): Promise<void> {
-  return transact(outer, async (scope) => {
+function queueDigest(outerScope: Scope, team: DigestTeam, date: CalendarDate): Promise<void> {
+  return transact(outerScope, async (scope) => {
     if (!(await claimDigestDate(scope.db, team.id, date))) return;
     for (const { channel, messages } of await buildDigestMessages(scope, team, date)) {
       const delivery = { teamId: team.id, channel, date, unsentMessages: messages };

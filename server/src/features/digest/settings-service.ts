@@ -19,11 +19,11 @@ async function getLedTeam({ db, actor }: ActorScope, teamId: string): Promise<Di
 }
 
 function withSettingsLocked(
-  outer: ActorScope,
+  outerScope: ActorScope,
   teamId: string,
   applyChange: (scope: ActorScope, team: DigestTeam) => Promise<void>,
 ): Promise<void> {
-  return transact(outer, async (scope) => {
+  return transact(outerScope, async (scope) => {
     if (!leads(scope.actor, teamId)) throw notFound();
     await lockDigestSettings(scope.db, teamId, new Date(scope.now));
     await applyChange(scope, await getLedTeam(scope, teamId));
@@ -64,8 +64,12 @@ export async function getDigestSettings(
   };
 }
 
-export function updateDigestSettings(outer: ActorScope, teamId: string, changes: DigestChanges) {
-  return withSettingsLocked(outer, teamId, async (scope, team) => {
+export function updateDigestSettings(
+  outerScope: ActorScope,
+  teamId: string,
+  changes: DigestChanges,
+) {
+  return withSettingsLocked(outerScope, teamId, async (scope, team) => {
     assertChannelsAvailable(scope, team, changes);
     const wasEnabled = team.emailEnabled || team.chatEnabled;
     const isTimeChanged = changes.sendTime !== undefined && changes.sendTime !== team.sendTime;
@@ -74,8 +78,8 @@ export function updateDigestSettings(outer: ActorScope, teamId: string, changes:
   });
 }
 
-export function setWebhook(outer: ActorScope, teamId: string, urlText: string) {
-  return withSettingsLocked(outer, teamId, async (scope, team) => {
+export function setWebhook(outerScope: ActorScope, teamId: string, urlText: string) {
+  return withSettingsLocked(outerScope, teamId, async (scope, team) => {
     const url = parseWebhookUrl(urlText, scope.settings.webhookHosts);
     await saveDigestSettings(scope.db, teamId, {
       webhookHost: url.host,
@@ -88,8 +92,8 @@ export function setWebhook(outer: ActorScope, teamId: string, urlText: string) {
   });
 }
 
-export function removeWebhook(outer: ActorScope, teamId: string) {
-  return withSettingsLocked(outer, teamId, async (scope, team) => {
+export function removeWebhook(outerScope: ActorScope, teamId: string) {
+  return withSettingsLocked(outerScope, teamId, async (scope, team) => {
     if (!team.webhookHost) return;
     await saveDigestSettings(scope.db, teamId, {
       chatEnabled: false,

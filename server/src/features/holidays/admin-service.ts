@@ -30,8 +30,8 @@ async function assertUnlocked(scope: ActorScope, date: CalendarDate): Promise<vo
   throw new Refusal(409, 'DATE_LOCKED', message, { fields: { date: message } });
 }
 
-export function declareHoliday(outer: ActorScope, holiday: NewHoliday) {
-  return withOrganisationLock(outer, async (scope) => {
+export function declareHoliday(outerScope: ActorScope, holiday: NewHoliday) {
+  return withOrganisationLock(outerScope, async (scope) => {
     const { orgId } = scope.actor;
     const { site } = await getCalendarSettings(scope, orgId, holiday.locationId);
     await assertUnlocked(scope, holiday.date);
@@ -47,10 +47,10 @@ export function declareHoliday(outer: ActorScope, holiday: NewHoliday) {
 }
 
 export function setHolidayObserved(
-  outer: ActorScope,
+  outerScope: ActorScope,
   { id, observed }: { id: string; observed: boolean },
 ): Promise<HolidayChange> {
-  return withOrganisationLock(outer, async (scope) => {
+  return withOrganisationLock(outerScope, async (scope) => {
     const { orgId } = scope.actor;
     const holiday = reachable(await findHoliday(scope.db, orgId, id));
     await assertUnlocked(scope, holiday.date);
@@ -71,8 +71,8 @@ export function setHolidayObserved(
   });
 }
 
-export function removeHoliday(outer: ActorScope, id: string): Promise<CalendarChange> {
-  return withOrganisationLock(outer, async (scope) => {
+export function removeHoliday(outerScope: ActorScope, id: string): Promise<CalendarChange> {
+  return withOrganisationLock(outerScope, async (scope) => {
     const { orgId } = scope.actor;
     const holiday = reachable(await findHoliday(scope.db, orgId, id));
     if (holiday.source === 'provider') {

@@ -83,7 +83,7 @@ export async function loadProviderHolidays(scope: Scope, orgId: string): Promise
 
 /** Adds a manual holiday. On a past date, it turns the recorded absences into holidays. */
 export function addHoliday(
-  outer: Scope,
+  outerScope: Scope,
   orgId: string,
   {
     date,
@@ -94,7 +94,7 @@ export function addHoliday(
   const holiday = { id: randomUUID(), date, name, locationId };
   const coverage = createCoverage(orgId, holiday);
 
-  return transact(outer, async (scope) => {
+  return transact(outerScope, async (scope) => {
     const change = await changeCalendarDates(scope, coverage, [date], async ({ db }) => {
       const isInserted = await insertManualHoliday(db, orgId, holiday);
       if (!isInserted) throw invalidField('date', 'A holiday has already been added on this date');

@@ -86,7 +86,7 @@ async function applyLeaveChange(
 }
 
 export function enterLeave(
-  outer: ActorScope,
+  outerScope: ActorScope,
   leave: NewLeave & { writeId?: string },
 ): Promise<{ id: string }> {
   const id = leave.id ?? randomUUID();
@@ -95,7 +95,7 @@ export function enterLeave(
     writeId: leave.id ?? leave.writeId,
     concerns: [leave.userId],
   };
-  return once(outer, write, async (scope) => {
+  return once(outerScope, write, async (scope) => {
     const timesheet = await loadEditableDates(scope, leave);
     const overlap = await findOverlappingLeave(scope.db, leave.userId, leave);
     if (overlap) {
@@ -114,15 +114,15 @@ export function enterLeave(
 
 /** Cancels the dates from `input.from` on, by default all. Dates that are not on leave are ignored. */
 export async function cancelLeave(
-  outer: ActorScope,
+  outerScope: ActorScope,
   input: { id: string; from?: CalendarDate; writeId?: string },
 ) {
   const getVisibleLeave = async ({ db, actor }: ActorScope) =>
     reachable(await findLeave(db, input.id), (row) => maySeeAttendance(actor, row));
-  const { userId } = await getVisibleLeave(outer);
+  const { userId } = await getVisibleLeave(outerScope);
 
   return once(
-    outer,
+    outerScope,
     { action: 'leave.cancel', writeId: input.writeId, concerns: [userId] },
     async (scope) => {
       // Read again with the user locked, since another request may have shortened it.

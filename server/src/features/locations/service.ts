@@ -45,8 +45,8 @@ export async function createLocation(
   return id;
 }
 
-export function createLocationAsAdmin(outer: ActorScope, fields: LocationFields) {
-  return withOrganisationLock(outer, async (scope) => {
+export function createLocationAsAdmin(outerScope: ActorScope, fields: LocationFields) {
+  return withOrganisationLock(outerScope, async (scope) => {
     const id = await createLocation(scope, scope.actor.orgId, fields);
     const summary = `Added the location ${fields.name} in ${fields.timezone}`;
     await recordAuditEvents(scope, { action: 'location.created', summary });
@@ -55,11 +55,11 @@ export function createLocationAsAdmin(outer: ActorScope, fields: LocationFields)
 }
 
 export function updateLocation(
-  outer: ActorScope,
+  outerScope: ActorScope,
   locationId: string,
   input: Partial<LocationFields>,
 ): Promise<ScheduleChange> {
-  return withOrganisationLock(outer, async (scope) => {
+  return withOrganisationLock(outerScope, async (scope) => {
     const location = await getLocation(scope, locationId);
     const changes = getChangedFields<LocationFields>(location, input);
     const updatedLocation = { ...location, ...changes };
@@ -77,8 +77,8 @@ export function updateLocation(
   });
 }
 
-export function removeLocation(outer: ActorScope, locationId: string): Promise<void> {
-  return withOrganisationLock(outer, async (scope) => {
+export function removeLocation(outerScope: ActorScope, locationId: string): Promise<void> {
+  return withOrganisationLock(outerScope, async (scope) => {
     const { name } = await getLocation(scope, locationId);
     await deleteLocation(scope.db, locationId).catch((error) => rethrowInUseError(error, name));
     await recordAuditEvents(scope, {

@@ -16,8 +16,8 @@ async function getLedBoard(scope: ActorScope, teamId: string): Promise<Board> {
   return getBoard(scope, teamId);
 }
 
-function createNudges(outer: ActorScope, rows: BoardRow[]): Promise<Nudge[]> {
-  return transact(outer, async (scope) => {
+function createNudges(outerScope: ActorScope, rows: BoardRow[]): Promise<Nudge[]> {
+  return transact(outerScope, async (scope) => {
     const nudges = await insertNudges(scope.db, rows);
     await deliverNotices(
       scope,

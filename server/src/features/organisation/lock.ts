@@ -7,10 +7,10 @@ import type { ActorScope } from '../../http/context.ts';
  * a check such as "another admin remains" holds until commit. Acquire it before locking people.
  */
 export function withOrganisationLock<Result>(
-  outer: ActorScope,
+  outerScope: ActorScope,
   work: (scope: ActorScope) => Promise<Result>,
 ): Promise<Result> {
-  return transact(outer, async (scope) => {
+  return transact(outerScope, async (scope) => {
     const lockName = `organisation/${scope.actor.orgId}`;
     await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(scope.db);
     return work(scope);

@@ -31,8 +31,11 @@ const AUDIT_LABELS = {
   plan: 'plan',
 };
 
-export function createOrganisation(outer: Scope, organisation: NewOrganisation): Promise<string> {
-  return transact(outer, async (scope) => {
+export function createOrganisation(
+  outerScope: Scope,
+  organisation: NewOrganisation,
+): Promise<string> {
+  return transact(outerScope, async (scope) => {
     await assertRegionalSettings(organisation);
     const { id } = await insertOrganisation(scope.db, organisation, new Date(scope.now));
     if (organisation.holidayCountry) await loadProviderHolidays(scope, id);
@@ -48,10 +51,10 @@ async function listAffectedPeople(scope: ActorScope, changes: Partial<Organisati
 }
 
 export function updateOrganisation(
-  outer: ActorScope,
+  outerScope: ActorScope,
   input: Partial<OrganisationSettings>,
 ): Promise<ScheduleChange> {
-  return withOrganisationLock(outer, async (scope) => {
+  return withOrganisationLock(outerScope, async (scope) => {
     const { orgId } = scope.actor;
     const settings = await findSettings(scope.db, orgId);
     const changes = getChangedFields(settings, input);

@@ -68,9 +68,9 @@ export async function saveSettings(
     .execute();
 }
 
-export const findOverview = prepared((db, p: Params<{ orgId: string }>) => {
-  const countPeople = sql`select count(*) from users where org_id = ${p.orgId} and active`;
-  const countTeams = sql`select count(*) from teams where org_id = ${p.orgId}`;
+export const findOverview = prepared((db, params: Params<{ orgId: string }>) => {
+  const countPeople = sql`select count(*) from users where org_id = ${params.orgId} and active`;
+  const countTeams = sql`select count(*) from teams where org_id = ${params.orgId}`;
   return db
     .selectFrom('organisations')
     .select([
@@ -82,7 +82,7 @@ export const findOverview = prepared((db, p: Params<{ orgId: string }>) => {
       sql<number>`(${countTeams})`.as('teams'),
       sql<number>`(${countTeams} and lead_id is not null)`.as('ledTeams'),
       sql<number>`(${countTeams} and ${isMissingLead})`.as('noLead'),
-      sql<number>`(select count(*) from locations where org_id = ${p.orgId})`.as('locations'),
+      sql<number>`(select count(*) from locations where org_id = ${params.orgId})`.as('locations'),
     ])
-    .where('id', '=', p.orgId);
+    .where('id', '=', params.orgId);
 });

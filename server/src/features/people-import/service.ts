@@ -84,10 +84,10 @@ async function auditImport(
 
 /** Validates the file again and adds its new people in one transaction. */
 export function importPeople(
-  outer: ActorScope,
+  outerScope: ActorScope,
   { shifts, ...input }: ImportInput & { shifts: WeeklyShift[] },
 ): Promise<ImportResult> {
-  return withOrganisationLock(outer, async (scope) => {
+  return withOrganisationLock(outerScope, async (scope) => {
     const { rows, newTeams } = await previewImport(scope, input);
     assertNoProblems(rows);
 

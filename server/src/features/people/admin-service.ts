@@ -28,8 +28,8 @@ import {
   validatePerson,
 } from './validation.ts';
 
-export function invitePerson(outer: ActorScope, input: Invitee) {
-  return withOrganisationLock(outer, async (scope) => {
+export function invitePerson(outerScope: ActorScope, input: Invitee) {
+  return withOrganisationLock(outerScope, async (scope) => {
     const invitee = await validatePerson(scope, input);
     const [added] = await addPeople(scope, scope.actor.orgId, [invitee]).catch(
       rethrowDuplicateError,
@@ -47,11 +47,11 @@ export function invitePerson(outer: ActorScope, input: Invitee) {
 }
 
 export function updatePerson(
-  outer: ActorScope,
+  outerScope: ActorScope,
   userId: string,
   input: Partial<PersonFields>,
 ): Promise<ScheduleChange> {
-  return withOrganisationLock(outer, async (scope) => {
+  return withOrganisationLock(outerScope, async (scope) => {
     const person = await getPerson(scope, userId);
     const previousFields = getPersonFields(person);
     const fields = await validatePerson(scope, { ...previousFields, ...input });
@@ -76,10 +76,10 @@ export function updatePerson(
 }
 
 export function movePeople(
-  outer: ActorScope,
+  outerScope: ActorScope,
   { userIds, ...destination }: PeopleMove,
 ): Promise<ScheduleChange> {
-  return withOrganisationLock(outer, async (scope) => {
+  return withOrganisationLock(outerScope, async (scope) => {
     const people = await listActivePeople(scope, { userIds });
     await recordAuditEvents(scope, ...(await listMoveEvents(scope, people, destination)));
     return changeSchedules(scope, userIds, () => updatePeople(scope.db, userIds, destination));

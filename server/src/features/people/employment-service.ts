@@ -27,11 +27,11 @@ export async function excuseAbsencesOutsideEmployment(
 
 /** `requestedLastDay` defaults to the current work date, or to the stored last day if earlier. */
 export function deactivatePerson(
-  outer: ActorScope,
+  outerScope: ActorScope,
   userId: string,
   requestedLastDay?: CalendarDate,
 ): Promise<ScheduleChange> {
-  return withOrganisationLock(outer, async (scope) => {
+  return withOrganisationLock(outerScope, async (scope) => {
     const person = await getPerson(scope, userId);
     if (!person.active) return { appliesFrom: null };
     await assertNotLastAdmin(scope, person);
@@ -52,8 +52,8 @@ export function deactivatePerson(
   });
 }
 
-export function reactivatePerson(outer: ActorScope, userId: string): Promise<ScheduleChange> {
-  return withOrganisationLock(outer, async (scope) => {
+export function reactivatePerson(outerScope: ActorScope, userId: string): Promise<ScheduleChange> {
+  return withOrganisationLock(outerScope, async (scope) => {
     const person = await getPerson(scope, userId);
     if (person.active) return { appliesFrom: null };
     const summary = `Reactivated ${person.name}`;

@@ -107,8 +107,11 @@ export function addWorkingSaturday(scope: Scope, orgId: string, date: CalendarDa
   });
 }
 
-export function scheduleSaturdays(outer: ActorScope, input: NewSaturdays): Promise<SaturdayChange> {
-  return withOrganisationLock(outer, async (scope) => {
+export function scheduleSaturdays(
+  outerScope: ActorScope,
+  input: NewSaturdays,
+): Promise<SaturdayChange> {
+  return withOrganisationLock(outerScope, async (scope) => {
     const { today, audienceName } = await resolveAudience(scope, input);
     const dates = [...new Set(input.dates)].sort();
     for (const date of dates) assertPlannable('dates', date, today);
@@ -125,10 +128,10 @@ export function scheduleSaturdays(outer: ActorScope, input: NewSaturdays): Promi
 
 /** `includeLater` also removes the later records of the same audience. */
 export function removeSaturdays(
-  outer: ActorScope,
+  outerScope: ActorScope,
   { id, includeLater }: { id: string; includeLater: boolean },
 ): Promise<SaturdayChange> {
-  return withOrganisationLock(outer, async (scope) => {
+  return withOrganisationLock(outerScope, async (scope) => {
     const { orgId } = scope.actor;
     const saturday = reachable(await findSaturday(scope.db, orgId, id));
     const { today, audienceName, coverage } = await resolveAudience(scope, saturday);

@@ -30,8 +30,12 @@ async function getGroupName(scope: ActorScope, target: ShiftTarget): Promise<str
   return 'the organisation';
 }
 
-export function setShiftsAsAdmin(outer: ActorScope, target: ShiftTarget, shifts: WeeklyShift[]) {
-  return withOrganisationLock(outer, async (scope) => {
+export function setShiftsAsAdmin(
+  outerScope: ActorScope,
+  target: ShiftTarget,
+  shifts: WeeklyShift[],
+) {
+  return withOrganisationLock(outerScope, async (scope) => {
     const { kind, ...selector } = target;
     const people = await listActivePeople(scope, selector);
     const events =

@@ -57,8 +57,8 @@ export async function listOpenTasks({ db, actor }: ActorScope): Promise<Task[]> 
   return (await findOpenTasks(db, actor.id)).map(presentTask).sort(compareUrgency);
 }
 
-export function createTask(outer: ActorScope, input: NewTask): Promise<Change<Task>> {
-  return once(outer, { action: 'tasks.create', writeId: input.writeId }, async (scope) => {
+export function createTask(outerScope: ActorScope, input: NewTask): Promise<Change<Task>> {
+  return once(outerScope, { action: 'tasks.create', writeId: input.writeId }, async (scope) => {
     const existing = await findTask(scope.db, input.id);
     if (existing) return presentChange(requireOwnTask(scope, existing));
 
@@ -74,8 +74,8 @@ export function createTask(outer: ActorScope, input: NewTask): Promise<Change<Ta
 }
 
 /** An edit to a deleted task succeeds without effect: the deletion wins in either order. */
-export function editTask(outer: ActorScope, input: TaskPatch): Promise<Change<Task>> {
-  return once(outer, { action: 'tasks.edit', writeId: input.writeId }, async (scope) => {
+export function editTask(outerScope: ActorScope, input: TaskPatch): Promise<Change<Task>> {
+  return once(outerScope, { action: 'tasks.edit', writeId: input.writeId }, async (scope) => {
     const task = requireOwnTask(scope, await findTask(scope.db, input.id));
     if (task.deleted) return presentChange(task);
 
@@ -85,10 +85,10 @@ export function editTask(outer: ActorScope, input: TaskPatch): Promise<Change<Ta
 }
 
 export function deleteTask(
-  outer: ActorScope,
+  outerScope: ActorScope,
   { id, writeId }: { id: string; writeId?: string },
 ): Promise<Change<Task>> {
-  return once(outer, { action: 'tasks.delete', writeId }, async (scope) => {
+  return once(outerScope, { action: 'tasks.delete', writeId }, async (scope) => {
     const task = requireOwnTask(scope, await findTask(scope.db, id));
     return saveTask(scope, { ...task, title: '', deleted: true });
   });

@@ -34,8 +34,8 @@ export async function changeLead(
   }
 }
 
-export function createTeamAsAdmin(outer: ActorScope, { name, leadId = null }: TeamFields) {
-  return withOrganisationLock(outer, async (scope) => {
+export function createTeamAsAdmin(outerScope: ActorScope, { name, leadId = null }: TeamFields) {
+  return withOrganisationLock(outerScope, async (scope) => {
     const id = await createTeam(scope, scope.actor.orgId, name).catch(rethrowDuplicateError);
     await recordAuditEvents(scope, { action: 'team.created', summary: `Created the team ${name}` });
     await changeLead(scope, id, leadId);
@@ -44,11 +44,11 @@ export function createTeamAsAdmin(outer: ActorScope, { name, leadId = null }: Te
 }
 
 export function updateTeam(
-  outer: ActorScope,
+  outerScope: ActorScope,
   teamId: string,
   { name, leadId }: Partial<TeamFields>,
 ): Promise<void> {
-  return withOrganisationLock(outer, async (scope) => {
+  return withOrganisationLock(outerScope, async (scope) => {
     const team = await getTeam(scope, teamId);
     if (name !== undefined && name !== team.name) {
       await saveTeamName(scope.db, teamId, name).catch(rethrowDuplicateError);
@@ -59,8 +59,8 @@ export function updateTeam(
   });
 }
 
-export function removeTeam(outer: ActorScope, teamId: string): Promise<void> {
-  return withOrganisationLock(outer, async (scope) => {
+export function removeTeam(outerScope: ActorScope, teamId: string): Promise<void> {
+  return withOrganisationLock(outerScope, async (scope) => {
     const { name } = await getTeam(scope, teamId);
     await changeLead(scope, teamId, null);
     await deleteTeam(scope.db, teamId).catch((error) => rethrowInUseError(error, name));
