@@ -224,3 +224,15 @@ test("a new lead does not see leave from before the member's move", async () => 
 
   expect(items).toEqual([]);
 });
+
+test("the former lead still sees leave from before the member's move", async () => {
+  const { member, admin, lead, teams } = await createTeamToday({
+    otherLead: { role: 'lead', team: 'Ops' },
+  });
+  await enterLeave(admin, member, YESTERDAY);
+  await admin.api.people.update({ id: member.id, teamId: teams.Ops });
+
+  const { items } = await lead.api.leave.listTeam({ id: teams.Core, period: 'past' });
+
+  expect(items).toMatchObject([{ person: { id: member.id }, from: YESTERDAY }]);
+});

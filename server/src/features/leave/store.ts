@@ -61,6 +61,19 @@ export interface LeaveQuery {
   limit: number;
 }
 
+/** Former members are those who have a day record with the team, on or after `from` if given. */
+function selectCurrentAndFormerMemberIds(db: Db, teamId: string, from: CalendarDate | undefined) {
+  const records = db
+    .selectFrom('day_records')
+    .select('user_id as id')
+    .where('team_id', '=', teamId);
+  return db
+    .selectFrom('users')
+    .select('id')
+    .where('team_id', '=', teamId)
+    .union(from ? records.where('date', '>=', from) : records);
+}
+
 export function findLeavePage(
   db: Db,
   { orgId, userId, teamId, period, today, after, limit }: LeaveQuery,
@@ -71,7 +84,10 @@ export function findLeavePage(
     .where('leave.cancelled_at', 'is', null)
     .where('leave.to_date', isUpcoming ? '>=' : '<', today);
   if (userId) query = query.where('leave.user_id', '=', userId);
-  if (teamId) query = query.where('users.team_id', '=', teamId).where(leaveTeamId, '=', teamId);
+  if (teamId) {
+    const memberIds = selectCurrentAndFormerMemberIds(db, teamId, isUpcoming ? today : undefined);
+    query = query.where('leave.user_id', 'in', memberIds).where(leaveTeamId, '=', teamId);
+  }
   if (after) {
     const cursor = sql`(select to_date, id from leave where id = ${after})`;
     query = query.where(sql`(leave.to_date, leave.id)`, isUpcoming ? '>' : '<', cursor);
