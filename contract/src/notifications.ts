@@ -20,7 +20,7 @@ const notification = v.object({
   /** Who caused it, and whose day or update it concerns. */
   actor: v.nullable(named),
   subject: v.nullable(named),
-  /** The subject's current team. */
+  /** The subject's current team, or the team whose digest failed. */
   subjectTeamId: v.nullable(uuid),
   date: v.nullable(date),
   /** The subject's update for that date, once there is one that the reader may see. */

@@ -8,11 +8,15 @@ import { type AttendanceScope, ORGANISATION_SCOPE, OWN_SCOPE } from '../attendan
 import { getDayParams } from '../timesheets/day-params.ts';
 import { useStrings } from './strings.ts';
 
+function findLedTeamId(me: Me, teamId: string | null): string | undefined {
+  return me.ledTeams.find(({ id }) => id === teamId)?.id;
+}
+
 /** The narrowest list of leave that holds the subject's and that `me` can open. */
 function getLeaveScope(me: Me, { subject, subjectTeamId }: Notification): AttendanceScope {
   if (subject?.id === me.id) return OWN_SCOPE;
   if (isAdmin(me)) return subjectTeamId ?? ORGANISATION_SCOPE;
-  return me.ledTeams.find(({ id }) => id === subjectTeamId)?.id ?? OWN_SCOPE;
+  return findLedTeamId(me, subjectTeamId) ?? OWN_SCOPE;
 }
 
 /** Returns a function that opens what a notification is about. Updates open through `openUpdate`. */
@@ -23,7 +27,7 @@ export function useOpenNotification(openUpdate: (updateId: string) => void) {
   const navigation = useNavigator();
 
   return (notification: Notification): void => {
-    const { kind, updateId, date } = notification;
+    const { kind, updateId, date, subjectTeamId } = notification;
     switch (kind) {
       case 'comment':
         if (updateId) openUpdate(updateId);
@@ -46,7 +50,7 @@ export function useOpenNotification(openUpdate: (updateId: string) => void) {
         if (date) navigation.push('PersonTimesheet', getDayParams(me.id, date));
         return;
       case 'digest_failed':
-        if (isLead(me)) navigation.push('TeamSettings');
+        if (isLead(me)) navigation.push('TeamSettings', { team: findLedTeamId(me, subjectTeamId) });
         return;
       case 'address_changed':
       case 'setup_link_issued':

@@ -29,7 +29,13 @@ function recordFinalFailure(outer: Scope, team: DigestTeam, { id, date }: Delive
     await saveUnsentMessages(scope.db, id, []);
     await saveDeliveryStatus(scope.db, id, { status: 'failed', error });
     await deliverNotices(scope, [
-      { kind: 'digest_failed', userId: team.leadId, date, excerpt: `${team.name}: ${error}` },
+      {
+        kind: 'digest_failed',
+        userId: team.leadId,
+        teamId: team.id,
+        date,
+        excerpt: `${team.name}: ${error}`,
+      },
     ]);
   });
 }

@@ -196,7 +196,11 @@ describe('failures', () => {
 
     const { items } = await lead.api.notifications.list({});
     expect(items.filter(({ kind }) => kind === 'digest_failed')).toMatchObject([
-      { date: '2027-01-12', excerpt: 'Core: The chat service answered with error 503.' },
+      {
+        subjectTeamId: id,
+        date: '2027-01-12',
+        excerpt: 'Core: The chat service answered with error 503.',
+      },
     ]);
   });
 

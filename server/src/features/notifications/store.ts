@@ -10,6 +10,8 @@ export interface Notice {
   /** Whose day or update it concerns, and on which date. */
   subjectId?: string;
   date?: CalendarDate;
+  /** For a notice that has no subject. */
+  teamId?: string;
   excerpt?: string;
 }
 
@@ -20,6 +22,7 @@ const COLUMNS = [
   'kind',
   'actor_id',
   'subject_id',
+  'team_id',
   'date',
   'excerpt',
   'created_at',
@@ -30,10 +33,11 @@ export async function insertNotifications(
   notices: AddressedNotice[],
   now: Date,
 ): Promise<void> {
-  const rows = notices.map(({ userId, actorId, subjectId, kind, date, excerpt }) => ({
+  const rows = notices.map(({ userId, actorId, subjectId, teamId, kind, date, excerpt }) => ({
     user_id: userId,
     actor_id: actorId,
     subject_id: subjectId,
+    team_id: teamId,
     kind,
     date,
     excerpt,
@@ -98,6 +102,11 @@ export function findNotifications(
         .select(['updates.id', 'updates.user_id as userId', 'team_id as teamId', 'shared'])
         .whereRef('updates.user_id', '=', 'notice.subject_id')
         .whereRef('work_date', '=', 'notice.date');
+      const subjectTeamId = eb
+        .selectFrom('users')
+        .select('users.team_id')
+        .whereRef('users.id', '=', 'notice.subject_id')
+        .$asScalar();
       return [
         'notice.id',
         'kind',
@@ -107,11 +116,7 @@ export function findNotifications(
         'created_at as createdAt',
         selectUser('notice.actor_id').as('actor'),
         selectUser('notice.subject_id').as('subject'),
-        eb
-          .selectFrom('users')
-          .select('team_id')
-          .whereRef('users.id', '=', 'notice.subject_id')
-          .as('subjectTeamId'),
+        eb.fn.coalesce('notice.team_id', subjectTeamId).as('subjectTeamId'),
         jsonObjectFrom(update).as('update'),
       ];
     })
