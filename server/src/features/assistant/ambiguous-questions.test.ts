@@ -65,3 +65,16 @@ test('a teammate who asks who was absent is not told who did not post', async ()
 test('an XP answer for a month says that it covers one week', async () => {
   expect(await getAnswer(asha, 'my xp this month')).toContain('one week at a time');
 });
+
+test.each(['When is my deadline?', "what's the deadline"])(
+  'on a day off "%s" gives the next deadline for an update',
+  async (question) => {
+    expect(await getAnswer(asha, question)).toBe(
+      'You work on Wednesday 20 January, 09:00–17:00. The deadline for your update is 09:30.',
+    );
+  },
+);
+
+test('a deadline for a task means the tasks that are due', async () => {
+  expect(await getAnswer(asha, 'when is my deadline for that task')).toContain('open tasks due');
+});

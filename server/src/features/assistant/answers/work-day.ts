@@ -144,6 +144,13 @@ async function describePeriod(request: AnswerRequest, period: DateRange): Promis
   return { lines: formatList(`You have ${amount} ${formatPeriod(period, today)}`, items), link };
 }
 
+/** Describes the first working day from today on. */
+async function describeNextDeadline(request: AnswerRequest): Promise<Answer> {
+  const { today } = request;
+  const days = await listWorkDays(request, { from: today, to: addDays(today, MAX_DAYS) });
+  return describePeriod(request, getSingleDay(days.find(DAY_FILTERS.work.matches)?.date ?? today));
+}
+
 export async function answerWorkDay(request: AnswerRequest): Promise<Answer> {
   const { has, period, today } = request;
   if (period) return describePeriod(request, period);
@@ -153,6 +160,7 @@ export async function answerWorkDay(request: AnswerRequest): Promise<Answer> {
       ? describePeriod(request, getSingleDay(holiday.date))
       : describeMissingHoliday(request);
   }
+  if (has('cutoff')) return describeNextDeadline(request);
   if (has('next', 'saturdays') || (has('when') && has('off', 'leave', 'available')))
     return describeNextDay(request);
   return describePeriod(request, { from: today, to: addDays(today, has('days') ? 6 : 0) });

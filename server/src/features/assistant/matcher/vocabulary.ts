@@ -14,7 +14,7 @@ export const VOCABULARY = {
     my work days, i have done, i want my, i need my, am i first, am i last, my best, my record,
     should i do, must i do, my work hours, my court, i have not finished, i have not done,
     i have not completed, my stats, did i leave, my timing+, remind me about my, my focus,
-    did i finish, did i complete, did i close`,
+    did i finish, did i complete, did i close, my deadline`,
   we: 'we, us, our',
   who: `who, whom, whose, anyone, anybody, any one, everyone, everybody, every one, someone,
     somebody, people, person+, member+, names, folks, guys, colleague+, teammate+, team mate+,
@@ -72,7 +72,8 @@ export const VOCABULARY = {
   late: `late, lateness, latecomer+, late comer+, delay+, tardy, belated, behind, slip+, slow,
     belatedly, tardiness, lates, last to post, last to submit, last to check in`,
   onTime: 'on time, ontime, in time, punctual, timely, on time window',
-  cutoff: 'cutoff, cut off, post cutoff, grace period, cut of, time limit',
+  cutoff:
+    'cutoff, cut off, post cutoff, grace period, cut of, time limit, my deadline, is the deadline',
   said: `say+, said, write, wrote, written, mention+, share+ today, share+ yesterday, put, tell us,
     told`,
   workOn: 'work+ on',
@@ -110,7 +111,7 @@ export const VOCABULARY = {
     time sensitive, pressing, time critical, go out`,
   overdue: `overdue, over due, past due, lapsed, overdues, i am late on, am i late on,
     am i behind on, i am behind on, should have been, fallen behind, behind schedule`,
-  deadline: 'deadline+, dead line+, post deadline',
+  deadline: 'deadline+, dead line+, post deadline, my deadline, is the deadline',
   finish: `finish+, complete+, done, deliver+, close, closed, wrap+ up, hand+ in, ship+, tie up,
     sort+ out, to be done, get done`,
 
