@@ -11,7 +11,8 @@ export function createHistory() {
     typedWords: [],
     /** Words that were on a device's screen when it deleted their note. */
     deletedWords: new Set(),
-    noteEditors: new Map(),
+    /** The device that typed each branch, and the note that it typed in. */
+    noteBranches: new Map(),
     /** Each task's fields as they were last edited, on whichever device. */
     taskFields: new Map(),
     taskEditors: new Map(),
@@ -62,7 +63,7 @@ export class SimulatedDevice {
 
   async queueDraft(kind, body) {
     this.draft = { ...this.draft, body, editedAt: new Date().toISOString() };
-    this.addEditor(this.history.noteEditors, this.draft.id);
+    this.history.noteBranches.set(this.draft.branchId, { device: this, noteId: this.draft.id });
     await this.session.outbox.add(kind, this.draft);
   }
 

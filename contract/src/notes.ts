@@ -12,6 +12,8 @@ const noteMetadata = v.object({
   version: v.number(),
   editedAt: instant,
   isConflictedCopy: v.boolean(),
+  /** That of the write whose text the note has. */
+  branchId: v.nullable(uuid),
 });
 export type NoteMetadata = v.InferOutput<typeof noteMetadata>;
 

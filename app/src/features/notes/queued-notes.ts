@@ -12,18 +12,33 @@ export interface LocalNote extends Omit<Note, 'version'> {
   failureMessage?: string;
 }
 
+/**
+ * The server replaces a conflicted copy's text with the next write on its branch. While that write
+ * is queued, an edit of the copy would conflict with the device's own newer text.
+ */
+function omitOutdatedCopies(notes: Note[], writes: WaitingWrite[]): Note[] {
+  const drafts = writes.flatMap((write) =>
+    isWriteOf(saveNote, write) || isWriteOf(deleteNote, write) ? [write.input] : [],
+  );
+  return notes.filter(
+    (note) => !drafts.some(({ id, branchId }) => branchId === note.branchId && id !== note.id),
+  );
+}
+
 /** The notes as they will be once the server has accepted `writes`, the latest edit first. */
 export function applyQueuedNoteWrites(confirmed: Note[], writes: WaitingWrite[]): LocalNote[] {
-  const notesById = new Map<string, LocalNote>(confirmed.map((note) => [note.id, note]));
+  const notes = omitOutdatedCopies(confirmed, writes);
+  const notesById = new Map<string, LocalNote>(notes.map((note) => [note.id, note]));
   for (const write of writes) {
     if (isWriteOf(deleteNote, write)) notesById.delete(write.input.id);
     if (isWriteOf(saveNote, write)) {
-      const { id, body, editedAt } = write.input;
+      const { id, body, editedAt, branchId } = write.input;
       const previous = notesById.get(id);
       notesById.set(id, {
         id,
         body,
         editedAt,
+        branchId,
         version: previous?.version ?? null,
         isConflictedCopy: previous?.isConflictedCopy ?? false,
         queuedDraft: write.input,

@@ -1,6 +1,7 @@
 import { TASK_PRIORITIES, TASK_STATUSES } from '@standup/domain/task';
 import { MINUTE } from '@standup/domain/time';
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { afterEach, expect, test, vi } from 'vitest';
 import { startSuiteServer } from '../../../../server/test/suite-server.ts';
 import { createHistory, SimulatedDevice } from '../../../test/simulated-device.ts';
@@ -56,6 +57,18 @@ const stepArbitrary = fc.noBias(
 
 const server = await startSuiteServer();
 
+// Later conflicts reuse a copy's row, so each write to a copy is logged as its transaction commits.
+await sql`
+  create table copy_writes (user_id uuid, copy_id uuid, copy_branch uuid, original_branch uuid);
+  create function log_copy_write() returns trigger language plpgsql as $$ begin
+    insert into copy_writes
+      select new.user_id, new.id, new.branch_id, branch_id from notes where id = new.original_id;
+    return null;
+  end $$;
+  create constraint trigger log_copy_write after insert or update on notes
+    initially deferred for each row execute function log_copy_write();
+`.execute(server.db);
+
 afterEach(() => vi.useRealTimers());
 
 function advanceClocks(elapsedMs) {
@@ -105,18 +118,15 @@ function expectNoLostWords(notes, { typedWords, deletedWords }) {
   expect(lostWords).toEqual([]);
 }
 
-async function expectNoSelfConflicts(member, { noteEditors }) {
-  const copies = await server.db
-    .selectFrom('notes')
-    .select(['id', 'original_id as originalId'])
-    .where('user_id', '=', member.id)
-    .where('original_id', 'is not', null)
-    .execute();
-  // A copy also receives the writes that continue its text, so it can conflict with one editor.
-  const copyIds = copies.map(({ id }) => id);
-  const selfConflicts = copies.filter(
-    ({ originalId }) => !copyIds.includes(originalId) && noteEditors.get(originalId).size === 1,
+async function expectNoSelfConflicts(member, { noteBranches }) {
+  const { rows } = await sql`select * from copy_writes where user_id = ${member.id}`.execute(
+    server.db,
   );
+  const selfConflicts = rows.filter(({ copy_id, copy_branch, original_branch }) => {
+    const losingBranch = noteBranches.get(copy_branch);
+    const isDirectEdit = losingBranch.noteId === copy_id;
+    return !isDirectEdit && losingBranch.device === noteBranches.get(original_branch).device;
+  });
   expect(selfConflicts).toEqual([]);
 }
 

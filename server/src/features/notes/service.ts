@@ -19,9 +19,15 @@ import {
 /** The row that a write goes to. Version 0 stands for a row that does not exist yet. */
 type NoteRow = Pick<StoredNote, 'id' | 'version' | 'originalId'>;
 
-function presentMetadata(note: NoteRow & Pick<NoteContent, 'editedAt'>): NoteMetadata {
-  const { id, version, originalId, editedAt } = note;
-  return { id, version, editedAt: isoOf(editedAt), isConflictedCopy: originalId !== null };
+function presentMetadata(note: NoteRow & Omit<NoteContent, 'body'>): NoteMetadata {
+  const { id, version, originalId, editedAt, branchId } = note;
+  return {
+    id,
+    version,
+    branchId,
+    editedAt: isoOf(editedAt),
+    isConflictedCopy: originalId !== null,
+  };
 }
 
 function presentResult(saved: StoredNote, { hasConflict = false } = {}): NoteWriteResult {

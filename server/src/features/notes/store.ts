@@ -64,7 +64,7 @@ export const findChangedNotes = prepared(
       .limit(CHANGE_PAGE_SIZE);
     return db
       .selectFrom(changedNotes.as('changed'))
-      .select(['id', 'version', 'originalId', 'editedAt', 'body'])
+      .select(['id', 'version', 'branchId', 'originalId', 'editedAt', 'body'])
       .select(['changeNumber', 'hasNext'])
       .where('precedingBytes', '<', CHANGE_PAGE_BYTES)
       .orderBy('changeNumber');
