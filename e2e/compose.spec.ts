@@ -63,17 +63,43 @@ test("a draft does not hide another device's post", async ({ server, page, openA
   );
 });
 
-test('text typed before midnight moves to the new date', async ({ server, page, openAs }) => {
-  const { member } = await server.createOrganisation({ member: {} });
-  await server.setTime('2027-01-17T23:50:00Z');
-  await page.clock.install();
-  await openAs(member, '/compose');
-  await page.getByRole('textbox', { name: 'Finished' }).fill('Typed on Sunday');
-  await expect(page.getByText('Draft saved')).toBeVisible();
+test.describe('at midnight', () => {
+  async function passMidnight(server, page) {
+    await server.setTime('2027-01-18T00:01:00Z');
+    await page.clock.fastForward('11:00');
+    await expect(page.getByRole('dialog')).toContainText('Monday 18 January');
+  }
 
-  await server.setTime('2027-01-18T00:01:00Z');
-  await page.clock.fastForward('11:00');
+  let member;
+  test.beforeEach(async ({ server, page }) => {
+    ({ member } = await server.createOrganisation({ member: {} }));
+    await server.setTime('2027-01-17T23:50:00Z');
+    await page.clock.install();
+  });
 
-  await expect(page.getByRole('dialog')).toContainText('Monday 18 January');
-  await expect(page.getByRole('textbox', { name: 'Finished' })).toHaveValue('Typed on Sunday');
+  test('typing continues at the cursor', async ({ server, page, openAs }) => {
+    await openAs(member, '/compose');
+    await page.getByRole('textbox', { name: 'Finished' }).fill('Typed on Sunday');
+
+    await passMidnight(server, page);
+    await page.keyboard.type(' night');
+
+    await expect(page.getByRole('textbox', { name: 'Finished' })).toHaveValue(
+      'Typed on Sunday night',
+    );
+  });
+
+  test("an open edit becomes the new date's update", async ({ server, page, openAs }) => {
+    await member.postUpdate({ finished: 'Posted on Sunday' });
+    await openAs(member, '/compose');
+    await page.getByRole('textbox', { name: 'Finished' }).fill('Edited at midnight');
+
+    await passMidnight(server, page);
+    await expect(page.getByText('Sunday 17 January has ended')).toBeVisible();
+    await page.getByRole('button', { name: 'Post', exact: true }).click();
+
+    await expect
+      .poll(() => member.api.home.get())
+      .toMatchObject({ workDate: '2027-01-18', update: { finished: 'Edited at midnight' } });
+  });
 });

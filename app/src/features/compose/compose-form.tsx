@@ -1,5 +1,5 @@
 import { updateForm } from '@standup/contract/updates';
-import { textOf } from '@standup/domain/update-text';
+import { isSameText, textOf } from '@standup/domain/update-text';
 import { useState } from 'react';
 import { useSession } from '../../data/session.ts';
 import { useForm } from '../../data/use-form.ts';
@@ -31,13 +31,16 @@ export function ComposeForm({ today, draft, onClose }: Props) {
   const toast = useToast();
   const { workDate } = today;
   // Captured on mount. If another device posts meanwhile, this is a second post and both texts survive.
-  const [existing] = useState(today.unsent?.input ?? today.update);
+  const [opened] = useState({ workDate, update: today.unsent?.input ?? today.update });
+  // Once its date has closed, an update cannot be edited, and the form holds the next date's.
+  const hasDateChanged = opened.workDate !== workDate;
+  const existing = hasDateChanged ? null : opened.update;
   const defaultValues = { ...EMPTY_WRITING, ...(existing && textOf(existing)) };
   // An earlier date's draft can prefill a new update, but must not replace a posted one.
   const restoredDraft = existing && draft?.workDate !== workDate ? null : draft;
   const draftValues =
     restoredDraft && existing ? rebaseDraft(restoredDraft, existing) : restoredDraft;
-  const initialValues = { ...(draftValues ?? defaultValues), id: existing?.id ?? newId() };
+  const initialValues = { ...(draftValues ?? defaultValues), id: newId() };
 
   const form: UpdateForm = useForm({
     schema: updateForm,
@@ -45,7 +48,7 @@ export function ComposeForm({ today, draft, onClose }: Props) {
     async onSubmit({ id, focus, viaVoice, ...text }) {
       await outbox.add(existing ? editUpdate : postUpdate, {
         ...textOf(text),
-        id,
+        id: existing?.id ?? id,
         focus,
         viaVoice,
         workDate,
@@ -70,6 +73,15 @@ export function ComposeForm({ today, draft, onClose }: Props) {
     });
   }
 
+  function getEarlierTextMessage(): string | null {
+    if (hasDateChanged && !isSameText(form.values, EMPTY_WRITING))
+      return t('dateClosed', { date: formatDate(opened.workDate, 'long') });
+    if (savedDraft.saved && restoredDraft && restoredDraft.workDate !== workDate)
+      return t('earlierDraft', { date: formatDate(restoredDraft.workDate, 'long') });
+    return null;
+  }
+  const earlierTextMessage = getEarlierTextMessage();
+
   return (
     <ComposeLayout
       title={t(existing ? 'editTitle' : 'title')}
@@ -80,8 +92,8 @@ export function ComposeForm({ today, draft, onClose }: Props) {
       deadline={!existing && <Deadline day={today.day} />}
       onClose={onClose}
     >
-      {savedDraft.saved && restoredDraft && restoredDraft.workDate !== workDate && (
-        <Notice message={t('earlierDraft', { date: formatDate(restoredDraft.workDate, 'long') })}>
+      {earlierTextMessage !== null && (
+        <Notice message={earlierTextMessage}>
           <Button small ground="surface" label={t('startAfresh')} onPress={clearDraft} />
         </Notice>
       )}

@@ -18,18 +18,20 @@ interface FormProps {
   onClose: () => void;
 }
 
+/** Loads the draft once, so that a change of `workDate` does not interrupt typing. */
 function FormWithDraft({ today, workDate, onClose }: FormProps) {
   const session = useSession();
+  const [initialDate] = useState(workDate);
   const [draft, setDraft] = useState<Draft | null>();
   useEffect(() => {
-    void findLatestDraft(session, workDate).then(setDraft);
-  }, [session, workDate]);
+    void findLatestDraft(session, initialDate).then(setDraft);
+  }, [session, initialDate]);
 
   if (draft === undefined) return null;
-  return workDate === today.workDate ? (
-    <ComposeForm today={today} draft={draft} onClose={onClose} />
-  ) : (
+  return workDate > today.workDate ? (
     <NextDraftForm today={today} workDate={workDate} draft={draft} onClose={onClose} />
+  ) : (
+    <ComposeForm today={today} draft={draft} onClose={onClose} />
   );
 }
 
@@ -45,12 +47,13 @@ export function ComposeScreen() {
   const query = useToday();
   const today = query.data;
   const workDate = today && resolveWorkDate(today, requestedDate);
-  const title = t(workDate === today?.workDate ? 'title' : 'nextDraftTitle');
+  const formKind = workDate === today?.workDate ? 'today' : 'nextDraft';
+  const title = t(formKind === 'today' ? 'title' : 'nextDraftTitle');
 
   return (
     <DialogFrame label={title} onClose={goBack}>
       {today && workDate ? (
-        <FormWithDraft key={workDate} today={today} workDate={workDate} onClose={goBack} />
+        <FormWithDraft key={formKind} today={today} workDate={workDate} onClose={goBack} />
       ) : (
         <Screen title={title} onClose={goBack}>
           <Loaded query={query}>{() => null}</Loaded>

@@ -11,6 +11,7 @@ export const useStrings = defineStrings('compose', {
   addLine: 'Add to {{field}}: {{line}}',
   draftSaved: 'Draft saved',
   earlierDraft: 'This is your unsent draft from {{date}}.',
+  dateClosed: "{{date}} has ended, so this will be posted as today's update.",
   startAfresh: 'Start afresh',
   unsavedChanges: 'This includes changes from this device that you have not saved yet.',
   discardChanges: 'Discard changes',

@@ -16,6 +16,8 @@ interface Options {
 /** Stores `values` on the device on every change. */
 export function useSavedDraft({ workDate, restoredFrom, baseText, values }: Options) {
   const drafts = draftsOf(useSession());
+  // The date that the draft is stored under. It is behind `workDate` until the next change.
+  const storedDate = useRef(restoredFrom);
   const [state, setState] = useState<{ saved: boolean; error?: unknown }>({
     saved: restoredFrom !== undefined,
   });
@@ -23,15 +25,17 @@ export function useSavedDraft({ workDate, restoredFrom, baseText, values }: Opti
 
   async function discardDraft() {
     await drafts.remove(workDate);
-    if (restoredFrom) await drafts.remove(restoredFrom);
+    if (storedDate.current) await drafts.remove(storedDate.current);
   }
 
   const storeDraft = useEffectEvent(async () => {
     const { focus, viaVoice } = values;
     const draft = { ...textOf(values), focus, viaVoice, workDate, baseText: textOf(baseText) };
     const hasChanges = !isSameText(values, baseText) || focus.length > 0;
+    const previousDate = storedDate.current;
     await (hasChanges ? drafts.set(workDate, draft) : discardDraft());
-    if (restoredFrom && restoredFrom !== workDate) await drafts.remove(restoredFrom);
+    storedDate.current = workDate;
+    if (previousDate && previousDate !== workDate) await drafts.remove(previousDate);
     setState({ saved: hasChanges });
   });
 
