@@ -47,3 +47,13 @@ test('Tab skips a hidden tab', async ({ page }) => {
   expect(buttonTexts).toContain('Settings');
   expect(buttonTexts).not.toContain("Today's update");
 });
+
+test('an unknown address stays in the address bar until the user leaves it', async ({ page }) => {
+  await page.goto('/no/such/page');
+  await expect(page.getByRole('heading', { name: 'Page not found' })).toBeVisible();
+  await expect(page).toHaveURL('/no/such/page');
+
+  await getButton(page, 'Go to Home').click();
+
+  await expect(page).toHaveURL('/');
+});

@@ -6,6 +6,7 @@ declare global {
   /** Each feature adds its screens here by name, with their parameters, which are all strings. */
   interface ScreenParams {
     More: undefined;
+    NotFound: undefined;
   }
 }
 

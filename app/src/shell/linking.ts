@@ -13,6 +13,7 @@ import { screensFor } from './screens.ts';
 interface Leaf {
   name: string;
   params?: object;
+  path?: string;
 }
 
 /** Puts a screen in its tab, above that tab's first screen, so that Back has somewhere to go. */
@@ -28,29 +29,34 @@ function stateShowing(me: Me, leaf: Leaf) {
   return { routes: [{ name: 'Tabs', state: { routes: [{ name: tab, state: stack }] } }] };
 }
 
+function getPathConfig(me: Me | null) {
+  return { screens: Object.fromEntries(screensFor(me).map(({ name, path }) => [name, path])) };
+}
+
 /** A screen has one address, whichever tab it is open in. */
 export function linkingFor(me: Me | null): LinkingOptions<ParamListBase> {
-  const flat = {
-    screens: Object.fromEntries(screensFor(me).map(({ name, path }) => [name, path])),
-  };
+  const config = getPathConfig(me);
   return {
     prefixes: [createURL('/')],
     // The default drops the link if a slow cold start takes over 150 ms to read it.
     getInitialURL: getLinkingURL,
     getStateFromPath(path) {
-      const state = getStateFromPath(path, flat);
-      const leaf = state?.routes[0];
-      return me && leaf ? stateShowing(me, { name: leaf.name, params: leaf.params }) : state;
+      const signedOutState = getStateFromPath(path, getPathConfig(null));
+      if (!me) return signedOutState;
+      // After a sign-in the address is still that of a signed-out screen.
+      const leaf = getStateFromPath(signedOutState ? '/' : path, config)?.routes[0];
+      return leaf && stateShowing(me, { name: leaf.name, params: leaf.params, path: leaf.path });
     },
     getPathFromState(state) {
-      const { name = '', params = {} } = findFocusedRoute(state) ?? {};
+      const { name = '', params = {}, path } = findFocusedRoute(state) ?? {};
+      if (name === 'NotFound' && path) return path;
       // A tab that has not drawn yet has no stack, and stands for its first screen.
       const screen = (me && tabsFor(me).find(({ tab }) => tab === name)?.screen) ?? name;
-      if (!(screen in flat.screens)) return '/';
+      if (!(screen in config.screens)) return '/';
       const given = Object.fromEntries(
         Object.entries(params).filter(([, value]) => value !== undefined),
       );
-      return getPathFromState({ routes: [{ name: screen, params: given }] }, flat);
+      return getPathFromState({ routes: [{ name: screen, params: given }] }, config);
     },
   };
 }

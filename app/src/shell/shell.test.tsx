@@ -104,8 +104,17 @@ describe('navigation', () => {
     expect(await screen.findByText('No access')).toBeOnTheScreen();
   });
 
-  test('an unknown deep link opens Home', async () => {
-    await renderAppAs(member, { path: 'no/such/screen' });
+  test.each(['no/such/screen', 'admin/people'])(
+    "a member's link to %s says that the page does not exist",
+    async (path) => {
+      await renderAppAs(member, { path });
+
+      expect(await screen.findByText(/^This page does not exist/)).toBeOnTheScreen();
+    },
+  );
+
+  test('a link to the sign-in screen opens Home when signed in', async () => {
+    await renderAppAs(member, { path: 'sign-in' });
 
     expect(await screen.findByRole('button', { name: "Today's update" })).toBeOnTheScreen();
   });
