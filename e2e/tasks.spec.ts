@@ -77,3 +77,34 @@ test('Undo restores a deleted task', async ({ member, page, openAs }) => {
 
   await expect(getTaskCard(page, 'Write the report')).toContainText('Wed 20 Jan');
 });
+
+test.describe('the keyboard focus', () => {
+  test.beforeEach(async ({ member }) => {
+    await createTask(member, { title: 'First', priority: 'high' });
+    await createTask(member, { title: 'Second' });
+  });
+
+  test('follows a task to its next column', async ({ member, page, openAs }) => {
+    await page.setViewportSize(TABLET_VIEWPORT);
+    await openAs(member, '/tasks');
+
+    await getTaskCard(page, 'First').press('Enter');
+
+    await expect(
+      getTaskCard(page.getByRole('group', { name: 'In progress' }), 'First'),
+    ).toBeFocused();
+  });
+
+  test('goes to the next task when the menu moves one out of view', async ({
+    member,
+    page,
+    openAs,
+  }) => {
+    await openAs(member, '/tasks');
+
+    await page.getByRole('button', { name: 'Options for First' }).press('Enter');
+    await page.getByRole('dialog').getByRole('radio', { name: 'Done' }).press('Enter');
+
+    await expect(getTaskCard(page, 'Second')).toBeFocused();
+  });
+});

@@ -15,6 +15,7 @@ import { Column, Row } from '../../ui/stack.tsx';
 import { Notice } from '../../ui/states.tsx';
 import { Input } from '../../ui/text-field.tsx';
 import { useLayout } from '../../ui/use-layout.ts';
+import { ADD_TASK_ELEMENT_ID } from './focus-order.ts';
 import { useStrings } from './strings.ts';
 import { PRIORITY_ICONS } from './task-icons.ts';
 
@@ -70,6 +71,7 @@ export function AddTaskForm({ today, onAdd }: Props) {
       <Row>
         <Input
           {...titleField}
+          id={ADD_TASK_ELEMENT_ID}
           label={t('addTask')}
           placeholder={t('addTask')}
           invalid={titleError !== undefined}

@@ -15,6 +15,7 @@ import { Column, Row } from '../../ui/stack.tsx';
 import { Tappable } from '../../ui/tappable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { type ColorName, radius, TOUCH_TARGET } from '../../ui/tokens.ts';
+import { getTaskElementId } from './focus-order.ts';
 import type { LocalTask } from './queued-tasks.ts';
 import { useStrings } from './strings.ts';
 import { PRIORITY_ICONS, STATUS_ICONS } from './task-icons.ts';
@@ -73,6 +74,7 @@ export const TaskCard = memo(function TaskCard({
   return (
     <Card gap={0} padding={0} style={styles.card}>
       <Tappable
+        id={getTaskElementId(task)}
         aria-label={[task.title, ...attributes.map(({ text, label }) => label ?? text)].join(', ')}
         accessibilityHint={nextStatus ? t('moveHint', { status: t(nextStatus) }) : undefined}
         onPress={() => nextStatus && onMove({ task, status: nextStatus })}

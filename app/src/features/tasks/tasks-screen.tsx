@@ -30,13 +30,13 @@ export function TasksScreen() {
   const [params, setParams] = useParams('Tasks');
   const selectedStatus = TASK_STATUSES.find((status) => status === params.status) ?? 'todo';
   const [menuTask, setMenuTask] = useState<Task | null>(null);
-  const actions = useTaskActions();
 
   useScreenQuery({ ...getSyncQuery(useSession().replicas.tasks), ...POLLED });
   const tasks = useTasks();
   const home = useToday();
   const today = home.data?.localDate;
   const groups = useMemo(() => tasks.data && groupTasksByStatus(tasks.data), [tasks.data]);
+  const actions = useTaskActions(groups);
   const query = today
     ? { ...tasks, data: groups && { groups, today } }
     : { ...home, data: undefined };

@@ -4,14 +4,17 @@ import { isoOf } from '@standup/domain/time';
 import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { useDevice } from '../../device/device.ts';
+import { moveKeyboardFocusAfter } from '../../ui/keyboard-focus';
 import { useToast } from '../../ui/toast.tsx';
+import { listFocusTargets } from './focus-order.ts';
 import { useStrings } from './strings.ts';
+import type { TaskGroups } from './task-groups.ts';
 import { createTask, deleteTask, editTask } from './writes.ts';
 
 export type TaskActions = ReturnType<typeof useTaskActions>;
 
 /** `queueCreation` and `queueEdit` reject on failure, for forms. The others show a toast. */
-export function useTaskActions() {
+export function useTaskActions(groups: TaskGroups | undefined) {
   const t = useStrings();
   const { outbox, now } = useSession();
   const { newId, tapLightly } = useDevice();
@@ -26,13 +29,26 @@ export function useTaskActions() {
     return outbox.add(editTask, { id, title, fields, baseVersion, editedAt: isoOf(now()) });
   }
 
+  function queueMove(task: Task, status: TaskStatus) {
+    return moveKeyboardFocusAfter(queueEdit(task, { status }), listFocusTargets(task, groups));
+  }
+
+  function queueDeletion(task: Task) {
+    const deletion = outbox.add(deleteTask, {
+      id: task.id,
+      title: task.title,
+      editedAt: isoOf(now()),
+    });
+    return moveKeyboardFocusAfter(deletion, listFocusTargets(task, groups));
+  }
+
   function showUndo(message: string, onPress: () => void) {
     showToast({ message, action: { label: t('undo'), onPress } });
   }
 
-  const undoMove = useAction((task: Task) => queueEdit(task, { status: task.status }));
+  const undoMove = useAction((task: Task) => queueMove(task, task.status));
   const move = useAction(
-    ({ task, status }: { task: Task; status: TaskStatus }) => queueEdit(task, { status }),
+    ({ task, status }: { task: Task; status: TaskStatus }) => queueMove(task, status),
     {
       onDone(_result, { task, status }) {
         tapLightly();
@@ -43,10 +59,9 @@ export function useTaskActions() {
 
   // A deletion is final on the server, so Undo creates the task again under a new id.
   const undoDeletion = useAction(queueCreation);
-  const deletion = useAction(
-    ({ id, title }: Task) => outbox.add(deleteTask, { id, title, editedAt: isoOf(now()) }),
-    { onDone: (_result, task) => showUndo(t('deleted'), () => undoDeletion.run(task)) },
-  );
+  const deletion = useAction(queueDeletion, {
+    onDone: (_result, task) => showUndo(t('deleted'), () => undoDeletion.run(task)),
+  });
 
   return { queueCreation, queueEdit, moveTask: move.run, deleteTask: deletion.run };
 }
