@@ -6,6 +6,7 @@ import { StorageFull } from './shelf.ts';
 export const useDataStrings = defineStrings('data', {
   unreachable: "Can't reach the server. Check your connection and try again.",
   needsConnection: 'This needs a connection. It will load when you are back online.',
+  submitNeedsConnection: 'This needs a connection. What you entered stays here.',
   serverError: 'Something went wrong on the server.',
   storageFull:
     "This device's storage is full, so this could not be saved. Free some space and try again.",

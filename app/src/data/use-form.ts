@@ -2,7 +2,8 @@ import { useRef, useState } from 'react';
 import * as v from 'valibot';
 import type { Focusable } from '../ui/text-field.tsx';
 import { isRefusal } from './failures.ts';
-import { useFailureMessage } from './strings.ts';
+import { useOnline } from './reachability.ts';
+import { useDataStrings, useFailureMessage } from './strings.ts';
 
 interface Options<Values, Output> {
   /** The contract's own schema, so that the form and the server refuse the same things. */
@@ -11,6 +12,8 @@ interface Options<Values, Output> {
   onSubmit(output: Output): Promise<unknown>;
   /** Words for a failure that the usual ones would not suit. */
   explain?(error: unknown): string | undefined;
+  /** Set when `onSubmit` only writes to the device. */
+  worksOffline?: boolean;
 }
 
 export function useForm<Values extends object, Output>({
@@ -18,8 +21,11 @@ export function useForm<Values extends object, Output>({
   initial,
   onSubmit,
   explain,
+  worksOffline = false,
 }: Options<Values, Output>) {
-  const messageFor = useFailureMessage();
+  const t = useDataStrings();
+  const isOnline = useOnline();
+  const getFailureMessage = useFailureMessage();
   const [values, setValues] = useState(initial);
   const [errors, setErrors] = useState<Partial<Record<string, string>>>({});
   const [failure, setFailure] = useState<string>();
@@ -51,7 +57,7 @@ export function useForm<Values extends object, Output>({
       await onSubmit(result.output);
     } catch (error) {
       if (isRefusal(error) && error.data?.fields) showProblems(Object.entries(error.data.fields));
-      else setFailure(explain?.(error) ?? messageFor(error));
+      else setFailure(explain?.(error) ?? getFailureMessage(error));
     } finally {
       setBusy((submitting.current = false));
     }
@@ -80,5 +86,15 @@ export function useForm<Values extends object, Output>({
     return { ...field(name), ref: (input: Focusable | null) => void fields.set(name, input) };
   }
 
-  return { values, set, field, textField, submit: () => void submit(), busy, failure };
+  const disabledReason = isOnline || worksOffline ? undefined : t('submitNeedsConnection');
+  return {
+    values,
+    set,
+    field,
+    textField,
+    submit: () => void submit(),
+    busy,
+    failure,
+    disabledReason,
+  };
 }

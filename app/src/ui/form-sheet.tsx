@@ -9,7 +9,13 @@ import { DiscardSheet, UnsavedChangesGuard } from './unsaved-changes.tsx';
 
 interface FooterProps {
   /** The result of `useForm`. */
-  form: { values: object; busy: boolean; failure: string | undefined; submit: () => void };
+  form: {
+    values: object;
+    busy: boolean;
+    failure: string | undefined;
+    disabledReason: string | undefined;
+    submit: () => void;
+  };
   submitLabel?: string;
 }
 
@@ -29,10 +35,12 @@ export function FormFooter({ form, submitLabel }: FooterProps) {
   return (
     <>
       {form.failure !== undefined && <Notice tone="danger" message={form.failure} />}
+      {form.disabledReason !== undefined && <Notice message={form.disabledReason} />}
       <Button
         kind="primary"
         label={submitLabel ?? t('save')}
         busy={form.busy}
+        disabled={form.disabledReason !== undefined}
         onPress={form.submit}
       />
     </>

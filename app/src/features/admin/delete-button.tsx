@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useOnline } from '../../data/reachability.ts';
 import { useAction } from '../../data/use-action.ts';
 import { Button } from '../../ui/button.tsx';
 import { ConfirmSheet } from '../../ui/sheet.tsx';
@@ -14,6 +15,7 @@ interface Props {
 
 export function DeleteButton({ name, sendRequest, onDeleted }: Props) {
   const t = useAdminStrings();
+  const isOnline = useOnline();
   const confirmChange = useConfirmChange();
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useAction(async () => {
@@ -28,6 +30,7 @@ export function DeleteButton({ name, sendRequest, onDeleted }: Props) {
       <Button
         kind="danger"
         label={t('delete')}
+        disabled={!isOnline}
         busy={deletion.busy}
         onPress={() => setIsConfirming(true)}
       />

@@ -2,9 +2,7 @@ import type { OpenBlocker } from '@standup/contract/blockers';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';
-import { useSession } from '../../data/session.ts';
 import { useMe } from '../../data/use-me.ts';
-import { POLLED, useScreenQuery } from '../../data/use-screen-query.ts';
 import { useParams, useSelection } from '../../navigation/hooks.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { RowGroup, Section } from '../../ui/card.tsx';
@@ -14,9 +12,11 @@ import { Segmented } from '../../ui/segmented.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { useColors } from '../../ui/theme.ts';
+import { UnsentLineRow } from '../home/focus-list.tsx';
 import { UpdatePanes } from '../updates/update-panes.tsx';
 import { BlockerAge, ResolveButton } from './blocker-controls.tsx';
 import { useStrings } from './strings.ts';
+import { useOpenBlockers } from './use-open-blockers.ts';
 
 function BlockerRow({
   blocker,
@@ -50,15 +50,9 @@ function BlockerRow({
 export function BlockersScreen() {
   const t = useStrings();
   const { ledTeams } = useMe();
-  const { blockers } = useSession().queries;
   const [{ of = ledTeams[0]?.id ?? 'me' }, setParams] = useParams('Blockers');
   const selection = useSelection('Blockers', 'update');
-  const query = useScreenQuery({
-    ...(of === 'me'
-      ? blockers.mine.queryOptions()
-      : blockers.ofTeam.queryOptions({ input: { id: of } })),
-    ...POLLED,
-  });
+  const query = useOpenBlockers(of);
   const choices = [
     ...ledTeams.map(({ id, name }) => ({ value: id, label: name })),
     { value: 'me', label: t('mine') },
@@ -81,13 +75,14 @@ export function BlockersScreen() {
         onRefresh={query.refetch}
       >
         <Loaded query={query}>
-          {({ items }) =>
-            items.length === 0 ? (
-              <EmptyState icon={CircleCheck} tone="success" message={t('none')} />
-            ) : (
-              <Section title={t('open', { count: items.length })}>
+          {({ remaining, addedTexts }) => {
+            const count = remaining.length + addedTexts.length;
+            if (count === 0)
+              return <EmptyState icon={CircleCheck} tone="success" message={t('none')} />;
+            return (
+              <Section title={t('open', { count })}>
                 <RowGroup>
-                  {items.map((blocker) => (
+                  {remaining.map((blocker) => (
                     <BlockerRow
                       key={blocker.id}
                       blocker={blocker}
@@ -95,10 +90,13 @@ export function BlockersScreen() {
                       onOpen={selection.select}
                     />
                   ))}
+                  {addedTexts.map((text) => (
+                    <UnsentLineRow key={text} text={text} />
+                  ))}
                 </RowGroup>
               </Section>
-            )
-          }
+            );
+          }}
         </Loaded>
       </Screen>
     </UpdatePanes>

@@ -32,6 +32,18 @@ export function CarriedBadge({ times }: { times: number }) {
   );
 }
 
+/** A line of a queued update that will become a focus item or a blocker. */
+export function UnsentLineRow({ text }: { text: string }) {
+  const t = useStrings();
+  return (
+    <ListRow
+      title={text}
+      subtitle={t('addedWhenSent')}
+      leading={<Icon glyph={CloudUpload} size={22} color="outline" />}
+    />
+  );
+}
+
 function FocusRow({
   item: { id, text, state, forDate, timesCarried },
   dated,
@@ -100,12 +112,7 @@ export function FocusList({ today: { focus, workDate, unsentFocusTexts } }: { to
               <FocusRow key={item.id} item={item} dated />
             ))}
             {unsentFocusTexts.map((text) => (
-              <ListRow
-                key={text}
-                title={text}
-                subtitle={t('addedWhenSent')}
-                leading={<Icon glyph={CloudUpload} size={22} color="outline" />}
-              />
+              <UnsentLineRow key={text} text={text} />
             ))}
           </RowGroup>
         </Section>

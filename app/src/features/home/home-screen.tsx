@@ -1,21 +1,18 @@
 import Bell from 'lucide-react-native/icons/bell';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import { useSession } from '../../data/session.ts';
 import { Loaded } from '../../data/loaded.tsx';
 import { useMe } from '../../data/use-me.ts';
 import { POLLED, useScreenQuery } from '../../data/use-screen-query.ts';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { IconButton } from '../../ui/button.tsx';
-import { RowGroup } from '../../ui/card.tsx';
 import { formatDate } from '../../ui/dates.ts';
-import { IconTile } from '../../ui/icon.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { Bone, RowBones } from '../../ui/states.tsx';
 import { useLayout } from '../../ui/use-layout.ts';
 import { SetupPrompt } from '../admin/setup-prompt.tsx';
 import { ReminderOffer } from '../reminders/permission-notices.tsx';
+import { BlockerCount } from './blocker-count.tsx';
 import { FailedWrites } from './failed-writes.tsx';
 import { FocusList } from './focus-list.tsx';
 import { homeQuery } from './queries.ts';
@@ -33,11 +30,8 @@ function greetingAt(hour: number) {
 }
 
 function Cards({ today }: { today: Today }) {
-  const t = useStrings();
-  const navigation = useNavigator();
   const { wide } = useLayout();
   const Columns = wide ? Row : Column;
-  const count = today.openBlockers;
 
   return (
     <Columns gap={24} align={wide ? 'flex-start' : undefined}>
@@ -48,14 +42,7 @@ function Cards({ today }: { today: Today }) {
       </Column>
       <Column gap={24} grow={wide}>
         <FocusList today={today} />
-        <RowGroup>
-          <ListRow
-            title={t('openBlockers', { count })}
-            leading={<IconTile glyph={OctagonAlert} tone={count > 0 ? 'danger' : 'neutral'} />}
-            chevron
-            onPress={() => navigation.navigate('Blockers', { of: 'me' })}
-          />
-        </RowGroup>
+        <BlockerCount today={today} />
       </Column>
     </Columns>
   );

@@ -4,6 +4,11 @@ import type { Queries, WriteContext } from '../../data/queued-write.ts';
 
 export const homeQuery = (queries: Queries) => ({ ...queries.home.get.queryOptions(), ...KEPT });
 
+export const getOwnBlockersQuery = (queries: Queries) => ({
+  ...queries.blockers.mine.queryOptions(),
+  ...KEPT,
+});
+
 /** Holds the XP of a post that the server has just confirmed, until Home has shown it. */
 export const XP_GAINED = ['xp-gained'];
 

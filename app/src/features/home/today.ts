@@ -17,6 +17,7 @@ export interface Today extends Home {
   localHour: number;
   /** The latest unsent post or edit of today's update. */
   unsent: WaitingWrite<UpdateWrite> | undefined;
+  unsentUpdates: UpdateWrite[];
   /** The dates before `workDate` whose update is still in the outbox. */
   earlierUnsentDates: CalendarDate[];
   /** The lines under Next in unsent updates that are not focus items yet. */
@@ -97,6 +98,7 @@ export function getToday(cached: Home, writes: WaitingWrite[], now: Instant): To
     ...localTime,
     day,
     unsent,
+    unsentUpdates,
     earlierUnsentDates: unsentUpdates
       .map((update) => update.workDate)
       .filter((date) => date < workDate),

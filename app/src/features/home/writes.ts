@@ -3,7 +3,7 @@ import type { Home } from '@standup/contract/home';
 import type { Posted, Update } from '@standup/contract/updates';
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import { textOf, UPDATE_FIELDS, type UpdateText } from '@standup/domain/update-text';
-import type { QueuedWrite } from '../../data/queued-write.ts';
+import type { QueuedWrite, WriteContext } from '../../data/queued-write.ts';
 import { patchHome, XP_GAINED } from './queries.ts';
 
 export interface UpdateWrite extends UpdateText {
@@ -20,6 +20,10 @@ export function withMarks(home: Home, marks: FocusMark[]): Home {
     ...home,
     focus: home.focus.map((item) => ({ ...item, state: states.get(item.id) ?? item.state })),
   };
+}
+
+function refetchBlockers({ cache, queries }: WriteContext): void {
+  void cache.invalidateQueries({ queryKey: queries.blockers.key() });
 }
 
 const ofUpdate = {
@@ -41,6 +45,7 @@ export const postUpdate: QueuedWrite<UpdateWrite, Posted> = {
         : home,
     );
     context.cache.setQueryData(XP_GAINED, xpGained);
+    refetchBlockers(context);
   },
 };
 
@@ -57,6 +62,7 @@ export const editUpdate: QueuedWrite<UpdateWrite, Update> = {
     const queryKey = context.queries.updates.get.queryKey({ input: { id: update.id } });
     await context.cache.cancelQueries({ queryKey });
     context.cache.setQueryData(queryKey, update);
+    refetchBlockers(context);
   },
 };
 

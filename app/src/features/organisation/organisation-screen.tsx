@@ -15,7 +15,6 @@ import { Segmented } from '../../ui/segmented.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { UnsavedChangesGuard } from '../../ui/unsaved-changes.tsx';
-import { OfflineNotice } from '../admin/offline-notice.tsx';
 import { useConfirmChange } from '../admin/use-confirm-change.ts';
 import { HolidayCalendarFields } from '../holidays/holiday-calendar-fields.tsx';
 import { MinutesField } from './minutes-field.tsx';
@@ -53,7 +52,6 @@ function OrganisationForm({ settings }: { settings: OrganisationSettings }) {
 
   return (
     <Screen title={t('title')} footer={<FormFooter form={form} />}>
-      <OfflineNotice />
       <Section title={t('general')}>
         <Card gap={16}>
           <TextField label={t('name')} {...form.textField('name')} />

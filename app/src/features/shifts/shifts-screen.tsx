@@ -6,7 +6,6 @@ import { Section } from '../../ui/card.tsx';
 import { FormFooter } from '../../ui/form-sheet.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { ConfirmSheet } from '../../ui/sheet.tsx';
-import { OfflineNotice } from '../admin/offline-notice.tsx';
 import { ShiftTargetField } from './shift-target-field.tsx';
 import { useShiftStrings } from './strings.ts';
 import { useSaveShifts } from './use-save-shifts.ts';
@@ -37,7 +36,6 @@ export function ShiftsScreen() {
       title={t('title')}
       footer={<FormFooter form={{ ...form, submit: handleSave }} submitLabel={t('setShift')} />}
     >
-      <OfflineNotice />
       <Section title={t('target')}>
         <ShiftTargetField {...form.field('target')} />
       </Section>

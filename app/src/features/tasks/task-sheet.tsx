@@ -76,6 +76,7 @@ export function TaskSheet({ task, today, actions, onClose }: Props) {
   const form = useForm({
     schema: taskForm,
     initial: task,
+    worksOffline: true,
     async onSubmit(fields) {
       const changedFields = getChangedFields(task, fields);
       if (Object.keys(changedFields).length > 0) await actions.queueEdit(task, changedFields);

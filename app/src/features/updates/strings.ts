@@ -18,6 +18,7 @@ export const useStrings = defineStrings('updates', {
   edited_since_read: 'Edited since read',
   viaVoice: 'Drafted by voice',
   editWaiting: 'Your edit is waiting to send.',
+  detailsNeedConnection: 'Comments and the read state will load when you are back online.',
   otherText: 'Also written on another device',
   comments: 'Comments',
   noComments: 'No comments yet',

@@ -1,8 +1,9 @@
-import type { Update } from '@standup/contract/updates';
-import { UPDATE_FIELDS } from '@standup/domain/update-text';
+import { UPDATE_FIELDS, type UpdateText } from '@standup/domain/update-text';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { Loaded } from '../../data/loaded.tsx';
+import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useMe } from '../../data/use-me.ts';
 import { POLLED, useScreenQuery } from '../../data/use-screen-query.ts';
@@ -14,30 +15,53 @@ import { Screen } from '../../ui/screen.tsx';
 import { Column } from '../../ui/stack.tsx';
 import { Notice } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
+import { PostingLine } from '../attendance/posting-line.tsx';
 import { NextDraftButton } from '../compose/next-draft-button.tsx';
 import { FailedWrites } from '../home/failed-writes.tsx';
+import type { Today } from '../home/today.ts';
 import { useToday } from '../home/use-today.ts';
 import { CommentField, Comments } from './comments.tsx';
 import { useStrings } from './strings.ts';
 import { BlockersSection, FinishedSection, NextSection } from './update-sections.tsx';
 import { UpdateStatus } from './update-status.tsx';
 
-function OtherTexts({ texts }: { texts: Update['otherTexts'] }) {
+function TextCard({ text }: { text: UpdateText }) {
+  const t = useStrings();
+  return (
+    <Card>
+      {UPDATE_FIELDS.filter((field) => text[field]).map((field) => (
+        <Column key={field}>
+          <Text preset="label" color="textMuted">
+            {t(field)}
+          </Text>
+          <Text selectable>{text[field]}</Text>
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
+function OtherTexts({ texts }: { texts: UpdateText[] }) {
   const t = useStrings();
   return texts.map((text, index) => (
     <Section key={index} title={t('otherText')}>
-      <Card>
-        {UPDATE_FIELDS.filter((field) => text[field]).map((field) => (
-          <Column key={field}>
-            <Text preset="label" color="textMuted">
-              {t(field)}
-            </Text>
-            <Text selectable>{text[field]}</Text>
-          </Column>
-        ))}
-      </Card>
+      <TextCard text={text} />
     </Section>
   ));
+}
+
+/** The part of today's update that Home holds, with any queued edit. */
+function OfflineUpdate({ today }: { today: Today }) {
+  const t = useStrings();
+  if (!today.update) return null;
+  return (
+    <Column gap={12}>
+      <PostingLine posting={today.update} workDate={today.workDate} />
+      <TextCard text={today.unsent?.input ?? today.update} />
+      <NextDraftButton today={today} />
+      <Notice icon={CloudOff} message={t('detailsNeedConnection')} />
+    </Column>
+  );
 }
 
 interface Props {
@@ -49,6 +73,7 @@ interface Props {
 export function UpdateDetail({ id, onNextUnread }: Props) {
   const t = useStrings();
   const me = useMe();
+  const isOnline = useOnline();
   const navigation = useNavigator();
   const query = useScreenQuery({
     ...useSession().queries.updates.get.queryOptions({ input: { id } }),
@@ -82,23 +107,27 @@ export function UpdateDetail({ id, onNextUnread }: Props) {
       {isTodays && today.unsent && !today.unsent.failure && (
         <Notice tone="warning" icon={CloudUpload} message={t('editWaiting')} />
       )}
-      <Loaded query={query}>
-        {(loaded) => (
-          <>
-            <Column gap={12}>
-              <UpdateStatus update={loaded} onNextUnread={onNextUnread} />
-              <RowGroup>
-                <FinishedSection update={loaded} />
-                <NextSection update={loaded} />
-                <BlockersSection update={loaded} />
-              </RowGroup>
-              {isTodays && <NextDraftButton today={today} />}
-            </Column>
-            <OtherTexts texts={loaded.otherTexts} />
-            <Comments comments={loaded.comments} />
-          </>
-        )}
-      </Loaded>
+      {isTodays && !isOnline && (!update || today.unsent) ? (
+        <OfflineUpdate today={today} />
+      ) : (
+        <Loaded query={query}>
+          {(loaded) => (
+            <>
+              <Column gap={12}>
+                <UpdateStatus update={loaded} onNextUnread={onNextUnread} />
+                <RowGroup>
+                  <FinishedSection update={loaded} />
+                  <NextSection update={loaded} />
+                  <BlockersSection update={loaded} />
+                </RowGroup>
+                {isTodays && <NextDraftButton today={today} />}
+              </Column>
+              <OtherTexts texts={loaded.otherTexts} />
+              <Comments comments={loaded.comments} />
+            </>
+          )}
+        </Loaded>
+      )}
     </Screen>
   );
 }

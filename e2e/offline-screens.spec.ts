@@ -1,0 +1,63 @@
+import { expect } from './support/fixtures.ts';
+import { getOfflineBanner, getVisibleText, test } from './support/offline-fixtures.ts';
+import { clickButton, getHomeButton } from './support/sign-in-steps.ts';
+
+async function disconnect(page, faultProxy) {
+  // An installed app loads its chunks from the service worker, which this file does not run.
+  faultProxy.setFault(({ path }) => (path.startsWith('/_expo/') ? 'none' : 'drop-request'));
+  await page.evaluate(() => dispatchEvent(new Event('offline')));
+  await expect(getOfflineBanner(page)).toBeVisible();
+}
+
+test("a queued post's new blocker is counted and listed", async ({
+  server,
+  member,
+  page,
+  faultProxy,
+  openAs,
+}) => {
+  await member.postUpdate({ blockers: 'No VPN access' });
+  await server.setTime('2027-01-13T09:00:00Z');
+  const blockersResponse = page.waitForResponse('/api/blockers');
+  await openAs(member);
+  await blockersResponse;
+  await disconnect(page, faultProxy);
+
+  await getHomeButton(page).click();
+  await page.getByRole('textbox', { name: 'Finished' }).fill('Shipped the importer');
+  await page.getByRole('textbox', { name: 'Blockers' }).fill('No VPN access\nCI is down');
+  await clickButton(page, 'Post');
+  await clickButton(page, '2 open blockers');
+
+  await expect(getVisibleText(page, 'CI is down')).toBeVisible();
+});
+
+test("today's own update opens offline", async ({ member, page, faultProxy, openAs }) => {
+  await member.postUpdate({ finished: 'Shipped the importer' });
+  await openAs(member);
+  await expect(getHomeButton(page)).toBeVisible();
+  await disconnect(page, faultProxy);
+
+  await getHomeButton(page).click();
+
+  await expect(getVisibleText(page, 'Shipped the importer')).toBeVisible();
+});
+
+test('a form that needs the server is disabled offline and says why', async ({
+  server,
+  page,
+  faultProxy,
+  openAs,
+}) => {
+  const { admin } = await server.createOrganisation({ admin: { role: 'admin' } });
+  await openAs(admin, '/admin/organisation');
+  const saveButton = page.getByRole('button', { name: 'Save' });
+  await expect(saveButton).toBeEnabled();
+
+  await disconnect(page, faultProxy);
+
+  await expect(saveButton).toBeDisabled();
+  await expect(
+    page.getByText('This needs a connection. What you entered stays here.'),
+  ).toBeVisible();
+});
