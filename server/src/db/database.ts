@@ -19,9 +19,14 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-// JIT compilation costs more than it saves on short statements. The idle timeout releases the
-// locks of a server process that lost its network in the middle of a transaction.
-const SESSION_OPTIONS = '-c jit=off -c idle_in_transaction_session_timeout=120s';
+const SESSION_OPTIONS = [
+  // JIT compilation costs more than it saves on short statements.
+  '-c jit=off',
+  // The default of 4 assumes a spinning disk, and scans 10,000 users to join the 20 of a team.
+  '-c random_page_cost=1.1',
+  // Releases the locks of a server process that lost its network in the middle of a transaction.
+  '-c idle_in_transaction_session_timeout=120s',
+].join(' ');
 
 interface DatabaseOptions {
   maxConnections?: number;

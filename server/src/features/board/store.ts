@@ -2,6 +2,7 @@ import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { type Expression, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
+import { anyOf } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { selectSchedules } from '../schedules/store.ts';
 
@@ -14,7 +15,7 @@ function selectMemberIds(db: Db, { teamId, from, to }: BoardParams) {
     .select('id')
     .where('team_id', '=', teamId)
     .where((eb) => eb('last_day', 'is', null).or('last_day', '>=', from))
-    .union(
+    .unionAll(
       db
         .selectFrom('day_records')
         .select('user_id as id')
@@ -47,7 +48,7 @@ function selectBoard(db: Db, params: BoardParams, firstDate: Expression<Calendar
   const members = selectSchedules(db, { from: firstDate, to: params.to })
     .innerJoin('standings', 'standings.user_id', 'users.id')
     .select(['standings.closed_through as closedThrough', jsonArrayFrom(updates).as('updates')])
-    .where('users.id', 'in', selectMemberIds(db, params))
+    .where('users.id', '=', anyOf(sql<string[]>`array${selectMemberIds(db, params)}`))
     .orderBy('users.name')
     .orderBy('users.id');
 
