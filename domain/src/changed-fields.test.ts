@@ -10,3 +10,9 @@ test('getChangedFields omits equal and undefined values', () => {
 test('getChangedFields treats null as a change', () => {
   expect(getChangedFields(current, { phone: null })).toEqual({ phone: null });
 });
+
+test('getChangedFields includes a cleared due date and omits unchanged fields', () => {
+  const task = { title: 'Task', status: 'todo', due: '2027-01-12', priority: 'low' };
+
+  expect(getChangedFields(task, { ...task, due: null })).toEqual({ due: null });
+});

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { compareUrgency, getChangedFields, getNextStatus, isOverdue } from './task.ts';
+import { compareUrgency, getNextStatus, isOverdue } from './task.ts';
 
 test.each([
   ['todo', 'in_progress'],
@@ -29,10 +29,4 @@ test('urgency orders by due date, then by priority, with undated tasks last', ()
   ];
 
   expect(expected.toReversed().sort(compareUrgency)).toEqual(expected);
-});
-
-test('getChangedFields includes a cleared due date and omits unchanged fields', () => {
-  const task = { title: 'Task', status: 'todo', due: '2027-01-12', priority: 'low' };
-
-  expect(getChangedFields(task, { ...task, due: null })).toEqual({ due: null });
 });

@@ -38,14 +38,3 @@ export function compareUrgency(first: Urgency, second: Urgency): number {
   if (second.due === null) return -1;
   return first.due < second.due ? -1 : 1;
 }
-
-/** The fields of `edited` whose values differ from those of `original`. */
-export function getChangedFields(
-  original: TaskFields,
-  edited: Partial<TaskFields>,
-): Partial<TaskFields> {
-  const changedNames = TASK_FIELD_NAMES.filter(
-    (name) => edited[name] !== undefined && edited[name] !== original[name],
-  );
-  return Object.fromEntries(changedNames.map((name) => [name, edited[name]]));
-}

@@ -1,11 +1,7 @@
 import { type Task, taskForm } from '@standup/contract/tasks';
 import type { CalendarDate } from '@standup/domain/calendar-date';
-import {
-  getChangedFields,
-  TASK_PRIORITIES,
-  TASK_STATUSES,
-  type TaskStatus,
-} from '@standup/domain/task';
+import { getChangedFields } from '@standup/domain/changed-fields';
+import { TASK_PRIORITIES, TASK_STATUSES, type TaskStatus } from '@standup/domain/task';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
