@@ -3,26 +3,20 @@ import type { WaitingWrite } from '../../data/queued-write.ts';
 import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { useOutbox } from '../../data/use-waiting-writes.ts';
-import { useDevice } from '../../device/device.ts';
 import { Button } from '../../ui/button.tsx';
+import { CopyButton } from '../../ui/copy-button.tsx';
 import { ConfirmSheet } from '../../ui/sheet.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { Notice } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useToast } from '../../ui/toast.tsx';
 import { useStrings } from './strings.ts';
 
 function FailedWrite({ write }: { write: WaitingWrite }) {
   const t = useStrings();
   const { outbox } = useSession();
-  const device = useDevice();
-  const toast = useToast();
   const [discarding, setDiscarding] = useState(false);
   const text = outbox.kindOf(write)?.textOf(write.input) ?? '';
   const retry = useAction(() => outbox.retry(write));
-  const copy = useAction(() => device.copyText(text), {
-    onDone: () => toast({ message: t('copied') }),
-  });
 
   return (
     <Notice tone="danger" message={t('notSaved', { reason: write.failure?.message })}>
@@ -31,7 +25,7 @@ function FailedWrite({ write }: { write: WaitingWrite }) {
       </Text>
       <Row wrap>
         <Button small ground="surface" label={t('retry')} busy={retry.busy} onPress={retry.run} />
-        <Button small ground="surface" label={t('copy')} onPress={copy.run} />
+        <CopyButton small ground="surface" label={t('copy')} text={text} />
         <Button small kind="danger" label={t('discard')} onPress={() => setDiscarding(true)} />
       </Row>
       {discarding && (

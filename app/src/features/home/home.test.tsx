@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { createFakeDevice } from '../../../test/fake-device.ts';
 import { fillField, pressButton, renderAppAs, server } from '../../../test/render-app.tsx';
 
 async function renderHomeBeforeDeadline() {
@@ -49,4 +50,16 @@ test("on a day off, Home opens the next working day's draft", async () => {
   await pressButton('Draft your next update');
 
   expect(await screen.findByText('Monday 11 January')).toBeOnTheScreen();
+});
+
+test('a failed post does not claim to be copied when the clipboard is denied', async () => {
+  const { member } = await server.createOrganisation({ member: {} });
+  const device = createFakeDevice({ copyText: async () => false, newId: () => 'invalid-id' });
+  await renderAppAs(member, { device, path: 'compose' });
+  await fillField('Finished', 'Shipped the importer');
+  await pressButton('Post');
+
+  await pressButton('Copy text');
+
+  expect(await screen.findByText(/^Not copied/)).toBeOnTheScreen();
 });

@@ -45,7 +45,6 @@ export const useStrings = defineStrings('home', {
   openBlockers_other: '{{count}} open blockers',
   retry: 'Retry',
   copy: 'Copy text',
-  copied: 'Copied',
   discard: 'Discard',
   discardTitle: 'Discard this change?',
   discardMessage: 'It never reached the server, so its text will be gone.',
