@@ -2,6 +2,7 @@ import type { Team } from '@standup/contract/teams';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
+import { loadNextPage } from '../../data/pagination.ts';
 import { useParams, useSelection } from '../../navigation/hooks.ts';
 import { Chip } from '../../ui/chip.tsx';
 import { IconTile } from '../../ui/icon.tsx';
@@ -36,10 +37,6 @@ export function TeamsScreen() {
   const unfilteredCount = useTeams().data?.length;
   const hasTeamWithoutLead = !!useTeams({ missing: 'lead' }).data?.length;
   const selectedTeam = useTeam(selected);
-
-  function handleEndReached() {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-  }
 
   function renderRow(team: Team) {
     const memberCount = adminText('memberCount', { count: team.memberCount });
@@ -87,7 +84,7 @@ export function TeamsScreen() {
             toolbar={filterChip}
             renderRow={renderRow}
             onSearchChange={setSearch}
-            onEndReached={handleEndReached}
+            onEndReached={() => loadNextPage(query)}
             onAdd={() => setIsCreating(true)}
           />
         }

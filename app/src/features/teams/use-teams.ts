@@ -6,6 +6,7 @@ import {
   useInfiniteQuery,
 } from '@tanstack/react-query';
 import { isRefusal } from '../../data/failures.ts';
+import { flattenPages, PAGED_BY_ID } from '../../data/pagination.ts';
 import { useSession } from '../../data/session.ts';
 import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 import { useMe } from '../../data/use-me.ts';
@@ -20,17 +21,12 @@ export function useTeams({ search = '', missing }: Pick<TeamFilter, 'search' | '
   return useInfiniteQuery(
     useSession().queries.teams.list.infiniteOptions({
       input: (after: string | undefined) => ({ search, missing, after, limit: PAGE_SIZE }),
-      initialPageParam: undefined,
-      getNextPageParam: ({ items, more }) => (more ? items.at(-1)?.id : undefined),
-      select: listLoadedTeams,
+      ...PAGED_BY_ID,
+      select: flattenPages<Team>,
       placeholderData: keepPreviousData,
       enabled: useDeferredFocus() && isAdmin(me),
     }),
   );
-}
-
-function listLoadedTeams({ pages }: InfiniteData<TeamPage>): Team[] {
-  return pages.flatMap(({ items }) => items);
 }
 
 /** For an admin, the team with `id`. A team that is in a loaded page is available at once. */
@@ -42,7 +38,7 @@ export function useTeam(id: string | null | undefined): Team | undefined {
     const queryKey = queries.teams.list.key({ type: 'infinite' });
     return cache
       .getQueriesData<InfiniteData<TeamPage>>({ queryKey })
-      .flatMap(([, data]) => (data ? listLoadedTeams(data) : []))
+      .flatMap(([, data]) => (data ? flattenPages(data) : []))
       .find((team) => team.id === teamId);
   }
 

@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import Table2 from 'lucide-react-native/icons/table-2';
 import { type ReactNode, useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
+import { flattenPages, loadNextPage } from '../../data/pagination.ts';
 import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 import { useMe } from '../../data/use-me.ts';
 import { useNavigator } from '../../navigation/hooks.ts';
@@ -41,12 +42,9 @@ export function GroupTimesheet({ scope, range, filters }: Props) {
   const teamName = useTeamName(teamId);
   const isFocused = useDeferredFocus();
   const query = useTotalsPages({ teamId, range });
-  const people = query.data?.pages.flatMap(({ items }) => items) ?? [];
+  const people = query.data ? flattenPages(query.data) : [];
   const openPerson = ({ id }: { id: string }) =>
     navigation.push('PersonTimesheet', { of: scope, person: id, ...range });
-  const loadNextPage = () => {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  };
 
   const header = (
     <Column gap={16}>
@@ -93,11 +91,11 @@ export function GroupTimesheet({ scope, range, filters }: Props) {
               kind="quiet"
               label={attendance('showMore')}
               busy={query.isFetchingNextPage}
-              onPress={loadNextPage}
+              onPress={() => loadNextPage(query)}
             />
           ) : null
         }
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(query)}
         onRefresh={query.refetch}
         renderRow={(person) => (
           <PersonTotalsRow person={person} onPress={() => openPerson(person)} />

@@ -2,6 +2,7 @@ import type { AttendanceTotals } from '@standup/domain/attendance-totals';
 import type { DateRange } from '@standup/domain/calendar-date';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { PAGED_BY_CURSOR } from '../../data/pagination.ts';
 import { useSession } from '../../data/session.ts';
 import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 
@@ -25,8 +26,7 @@ export function useTotalsPages({ teamId, range }: GroupPeriod) {
   return useInfiniteQuery({
     queryKey: [...queries.timesheets.key(), { teamId, range }],
     queryFn: ({ pageParam }) => fetchPage(pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...PAGED_BY_CURSOR,
     enabled: useDeferredFocus(),
   });
 }
