@@ -4,6 +4,7 @@ import { AccessibilityInfo, BackHandler, Linking, Modal, Platform, View } from '
 import { listNativeProblems, listVisibleRoles } from '../../test/native-tree.ts';
 import { fillField, pressButton, renderApp, renderAppAs, server } from '../../test/render-app.tsx';
 import { Tappable } from '../ui/tappable.tsx';
+import { features } from './features.ts';
 import { screensFor } from './screens.ts';
 
 const USER_WITH_EVERY_SCREEN = { role: 'admin', ledTeams: [{}], organisation: { plan: 'pro' } };
@@ -63,6 +64,13 @@ describe('screens', () => {
       'An accessible group hides a control from the screen reader',
       'A button has no name',
     ]);
+  });
+
+  test('the tests below cover every registered screen', () => {
+    const registeredScreens = features.flatMap(({ screens = [] }) => screens);
+    const testedScreens = [...screensFor(USER_WITH_EVERY_SCREEN), ...screensFor(null)];
+
+    expect(registeredScreens.filter((entry) => !testedScreens.includes(entry))).toEqual([]);
   });
 
   test.each(screensFor(USER_WITH_EVERY_SCREEN))(
