@@ -102,6 +102,17 @@ describe('an export of several batches', () => {
     return chunks;
   }
 
+  /** Reads one chunk, then waits for the prefetched batches. Returns the connection pool. */
+  async function readChunkAndPause(chunks) {
+    const connect = vi.spyOn(pg.Pool.prototype, 'connect');
+    await chunks.next();
+    const pool = await vi.waitUntil(() => connect.mock.contexts[0]);
+    const isPoolIdle = () => pool.waitingCount === 0 && pool.idleCount === pool.totalCount;
+    await vi.waitUntil(isPoolIdle, { timeout: 20_000 });
+    connect.mockRestore();
+    return pool;
+  }
+
   test('has one row for each user and day', async () => {
     const { admin } = await createLargeOrganisation();
 
@@ -120,20 +131,38 @@ describe('an export of several batches', () => {
     expect(await fetchCsvRows(zoe, '/api/organisation/timesheet.csv', YEAR)).toHaveLength(365);
   });
 
-  test('runs one statement for each chunk that is read', async () => {
+  test('loads only two batches ahead of the client', async () => {
     const chunks = await startExport();
 
-    expect(await countStatements(() => chunks.next())).toBe(1);
+    expect(await countStatements(() => readChunkAndPause(chunks))).toBe(3);
   });
 
-  test('holds no connection between chunks', async () => {
+  test('runs one statement for each later chunk that is read', async () => {
     const chunks = await startExport();
-    const connect = vi.spyOn(pg.Pool.prototype, 'connect');
+    await readChunkAndPause(chunks);
 
-    await chunks.next();
+    expect(await countStatements(() => readChunkAndPause(chunks))).toBe(1);
+  });
 
-    const [pool] = connect.mock.contexts;
+  test('holds no connection while the client pauses', async () => {
+    const pool = await readChunkAndPause(await startExport());
+
     expect(pool.totalCount - pool.idleCount).toBe(0);
+  });
+
+  test('lists the users in name order', async () => {
+    const { admin } = await createLargeOrganisation();
+
+    const rows = await fetchCsvRows(admin, '/api/organisation/timesheet.csv', {
+      ...YEAR,
+      layout: 'totals',
+    });
+
+    const names = rows.map((row) => row.Name);
+    expect(names).toEqual([
+      'Admin',
+      ...Array.from({ length: USER_COUNT - 1 }, (_, index) => `User${index}`),
+    ]);
   });
 
   test('fails on the client when a later batch fails', async () => {

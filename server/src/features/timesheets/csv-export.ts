@@ -2,9 +2,10 @@ import { Download } from '@standup/contract/replies';
 import type { CsvLayout } from '@standup/contract/timesheets';
 import type { DateRange } from '@standup/domain/calendar-date';
 import { getTimesheetFileName } from '@standup/domain/timesheet-file-name';
-import { stringify } from 'csv-stringify/sync';
 import type { ActorScope } from '../../http/context.ts';
-import { type CsvRow, LAYOUTS } from './csv-layouts.ts';
+import { createCsvFormatter } from './csv-format.ts';
+import { LAYOUTS } from './csv-layouts.ts';
+import { prefetchResults } from './prefetch.ts';
 import type { UserTimesheet } from './present.ts';
 import {
   getBatchSize,
@@ -19,20 +20,14 @@ type ExportOptions = DateRange & { layout: CsvLayout };
 
 /** Small enough that a batch is freed by minor garbage collections, which keeps the heap flat. */
 const MAX_DAYS_PER_BATCH = 400;
+/** Lets PostgreSQL build the next batches while this process formats one. */
+const PREFETCHED_BATCH_COUNT = 2;
+/** Excel reads a file as UTF-8 only if it starts with this. */
+const BYTE_ORDER_MARK = '\uFEFF';
 
-function formatCsvRows(rows: CsvRow[], { bom = false } = {}): string {
-  return stringify(rows, {
-    bom,
-    record_delimiter: 'windows',
-    quote_record_delimiter: true,
-    escape_formulas: true,
-    // Spreadsheets can be set to split on these too, which would start a new, unescaped cell.
-    quoted_match: /[;\t]/,
-  });
-}
-
-function formatTimesheets(timesheets: UserTimesheet[], layout: CsvLayout): string {
-  return formatCsvRows(timesheets.flatMap(LAYOUTS[layout].listRows));
+function createTimesheetFormatter(layout: CsvLayout): (timesheets: UserTimesheet[]) => string {
+  const formatRows = createCsvFormatter();
+  return (timesheets) => formatRows(timesheets.flatMap(LAYOUTS[layout].listRows));
 }
 
 function createCsvDownload(
@@ -41,8 +36,8 @@ function createCsvDownload(
   rowChunks: AsyncIterable<string> | string[],
 ): Download {
   async function* generateChunks() {
-    // Excel reads UTF-8 only after a byte-order mark.
-    yield formatCsvRows([LAYOUTS[options.layout].headers], { bom: true });
+    const formatRows = createCsvFormatter();
+    yield BYTE_ORDER_MARK + formatRows([LAYOUTS[options.layout].headers]);
     yield* rowChunks;
   }
   const fileName = getTimesheetFileName(subjectName, options);
@@ -55,12 +50,13 @@ export async function exportPersonCsv(
 ): Promise<Download> {
   const { user, entries } = await loadVisibleTimesheet(scope, input, input);
   const timesheet = { user, entries: entries.filter(({ tracked }) => tracked) };
-  return createCsvDownload(user.name, input, [formatTimesheets([timesheet], input.layout)]);
+  const formatTimesheets = createTimesheetFormatter(input.layout);
+  return createCsvDownload(user.name, input, [formatTimesheets([timesheet])]);
 }
 
 /**
- * Each batch is one statement, run only once the client has read the batch before, so a slow client
- * holds no connection. An error aborts the response without its terminating chunk.
+ * Each batch is one statement, and loading stays only a few batches ahead of the client, so a slow
+ * client holds no connection. An error aborts the response without its terminating chunk.
  */
 export async function exportGroupCsv(
   scope: ActorScope,
@@ -71,17 +67,15 @@ export async function exportGroupCsv(
   // Listed once, so that a rename during the export cannot skip or repeat a user.
   const userIds = await listGroupUserIds(scope, group, options);
   const batchSize = getBatchSize(options, MAX_DAYS_PER_BATCH);
+  const formatTimesheets = createTimesheetFormatter(options.layout);
 
-  async function loadChunk(batch: string[]): Promise<string> {
-    return formatTimesheets(
-      await loadGroupTimesheets(scope, group, batch, options),
-      options.layout,
-    );
-  }
-  async function* generateRowChunks() {
+  function* generateBatches() {
     for (let start = 0; start < userIds.length; start += batchSize) {
-      yield loadChunk(userIds.slice(start, start + batchSize));
+      yield userIds.slice(start, start + batchSize);
     }
   }
-  return createCsvDownload(group.name, options, generateRowChunks());
+  const rowChunks = prefetchResults(generateBatches(), PREFETCHED_BATCH_COUNT, async (batch) =>
+    formatTimesheets(await loadGroupTimesheets(scope, group, batch, options)),
+  );
+  return createCsvDownload(group.name, options, rowChunks);
 }

@@ -6,14 +6,13 @@ import {
   sumAttendance,
 } from '@standup/domain/attendance-totals';
 import type { TimesheetEntry } from '@standup/domain/timesheet-day';
+import type { CsvRow } from './csv-format.ts';
 import {
   getAssignment,
   listAssignmentNames,
   type TimesheetUser,
   type UserTimesheet,
 } from './present.ts';
-
-export type CsvRow = (string | number | null | undefined)[];
 
 /** Column headers, each with the function that gives its cell. */
 type Columns<Source> = Record<string, (source: Source) => CsvRow[number]>;

@@ -2,7 +2,7 @@ import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
-import { anyOf, epochMs } from '../../db/expressions.ts';
+import { epochMs, matchAnyId } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { selectSchedules } from '../schedules/store.ts';
 
@@ -11,22 +11,27 @@ export interface Assignment {
   locationName: string | null;
 }
 
+/** A lookup by key. A join would be planned as a scan of the whole table. */
+function selectName(table: 'teams' | 'locations', idColumn: string) {
+  return sql<string | null>`(select name from ${sql.table(table)} where id = ${sql.ref(idColumn)})`;
+}
+
 export const findTimesheetUsers = prepared((db, p: Params<DateRange & { userIds: string[] }>) =>
   selectSchedules(db, p)
-    .leftJoin('teams', 'teams.id', 'users.team_id')
     .select((eb) => [
       'users.org_id as orgId',
       'users.email',
       'users.employee_id as employeeId',
-      'teams.name as teamName',
+      selectName('teams', 'users.team_id').as('teamName'),
       'locations.name as locationName',
       'organisations.locked_through as lockedThrough',
       // Only the dates that were recorded with a team or location other than the current one.
       sql<Partial<Record<CalendarDate, Assignment>> | null>`(
-        select json_object_agg(day.date, json_build_object('teamName', team.name, 'locationName', location.name))
+        select json_object_agg(day.date, json_build_object(
+          'teamName', ${selectName('teams', 'day.team_id')},
+          'locationName', ${selectName('locations', 'day.location_id')}
+        ))
         from day_records as day
-        left join teams as team on team.id = day.team_id
-        left join locations as location on location.id = day.location_id
         where day.user_id = users.id and day.date between ${p.from} and ${p.to}
           and (day.team_id, day.location_id) is distinct from (users.team_id, users.location_id)
       )`.as('formerAssignments'),
@@ -48,7 +53,7 @@ export const findTimesheetUsers = prepared((db, p: Params<DateRange & { userIds:
           .orderBy('arrival', 'desc'),
       ).as('corrections'),
     ])
-    .where('users.id', '=', anyOf(p.userIds))
+    .where('users.id', '=', matchAnyId(p.userIds))
     .orderBy('users.name')
     .orderBy('users.id'),
 );
