@@ -16,6 +16,12 @@ export function hideFromPlanner<Value>(parameter: Expression<Value>, type: 'uuid
 /** `anyOf` for an id list in a `prepared` statement. */
 export const matchAnyId = (ids: Expression<string[]>) => anyOf(hideFromPlanner(ids, 'uuid[]'));
 
+/**
+ * `anyOf` for a subquery of a few ids, which are then looked up by key. With `in`, the planner can
+ * overestimate their number and scan the outer table.
+ */
+export const matchSelectedIds = (ids: Expression<unknown>) => sql<string>`any(array${ids})`;
+
 /** A timestamp as an `Instant`, which unlike a Date survives being nested in JSON. */
 export const epochMs = <Value>(timestamp: Expression<Value>) =>
   sql<

@@ -2,6 +2,7 @@ import type { DateRange } from '@standup/domain/calendar-date';
 import { type Expression, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
+import { matchSelectedIds } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 
 type TeamWeek = Params<DateRange & { teamId: string }>;
@@ -20,7 +21,7 @@ function selectTeamXp(db: Db, params: TeamWeek, memberIds: Expression<{ id: stri
         select coalesce(sum(points), 0) from xp_events
         where user_id = users.id and date between ${params.from} and ${params.to})`.as('xp'),
     ])
-    .where(sql<boolean>`users.id = any(array${memberIds})`)
+    .where('users.id', '=', matchSelectedIds(memberIds))
     .orderBy('users.name')
     .orderBy('users.id');
 

@@ -3,6 +3,7 @@ import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { type InferResult, sql } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
+import { matchSelectedIds } from '../../db/expressions.ts';
 
 /** Leave stays with the team of its last date. Until that date has a record, it follows the user. */
 const leaveTeamId = sql<string | null>`
@@ -86,7 +87,9 @@ export function findLeavePage(
   if (userId) query = query.where('leave.user_id', '=', userId);
   if (teamId) {
     const memberIds = selectCurrentAndFormerMemberIds(db, teamId, isUpcoming ? today : undefined);
-    query = query.where('leave.user_id', 'in', memberIds).where(leaveTeamId, '=', teamId);
+    query = query
+      .where('leave.user_id', '=', matchSelectedIds(memberIds))
+      .where(leaveTeamId, '=', teamId);
   }
   if (after) {
     const cursor = sql`(select to_date, id from leave where id = ${after})`;

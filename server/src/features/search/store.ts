@@ -2,6 +2,7 @@ import type { SearchRequest } from '@standup/contract/search';
 import { leads, type Viewer } from '@standup/domain/permissions';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
+import { matchSelectedIds } from '../../db/expressions.ts';
 import { formatPrefixQuery } from './vector.ts';
 
 export interface UpdateFilter extends Omit<SearchRequest, 'q'> {
@@ -91,11 +92,10 @@ export function findReadableAuthors(db: Db, viewer: Viewer) {
     .selectNoFrom(sql<string>`${viewer.id}::uuid`.as('user_id'))
     .union(teamRanges.map((range) => range.select('user_id')));
 
-  // The array makes the planner look each author up by key, instead of scanning `users`.
   return db
     .selectFrom('users')
     .select(['id', 'name'])
-    .where('id', '=', sql<string>`any(array${authorIds})`)
+    .where('id', '=', matchSelectedIds(authorIds))
     .orderBy('name')
     .execute();
 }

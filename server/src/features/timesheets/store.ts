@@ -2,7 +2,7 @@ import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
-import { epochMs, matchAnyId } from '../../db/expressions.ts';
+import { epochMs, matchAnyId, matchSelectedIds } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { selectSchedules } from '../schedules/store.ts';
 
@@ -102,7 +102,8 @@ export async function findGroupUserIds(
   let query = db.selectFrom('users').select('id').where('org_id', '=', orgId);
   if (teamId) {
     const members = db.selectFrom('users').select('id').where('team_id', '=', teamId);
-    query = query.where('id', 'in', members.union(records.where('team_id', '=', teamId)));
+    const memberIds = members.union(records.where('team_id', '=', teamId));
+    query = query.where('id', '=', matchSelectedIds(memberIds));
   }
   // A scalar subquery runs per user. PostgreSQL may turn `exists` into a scan of the whole range.
   const firstRecord = records.where('user_id', '=', sql.ref<string>('users.id')).limit(1);
