@@ -53,8 +53,10 @@ test("on a day off, Home opens the next working day's draft", async () => {
 });
 
 test('a failed post does not claim to be copied when the clipboard is denied', async () => {
-  const { member } = await server.createOrganisation({ member: {} });
-  const device = createFakeDevice({ copyText: async () => false, newId: () => 'invalid-id' });
+  const { member, colleague } = await server.createOrganisation({ member: {}, colleague: {} });
+  // The server rejects a post that reuses the id of another user's.
+  const { id: usedId } = await colleague.postUpdate();
+  const device = createFakeDevice({ copyText: async () => false, newId: () => usedId });
   await renderAppAs(member, { device, path: 'compose' });
   await fillField('Finished', 'Shipped the importer');
   await pressButton('Post');
