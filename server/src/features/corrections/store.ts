@@ -3,8 +3,9 @@ import type { NewCorrection } from '@standup/contract/corrections';
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import type { Viewer } from '@standup/domain/permissions';
 import { sql } from 'kysely';
+import { buildBulkInsert } from '../../db/bulk-insert.ts';
 import type { Db } from '../../db/database.ts';
-import { anyOf, epochMs, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
+import { anyOf, epochMs, fromExcluded } from '../../db/expressions.ts';
 
 export interface UserDay {
   userId: string;
@@ -84,19 +85,13 @@ export async function insertAcceptances(
   now: Date,
 ): Promise<void> {
   const columns = ['user_id', 'date', 'accepted_by', 'accepted_at'] as const;
-  const rows = packRows(
-    'accepted_device_times',
-    days.map(({ userId, date }) => ({
-      user_id: userId,
-      date,
-      accepted_by: acceptedBy,
-      accepted_at: now,
-    })),
-  );
-  await db
-    .insertInto('accepted_device_times')
-    .columns(columns)
-    .expression(db.selectFrom(unpackRows('accepted_device_times', rows)).select(columns))
+  const rows = days.map(({ userId, date }) => ({
+    user_id: userId,
+    date,
+    accepted_by: acceptedBy,
+    accepted_at: now,
+  }));
+  await buildBulkInsert(db, 'accepted_device_times', columns, rows)
     .onConflict((conflict) =>
       conflict
         .columns(['user_id', 'date'])

@@ -2,8 +2,8 @@ import type { NewHoliday } from '@standup/contract/holidays';
 import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import type { InferResult, NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { buildBulkInsert } from '../../db/bulk-insert.ts';
 import type { Db } from '../../db/database.ts';
-import { packRows, unpackRows } from '../../db/expressions.ts';
 
 export interface ProviderHoliday {
   orgId: string;
@@ -62,14 +62,12 @@ export function findSelectedCalendars(db: Db, storedFrom: CalendarDate, orgId?: 
 /** Leaves an existing row unchanged, and with it the admin's `observed` choice. */
 export async function insertProviderHolidays(db: Db, holidays: ProviderHoliday[]): Promise<void> {
   const columns = ['org_id', 'date', 'name', 'source', 'country', 'region'] as const;
-  const rows = packRows(
-    'holidays',
-    holidays.map(({ orgId, ...holiday }) => ({ ...holiday, org_id: orgId, source: 'provider' })),
-  );
-  await db
-    .insertInto('holidays')
-    .columns(columns)
-    .expression(db.selectFrom(unpackRows('holidays', rows)).select(columns))
+  const rows = holidays.map(({ orgId, ...holiday }) => ({
+    ...holiday,
+    org_id: orgId,
+    source: 'provider' as const,
+  }));
+  await buildBulkInsert(db, 'holidays', columns, rows)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

@@ -3,8 +3,9 @@ import type { CalendarDate } from '@standup/domain/calendar-date';
 import type { Role } from '@standup/domain/vocabulary';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { buildBulkInsert } from '../../db/bulk-insert.ts';
 import type { Db } from '../../db/database.ts';
-import { anyOf, packRows, unpackRows } from '../../db/expressions.ts';
+import { anyOf } from '../../db/expressions.ts';
 
 export interface NewPerson {
   name: string;
@@ -63,11 +64,7 @@ export async function insertPeople(
     start_date: person.startDate ?? person.createdOn,
     created_on: person.createdOn,
   }));
-  await db
-    .insertInto('users')
-    .columns(COLUMNS)
-    .expression(db.selectFrom(unpackRows('users', packRows('users', rows))).select(COLUMNS))
-    .execute();
+  await buildBulkInsert(db, 'users', COLUMNS, rows).execute();
 }
 
 export async function updateRolesFromLeadership(db: Db, userIds: string[]): Promise<void> {

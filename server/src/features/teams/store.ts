@@ -2,6 +2,7 @@ import type { TeamFilter } from '@standup/contract/teams';
 import type { Viewer } from '@standup/domain/permissions';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { buildBulkInsert } from '../../db/bulk-insert.ts';
 import type { Db } from '../../db/database.ts';
 import { packRows, unpackRows } from '../../db/expressions.ts';
 import { containsWords } from '../people/text-search.ts';
@@ -54,12 +55,7 @@ export function findTeam(db: Db, orgId: string, teamId: string) {
 export function insertTeams(db: Db, orgId: string, names: string[]) {
   const rows = names.map((name) => ({ org_id: orgId, name }));
   const columns = ['org_id', 'name'] as const;
-  return db
-    .insertInto('teams')
-    .columns(columns)
-    .expression(db.selectFrom(unpackRows('teams', packRows('teams', rows))).select(columns))
-    .returning(['id', 'name'])
-    .execute();
+  return buildBulkInsert(db, 'teams', columns, rows).returning(['id', 'name']).execute();
 }
 
 export async function saveTeamName(db: Db, teamId: string, name: string): Promise<void> {
