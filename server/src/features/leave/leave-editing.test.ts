@@ -236,3 +236,11 @@ test("the former lead still sees leave from before the member's move", async () 
 
   expect(items).toMatchObject([{ person: { id: member.id }, from: YESTERDAY }]);
 });
+
+test("leave after a leaver's last day is not listed", async () => {
+  const { member, admin, lead, teams } = await createTeamToday();
+  await enterLeave(member, member, '2027-03-01');
+  await admin.api.people.deactivate({ id: member.id });
+
+  expect((await lead.api.leave.listTeam({ id: teams.Core })).items).toEqual([]);
+});

@@ -83,6 +83,9 @@ export function findLeavePage(
   let query = selectLeave(db)
     .where('users.org_id', '=', orgId)
     .where('leave.cancelled_at', 'is', null)
+    .where((eb) =>
+      eb('users.last_day', 'is', null).or('users.last_day', '>=', eb.ref('leave.from_date')),
+    )
     .where('leave.to_date', isUpcoming ? '>=' : '<', today);
   if (userId) query = query.where('leave.user_id', '=', userId);
   if (teamId) {
