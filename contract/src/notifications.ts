@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { id } from './fields.ts';
+import { byId, id } from './fields.ts';
 import { date, done, instant, named, uuid } from './replies.ts';
 import { route } from './route.ts';
 
@@ -37,5 +37,12 @@ export const notifications = {
     .output(v.object({ items: v.array(notification), more: v.boolean(), unread: v.number() })),
   markRead: route('POST', '/api/notifications/read', 'Mark one notification read, or all')
     .input(v.object({ id: v.optional(id) }))
+    .output(done),
+  markCommentsRead: route(
+    'POST',
+    '/api/updates/{id}/comments/read',
+    "Mark one's notifications of an update's comments read",
+  )
+    .input(byId)
     .output(done),
 };

@@ -24,6 +24,7 @@ import { CommentField, Comments } from './comments.tsx';
 import { useStrings } from './strings.ts';
 import { BlockersSection, FinishedSection, NextSection } from './update-sections.tsx';
 import { UpdateStatus } from './update-status.tsx';
+import { useMarkCommentsRead } from './use-mark-comments-read.ts';
 
 function TextCard({ text }: { text: UpdateText }) {
   const t = useStrings();
@@ -80,6 +81,7 @@ export function UpdateDetail({ id, onNextUnread }: Props) {
     ...POLLED,
   });
   const update = query.data;
+  useMarkCommentsRead(update);
   const today = useToday().data;
   // Known from Home, so today's update can be edited even when this screen cannot load.
   const isTodays = today?.update?.id === id;

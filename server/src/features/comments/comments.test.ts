@@ -47,3 +47,13 @@ test("marking a notification read clears Home's unread count", async () => {
   await member.api.notifications.markRead({ id });
   expect((await member.api.home.get()).unreadNotifications).toBe(0);
 });
+
+test("marking an update's comments read changes only the caller's notifications", async () => {
+  const { member, lead, updateId } = await createCommentedUpdate();
+  await member.api.comments.add({ id: randomUUID(), updateId, body: 'Thanks' });
+
+  await member.api.notifications.markCommentsRead({ id: updateId });
+
+  expect(await listNotifications(member)).toMatchObject([{ read: true }]);
+  expect(await listNotifications(lead)).toMatchObject([{ read: false }]);
+});

@@ -8,6 +8,7 @@ import type { ActorScope } from '../../http/context.ts';
 import { assertUnrestricted, loadEditor } from '../attendance/editor.ts';
 import { settleDays, withPeopleLocked } from '../attendance/service.ts';
 import { recordAuditEvents } from '../audit/service.ts';
+import { markNoticesRead } from '../notifications/read-service.ts';
 import { deliverNotices } from '../notifications/service.ts';
 import { loadVisibleDay } from '../timesheets/day-detail.ts';
 import { getEditedDay, presentLocalDateTime } from '../timesheets/present.ts';
@@ -51,6 +52,7 @@ async function acceptOnDate(
   await grantFullCredit(scope, days);
   await insertAcceptances(db, days, actor.id, new Date(now));
   await settleDays(scope, userIds, { from: date, to: date });
+  await markNoticesRead(scope, { kind: 'device_time_in_doubt', subjectIds: userIds, date });
 
   const onlyUser = users.length === 1 ? users[0] : undefined;
   await recordAuditEvents(scope, {

@@ -154,3 +154,12 @@ describe('accepting all after an outage', () => {
     expect(await listWaitingNames(admin)).toEqual(['SecondAdmin']);
   });
 });
+
+test("accepting a device time marks the lead's notification of it read", async () => {
+  const { member, lead } = await createTeamWithQueuedPost();
+
+  await acceptDeviceTime(lead, member);
+
+  const { items } = await lead.api.notifications.list({});
+  expect(items.find(({ kind }) => kind === 'device_time_in_doubt').read).toBe(true);
+});

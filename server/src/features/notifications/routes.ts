@@ -1,6 +1,8 @@
 import { DONE } from '@standup/contract/replies';
 import { mayReadUpdate } from '@standup/domain/permissions';
 import { signedIn } from '../../http/implement.ts';
+import { readableUpdate } from '../updates/service.ts';
+import { markNoticesRead } from './read-service.ts';
 import { countUnread, findNotifications, markNotificationsRead } from './store.ts';
 
 const PAGE_SIZE = 50;
@@ -21,6 +23,12 @@ export const notifications = {
 
   markRead: signedIn.notifications.markRead.handler(async ({ context: { db, actor }, input }) => {
     await markNotificationsRead(db, actor.id, input.id);
+    return DONE;
+  }),
+
+  markCommentsRead: signedIn.notifications.markCommentsRead.handler(async ({ context, input }) => {
+    const { userId, workDate } = await readableUpdate(context, input.id);
+    await markNoticesRead(context, { kind: 'comment', subjectIds: [userId], date: workDate });
     return DONE;
   }),
 };

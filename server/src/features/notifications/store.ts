@@ -158,6 +158,29 @@ export async function markNotificationsRead(
   await (id ? unread.where('id', '=', id) : unread).execute();
 }
 
+/** The notifications of one kind that are about a date of any of `subjectIds`. */
+export interface NoticeFilter {
+  kind: Notice['kind'];
+  subjectIds: string[];
+  date: CalendarDate;
+}
+
+export async function saveNoticesRead(
+  db: Db,
+  userId: string,
+  { kind, subjectIds, date }: NoticeFilter,
+): Promise<void> {
+  await db
+    .updateTable('notifications')
+    .set({ read: true })
+    .where('user_id', '=', userId)
+    .where('read', '=', false)
+    .where('kind', '=', kind)
+    .where('subject_id', '=', anyOf(subjectIds))
+    .where('date', '=', date)
+    .execute();
+}
+
 export async function saveRemindersRead(db: Db, userIds: string[]): Promise<void> {
   await db
     .updateTable('notifications')

@@ -33,4 +33,5 @@ export const rules: AccessRules = {
   'blockers.reopen': { allowed: ['owner', 'lead'], getInput: getBlockerId },
   'notifications.list': { allowed: SIGNED_IN },
   'notifications.markRead': { allowed: SIGNED_IN },
+  'notifications.markCommentsRead': { allowed: ['owner', 'lead'], getInput: getUpdateId },
 };
