@@ -103,3 +103,42 @@ test.describe('at midnight', () => {
       .toMatchObject({ workDate: '2027-01-18', update: { finished: 'Edited at midnight' } });
   });
 });
+
+test('an open focus item typed again under Next is carried over', async ({
+  server,
+  page,
+  openAs,
+}) => {
+  const { member } = await createMemberWithUpdate(server);
+  await server.setTime('2027-01-18T09:05:00Z');
+  await openAs(member, '/compose');
+
+  await page.getByRole('textbox', { name: 'Next' }).fill('Write the migration');
+  await expect(page.getByRole('checkbox', { name: 'Carry over' })).toBeChecked();
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
+
+  await expect
+    .poll(async () => (await member.api.home.get()).focus)
+    .toMatchObject([{ state: 'carried' }, { state: 'open', timesCarried: 1 }]);
+});
+
+for (const path of ['/notifications', '/team']) {
+  test(`a post that started at ${path} returns to Home with the XP`, async ({
+    server,
+    page,
+    openAs,
+  }) => {
+    const { lead } = await server.createOrganisation({ lead: { role: 'lead' } });
+    await server.setTime('2027-01-18T09:05:00Z');
+    await openAs(lead, path);
+    await page
+      .getByRole('button', { name: /Time to post your update for Mon 18|Due by 09:30/ })
+      .click();
+    await page.getByRole('textbox', { name: 'Finished' }).fill('Planned the week');
+
+    await page.getByRole('button', { name: 'Post', exact: true }).click();
+
+    await expect(page.getByText('+10 XP')).toBeVisible();
+    await expect(page).toHaveURL('/');
+  });
+}

@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
 import { useLayout } from '../ui/use-layout.ts';
@@ -8,6 +8,13 @@ type ParamList = { [Name in ScreenName]: ScreenParams[Name] };
 type ParamsOf<Name extends ScreenName> = NonNullable<ScreenParams[Name]>;
 
 export const useNavigator = () => useNavigation<NativeStackNavigationProp<ParamList>>();
+
+/** Returns a function that closes the open dialog and shows Home, whichever screen opened it. */
+export function useReturnToHome(): () => void {
+  const navigation = useNavigation();
+  const homeTab = { screen: 'home', params: { screen: 'Home', pop: true } };
+  return () => navigation.dispatch(StackActions.popTo('Tabs', homeTab));
+}
 
 /** The screen's parameters, and a way to change them and the address without leaving it. */
 export function useParams<Name extends ScreenName>(_screen: Name) {

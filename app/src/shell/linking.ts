@@ -54,7 +54,7 @@ export function linkingFor(me: Me | null): LinkingOptions<ParamListBase> {
       const screen = (me && tabsFor(me).find(({ tab }) => tab === name)?.screen) ?? name;
       if (!(screen in config.screens)) return '/';
       const given = Object.fromEntries(
-        Object.entries(params).filter(([, value]) => value !== undefined),
+        Object.entries(screen === name ? params : {}).filter(([, value]) => value !== undefined),
       );
       return getPathFromState({ routes: [{ name: screen, params: given }] }, config);
     },

@@ -101,7 +101,13 @@ export function BoardGroups({ board, ...rowProps }: Props) {
       {board.lead && (
         <Section title={t('lead')}>
           <RowGroup>
-            <MemberRow row={board.lead} boardDate={board.date} isLead {...rowProps} />
+            <MemberRow
+              row={board.lead}
+              boardDate={board.date}
+              isLead
+              isOwnUpdateDue={board.date === board.today && board.lead.status === 'pending'}
+              {...rowProps}
+            />
           </RowGroup>
         </Section>
       )}

@@ -39,6 +39,8 @@ interface Props {
   row: BoardRow;
   boardDate: CalendarDate;
   isLead?: boolean;
+  /** Makes the row open Compose. */
+  isOwnUpdateDue?: boolean;
   selected: string | undefined;
   onOpen: (updateId: string) => void;
   /** Shown at the end of a row that has no post. */
@@ -46,7 +48,15 @@ interface Props {
 }
 
 /** Opens the member's update, or without one their day, where a lead can enter leave or correct it. */
-export function MemberRow({ row, boardDate, isLead, selected, onOpen, action }: Props) {
+export function MemberRow({
+  row,
+  boardDate,
+  isLead,
+  isOwnUpdateDue,
+  selected,
+  onOpen,
+  action,
+}: Props) {
   const t = useStrings();
   const navigation = useNavigator();
   const summary = useSummary(row);
@@ -90,6 +100,7 @@ export function MemberRow({ row, boardDate, isLead, selected, onOpen, action }: 
 
   function handlePress() {
     if (update) onOpen(update.id);
+    else if (isOwnUpdateDue) navigation.navigate('Compose');
     else navigation.push('PersonTimesheet', getDayParams(userId, workDate));
   }
 

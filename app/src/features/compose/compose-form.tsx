@@ -1,9 +1,11 @@
 import { updateForm } from '@standup/contract/updates';
+import { addImpliedCarries } from '@standup/domain/implied-carries';
 import { isSameText, textOf } from '@standup/domain/update-text';
 import { useState } from 'react';
 import { useSession } from '../../data/session.ts';
 import { useForm } from '../../data/use-form.ts';
 import { useDevice } from '../../device/device.ts';
+import { useReturnToHome } from '../../navigation/hooks.ts';
 import { Button } from '../../ui/button.tsx';
 import { formatDate } from '../../ui/dates.ts';
 import { Notice } from '../../ui/states.tsx';
@@ -28,6 +30,7 @@ export function ComposeForm({ today, draft, onClose }: Props) {
   const t = useStrings();
   const { outbox } = useSession();
   const { newId } = useDevice();
+  const returnToHome = useReturnToHome();
   const toast = useToast();
   const { workDate } = today;
   // Captured on mount. If another device posts meanwhile, this is a second post and both texts survive.
@@ -41,6 +44,7 @@ export function ComposeForm({ today, draft, onClose }: Props) {
   const draftValues =
     restoredDraft && existing ? rebaseDraft(restoredDraft, existing) : restoredDraft;
   const initialValues = { ...(draftValues ?? defaultValues), id: newId() };
+  const focusItems = today.focus.filter(({ updateId }) => updateId !== today.update?.id);
 
   const form: UpdateForm = useForm({
     schema: updateForm,
@@ -49,12 +53,13 @@ export function ComposeForm({ today, draft, onClose }: Props) {
       await outbox.add(existing ? editUpdate : postUpdate, {
         ...textOf(text),
         id: existing?.id ?? id,
-        focus,
+        focus: addImpliedCarries(focusItems, { focus, next: text.next }),
         viaVoice,
         workDate,
       });
       await savedDraft.discardDraft();
-      onClose();
+      if (existing) onClose();
+      else returnToHome();
     },
   });
   const savedDraft = useSavedDraft({
@@ -102,11 +107,7 @@ export function ComposeForm({ today, draft, onClose }: Props) {
           <Button small ground="surface" label={t('discardChanges')} onPress={clearDraft} />
         </Notice>
       )}
-      <UpdateFields
-        form={form}
-        focusItems={today.focus.filter(({ updateId }) => updateId !== today.update?.id)}
-        lastPostedAt={today.lastPostedAt}
-      />
+      <UpdateFields form={form} focusItems={focusItems} lastPostedAt={today.lastPostedAt} />
       <Audience shared={existing ? today.update?.shared : undefined} />
     </ComposeLayout>
   );

@@ -1,4 +1,5 @@
 import type { FocusItem } from '@standup/contract/focus';
+import { addImpliedCarries } from '@standup/domain/implied-carries';
 import { listLineSuggestions } from '@standup/domain/line-suggestions';
 import { withLines } from '@standup/domain/lines';
 import { UPDATE_FIELDS, type UpdateField } from '@standup/domain/update-text';
@@ -53,9 +54,13 @@ interface Props {
 /** The focus items and the three text fields, each with the lines that one tap can add. */
 export function UpdateFields({ form, focusItems, lastPostedAt }: Props) {
   const tasks = useTasks().data ?? [];
-  const markedStates = new Map(form.values.focus.map(({ id, state }) => [id, state]));
-  const doneFocusTexts = focusItems
-    .filter(({ id, state }) => (markedStates.get(id) ?? state) === 'done')
+  const marks = addImpliedCarries(focusItems, form.values);
+  const markedItems = focusItems.map((item) => ({
+    ...item,
+    ...marks.find(({ id }) => id === item.id),
+  }));
+  const doneFocusTexts = markedItems
+    .filter(({ state }) => state === 'done')
     .map(({ text }) => text);
   const suggestions = listLineSuggestions(form.values, { doneFocusTexts, tasks, lastPostedAt });
 
@@ -65,7 +70,7 @@ export function UpdateFields({ form, focusItems, lastPostedAt }: Props) {
 
   return (
     <>
-      <FocusMarks items={focusItems} {...form.field('focus')} />
+      <FocusMarks items={markedItems} {...form.field('focus')} />
       <Column gap={16}>
         {UPDATE_FIELDS.map((field) => (
           <Column key={field} gap={2}>
