@@ -1,5 +1,10 @@
 import { expect } from './support/fixtures.ts';
-import { getOfflineBanner, getVisibleText, test } from './support/offline-fixtures.ts';
+import {
+  getOfflineBanner,
+  getVisibleText,
+  test,
+  waitForStoredData,
+} from './support/offline-fixtures.ts';
 import { clickButton, getHomeButton } from './support/sign-in-steps.ts';
 
 async function disconnect(page, faultProxy) {
@@ -60,4 +65,23 @@ test('a form that needs the server is disabled offline and says why', async ({
   await expect(
     page.getByText('This needs a connection. What you entered stays here.'),
   ).toBeVisible();
+});
+
+test("a board cached yesterday is not shown as today's", async ({
+  server,
+  page,
+  faultProxy,
+  openAs,
+}) => {
+  const { lead } = await server.createOrganisation({ lead: { role: 'lead' } });
+  await server.setTime('2027-01-12T23:55:00Z');
+  await page.clock.install();
+  await openAs(lead, '/team');
+  await expect(page.getByRole('button', { name: 'Choose a date: Today' })).toBeVisible();
+  await waitForStoredData(page);
+  await disconnect(page, faultProxy);
+
+  await page.clock.fastForward('10:00');
+
+  await expect(page.getByRole('button', { name: 'Choose a date: Yesterday' })).toBeVisible();
 });

@@ -57,3 +57,26 @@ test('an unknown address stays in the address bar until the user leaves it', asy
 
   await expect(page).toHaveURL('/');
 });
+
+test('a link opens a screen that the user gained since their last visit', async ({
+  server,
+  page,
+  openAs,
+}) => {
+  const { admin, member } = await server.createOrganisation({
+    admin: { role: 'admin' },
+    member: {},
+  });
+  await openAs(member, '/health');
+  await admin.api.people.update({ id: member.id, role: 'lead' });
+
+  await page.goto('/team/settings');
+
+  await expect(page.getByRole('heading', { name: 'Team settings' })).toBeVisible();
+});
+
+test('a link with a truncated id says that the record does not exist', async ({ page }) => {
+  await page.goto('/updates/3f2a');
+
+  await expect(page.getByText('This does not exist. The link may be incomplete.')).toBeVisible();
+});

@@ -24,7 +24,10 @@ export function Loaded<Data>({ query, skeleton, inset, children }: Props<Data>) 
   const getFailureMessage = useFailureMessage();
   const retryQuery = () => void refetch();
 
-  if (isRefusal(error)) return <EmptyState icon={CircleAlert} message={error.message} />;
+  if (isRefusal(error)) {
+    const message = error.data?.fields?.id ? t('invalidLink') : error.message;
+    return <EmptyState icon={CircleAlert} message={message} />;
+  }
   if (data !== undefined) {
     return (
       <>

@@ -7,6 +7,7 @@ export const useDataStrings = defineStrings('data', {
   unreachable: "Can't reach the server. Check your connection and try again.",
   needsConnection: 'This needs a connection. It will load when you are back online.',
   submitNeedsConnection: 'This needs a connection. What you entered stays here.',
+  invalidLink: 'This does not exist. The link may be incomplete.',
   serverError: 'Something went wrong on the server.',
   storageFull:
     "This device's storage is full, so this could not be saved. Free some space and try again.",

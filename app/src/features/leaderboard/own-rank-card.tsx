@@ -18,7 +18,9 @@ export function OwnRankCard({ leaderboard: { team, entries }, ownEntry }: Props)
   return (
     <Card>
       <Row gap={12} wrap>
-        <Text preset="display">{t('ownRank', { rank: ownEntry.rank })}</Text>
+        <Text preset="display">
+          {ownEntry.xp > 0 ? t('ownRank', { rank: ownEntry.rank }) : t('noRank')}
+        </Text>
         <Column style={styles.summary}>
           <Text preset="label">{t('outOf', { count: entries.length, team: team.name })}</Text>
           <Text preset="secondary" color="textMuted">
