@@ -1,4 +1,5 @@
 import { LIMITS } from '@standup/domain/limits';
+import { formatInteger } from '@standup/domain/number-text';
 import { MINUTES_PER_DAY } from '@standup/domain/time';
 import { PLANS } from '@standup/domain/vocabulary';
 import * as v from 'valibot';
@@ -19,7 +20,7 @@ export const regionalSettings = v.object({
 export type RegionalSettings = v.InferOutput<typeof regionalSettings>;
 
 function createMinutesSchema(maximum: number) {
-  const message = `Enter a whole number from 0 to ${maximum.toLocaleString('en')}`;
+  const message = `Enter a whole number from 0 to ${formatInteger(maximum)}`;
   return v.pipe(
     v.number(message),
     v.integer(message),

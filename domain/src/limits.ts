@@ -1,3 +1,5 @@
+import { formatInteger } from './number-text.ts';
+
 export const LIMITS = {
   updateField: 2000,
   comment: 2000,
@@ -21,5 +23,5 @@ export function lengthOf(text: string): number {
 }
 
 export function formatLengthLimit(limit: number): string {
-  return `Use at most ${limit.toLocaleString('en')} characters`;
+  return `Use at most ${formatInteger(limit)} characters`;
 }

@@ -1,26 +1,50 @@
-import { type CalendarDate, type DateRange, daysBetween } from '@standup/domain/calendar-date';
+import {
+  type CalendarDate,
+  type DateRange,
+  daysBetween,
+  weekdayOf,
+} from '@standup/domain/calendar-date';
 import { DAY, HOUR, type Instant, MINUTE } from '@standup/domain/time';
 import { useUiStrings } from './strings.ts';
 
-const STYLES = {
-  short: { weekday: 'short', day: 'numeric', month: 'short' },
-  long: { weekday: 'long', day: 'numeric', month: 'long' },
-  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
-  dayMonth: { day: 'numeric', month: 'short' },
-  withYear: { day: 'numeric', month: 'short', year: 'numeric' },
-  month: { month: 'long', year: 'numeric' },
-  weekday: { weekday: 'long' },
-  weekdayShort: { weekday: 'short' },
-  weekdayInitial: { weekday: 'narrow' },
-} satisfies Record<string, Intl.DateTimeFormatOptions>;
-type DateStyle = keyof typeof STYLES;
+const WEEKDAY_NAMES = 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday'.split(' ');
+const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
 
-const formats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+function getDateParts(date: CalendarDate) {
+  const weekday = WEEKDAY_NAMES[weekdayOf(date) - 1];
+  const month = MONTH_NAMES[Number(date.slice(5, 7)) - 1];
+  if (!weekday || !month) throw new RangeError(`date must be YYYY-MM-DD, but is "${date}"`);
+  return {
+    weekday,
+    shortWeekday: weekday.slice(0, 3),
+    day: Number(date.slice(8, 10)),
+    month,
+    shortMonth: month === 'September' ? 'Sept' : month.slice(0, 3),
+    year: date.slice(0, 4),
+  };
+}
 
-/** A calendar date has no zone, so it is both read and written as UTC. */
-export function formatDate(date: CalendarDate, style: DateStyle = 'short'): string {
-  formats[style] ??= new Intl.DateTimeFormat('en-GB', { ...STYLES[style], timeZone: 'UTC' });
-  return formats[style].format(new Date(date)).replace(',', '');
+const DATE_STYLES = {
+  short: ({ shortWeekday, day, shortMonth }) => `${shortWeekday} ${day} ${shortMonth}`,
+  long: ({ weekday, day, month }) => `${weekday} ${day} ${month}`,
+  full: ({ weekday, day, month, year }) => `${weekday} ${day} ${month} ${year}`,
+  dayMonth: ({ day, shortMonth }) => `${day} ${shortMonth}`,
+  withYear: ({ day, shortMonth, year }) => `${day} ${shortMonth} ${year}`,
+  month: ({ month, year }) => `${month} ${year}`,
+  weekday: ({ weekday }) => weekday,
+  weekdayShort: ({ shortWeekday }) => shortWeekday,
+  weekdayInitial: ({ weekday }) => weekday.charAt(0),
+} satisfies Record<string, (parts: ReturnType<typeof getDateParts>) => string>;
+
+/**
+ * Formats `date` in British English. It avoids `Intl.DateTimeFormat`, whose first use loads locale
+ * data and took a tenth of the cold start.
+ */
+export function formatDate(date: CalendarDate, style: keyof typeof DATE_STYLES = 'short'): string {
+  return DATE_STYLES[style](getDateParts(date));
 }
 
 export const formatRange = ({ from, to }: DateRange) =>

@@ -1,4 +1,5 @@
 import type { Overview } from '@standup/contract/organisation';
+import { formatInteger } from '@standup/domain/number-text';
 import Building from 'lucide-react-native/icons/building';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -88,7 +89,8 @@ export function AdminLinks({ counts }: { counts?: Overview['counts'] }) {
                   leading={<Icon glyph={icon} />}
                   trailing={
                     <Text preset="secondary" color="textFaint" tabular>
-                      {countsByScreen[screen]?.toLocaleString('en')}
+                      {countsByScreen[screen] !== undefined &&
+                        formatInteger(countsByScreen[screen])}
                     </Text>
                   }
                   onPress={() => openScreen(screen)}

@@ -1,5 +1,6 @@
 import { lengthOf, LIMITS } from '@standup/domain/limits';
 import { blockerLinesOf, linesOf } from '@standup/domain/lines';
+import { formatInteger } from '@standup/domain/number-text';
 import type { UpdateField } from '@standup/domain/update-text';
 import { type InputProps, TextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -18,8 +19,8 @@ export function UpdateFieldInput({
     count > 0 && t(`${name}Count`, { count }),
     length >= COUNT_CHARACTERS_FROM &&
       t('length', {
-        length: length.toLocaleString('en'),
-        limit: LIMITS.updateField.toLocaleString('en'),
+        length: formatInteger(length),
+        limit: formatInteger(LIMITS.updateField),
       }),
   ];
   const aside = (

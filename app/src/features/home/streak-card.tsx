@@ -1,4 +1,5 @@
 import type { Home } from '@standup/contract/home';
+import { formatInteger } from '@standup/domain/number-text';
 import Check from 'lucide-react-native/icons/check';
 import Flame from 'lucide-react-native/icons/flame';
 import { View } from 'react-native';
@@ -81,7 +82,7 @@ export function StreakCard({
         <Column align="flex-end">
           <XpGained />
           <Text weight="strong" color="streak" tabular>
-            {t('xp', { xp: xp.toLocaleString('en') })}
+            {t('xp', { xp: formatInteger(xp) })}
           </Text>
         </Column>
       </Row>
