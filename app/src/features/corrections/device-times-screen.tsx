@@ -9,12 +9,12 @@ import { useSession } from '../../data/session.ts';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Button } from '../../ui/button.tsx';
-import { RowGroup, Section } from '../../ui/card.tsx';
 import { formatDate } from '../../ui/dates.ts';
 import { ListRow } from '../../ui/list-row.tsx';
+import { LongList } from '../../ui/long-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { ConfirmSheet } from '../../ui/sheet.tsx';
-import { Row } from '../../ui/stack.tsx';
+import { Column, Row } from '../../ui/stack.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { OfflineNotice } from '../attendance/offline-notice.tsx';
@@ -22,6 +22,8 @@ import { getDayParams } from '../timesheets/day-params.ts';
 import { useStrings } from './strings.ts';
 import { useAcceptAction } from './use-accept-action.ts';
 import { useDeviceTimes } from './use-device-times.ts';
+
+const getDeviceTimeKey = ({ person, date }: DeviceTime) => `${person.id}/${date}`;
 
 function DeviceTimeRow({ person, date, postedTime, received }: DeviceTime) {
   const t = useStrings();
@@ -94,6 +96,47 @@ function AcceptAllButton({ list }: { list: DeviceTimeList }) {
   );
 }
 
+function DeviceTimeRows({
+  list: { items, totalCount },
+  onRefresh,
+}: {
+  list: DeviceTimeList;
+  onRefresh: () => Promise<unknown>;
+}) {
+  const t = useStrings();
+  const header = (
+    <Column gap={24} style={styles.header}>
+      <Text preset="secondary" color="textMuted">
+        {t('deviceTimesIntro')}
+      </Text>
+      <OfflineNotice />
+      <Text preset="label" color="textMuted" headingLevel={2} style={styles.heading}>
+        {t('toReview', { count: totalCount })}
+      </Text>
+    </Column>
+  );
+  const footer = (
+    <Text preset="caption" color="textFaint" center style={styles.footer}>
+      {t('oldestShown', { count: items.length })}
+    </Text>
+  );
+
+  return (
+    <LongList
+      items={items}
+      keyExtractor={getDeviceTimeKey}
+      // The key stops a recycled row from inheriting another row's pending request.
+      renderRow={(item) => <DeviceTimeRow key={getDeviceTimeKey(item)} {...item} />}
+      ListHeaderComponent={totalCount > 0 ? header : null}
+      ListFooterComponent={totalCount > items.length ? footer : null}
+      ListEmptyComponent={
+        <EmptyState icon={CircleCheck} tone="success" message={t('toReview', { count: 0 })} />
+      }
+      onRefresh={onRefresh}
+    />
+  );
+}
+
 export function DeviceTimesScreen() {
   const t = useStrings();
   const query = useDeviceTimes();
@@ -101,39 +144,19 @@ export function DeviceTimesScreen() {
     <Screen
       title={t('deviceTimes')}
       footer={query.data && query.data.totalCount > 1 && <AcceptAllButton list={query.data} />}
-      onRefresh={query.refetch}
+      scroll={false}
     >
-      <Loaded query={query}>
-        {({ items, totalCount }) =>
-          totalCount === 0 ? (
-            <EmptyState icon={CircleCheck} tone="success" message={t('toReview', { count: 0 })} />
-          ) : (
-            <>
-              <Text preset="secondary" color="textMuted">
-                {t('deviceTimesIntro')}
-              </Text>
-              <OfflineNotice />
-              <Section title={t('toReview', { count: totalCount })}>
-                <RowGroup>
-                  {items.map((item) => (
-                    <DeviceTimeRow key={item.person.id + item.date} {...item} />
-                  ))}
-                </RowGroup>
-                {totalCount > items.length && (
-                  <Text preset="caption" color="textFaint" center>
-                    {t('oldestShown', { count: items.length })}
-                  </Text>
-                )}
-              </Section>
-            </>
-          )
-        }
+      <Loaded inset query={query}>
+        {(list) => <DeviceTimeRows list={list} onRefresh={query.refetch} />}
       </Loaded>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { paddingBottom: 8 },
+  heading: { paddingHorizontal: 4 },
+  footer: { paddingTop: 8 },
   row: { paddingRight: 4 },
   summary: { flex: 1, paddingRight: 0 },
 });
