@@ -25,19 +25,31 @@ focusManager.setEventListener((setFocused) => {
 // The app is in English, so it must not mirror on a phone whose language is right-to-left.
 const LAYOUT_DIRECTION = Platform.select({ native: { direction: 'ltr' } as const });
 
-function Window() {
-  const { ready, session } = useAccounts();
+function AccountScreens() {
+  const { session } = useAccounts();
+  if (session) return <SignedInApp key={session.key} session={session} />;
+  return (
+    <Navigation me={null}>
+      <SignedOutScreens />
+    </Navigation>
+  );
+}
+
+function Window({ accounts }: { accounts: Accounts }) {
+  // With `useSyncExternalStore`, React would run every effect of the first screen before its paint.
+  const [isReady, setIsReady] = useState(accounts.snapshot().ready);
+  useEffect(() => {
+    const updateIsReady = () => setIsReady(accounts.snapshot().ready);
+    updateIsReady();
+    return accounts.subscribe(updateIsReady);
+  }, [accounts]);
+
   return (
     <SafeAreaView
       edges={['top', 'left', 'right']}
       style={[{ flex: 1, backgroundColor: useColors().canvas }, LAYOUT_DIRECTION]}
     >
-      {session && <SignedInApp key={session.key} session={session} />}
-      {ready && !session && (
-        <Navigation me={null}>
-          <SignedOutScreens />
-        </Navigation>
-      )}
+      {isReady && <AccountScreens />}
     </SafeAreaView>
   );
 }
@@ -58,7 +70,7 @@ export function App({ device }: { device: Device }) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <ThemeProvider>
-              <Window />
+              <Window accounts={accounts} />
             </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
