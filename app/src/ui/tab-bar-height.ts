@@ -1,0 +1,4 @@
+export {
+  BottomTabBarHeightCallbackContext as SetTabBarHeightContext,
+  BottomTabBarHeightContext as TabBarHeightContext,
+} from '@react-navigation/bottom-tabs';
