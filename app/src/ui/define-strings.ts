@@ -1,13 +1,14 @@
 import './plural-rules';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
+import { isolateRightToLeft } from './bidi.ts';
 
-// React never treats a string as markup, so escaping would only show as entities.
+// React never treats a string as markup, so `escape` replaces the default HTML escaping.
 const i18n = createInstance({
   lng: 'en',
   resources: {},
   initAsync: false,
-  interpolation: { escapeValue: false },
+  interpolation: { escape: isolateRightToLeft },
 });
 void i18n.use(initReactI18next).init();
 

@@ -3,6 +3,7 @@ import { CommonActions } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { View } from 'react-native';
 import { useNavigator } from '../../navigation/hooks.ts';
+import { isolateRightToLeft } from '../../ui/bidi.ts';
 import { Card, Divider } from '../../ui/card.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
@@ -72,9 +73,11 @@ export function AnswerBubble({ answer, link }: Pick<AssistantMessage, 'answer' |
   return (
     <Card gap={0} padding={0} style={useStyles().answer}>
       <Column gap={4} padding={12}>
-        {answer.split('\n').map((line, index) => (
-          <AnswerLine key={index} line={line} />
-        ))}
+        {isolateRightToLeft(answer)
+          .split('\n')
+          .map((line, index) => (
+            <AnswerLine key={index} line={line} />
+          ))}
       </Column>
       {link && <AnswerLink link={link} />}
     </Card>

@@ -10,6 +10,7 @@ import { useSession } from '../../data/session.ts';
 import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 import { useParams } from '../../navigation/hooks.ts';
 import { Avatar } from '../../ui/avatar.tsx';
+import { isolateRightToLeft } from '../../ui/bidi.ts';
 import { formatDate } from '../../ui/dates.ts';
 import { IconTile } from '../../ui/icon.tsx';
 import { LongList } from '../../ui/long-list.tsx';
@@ -31,7 +32,7 @@ function AuditRow({ entry: { summary, actor, date, time } }: { entry: AuditEntry
       {actor ? <Avatar name={actor.name} size={32} /> : <IconTile glyph={Terminal} size={32} />}
       <Column grow gap={2}>
         <Text preset="secondary" weight="medium" selectable>
-          {summary}
+          {isolateRightToLeft(summary)}
         </Text>
         <Text preset="caption" color="textFaint">
           {t('byline', { actor: actorName, date: formatDate(date, 'withYear'), time })}

@@ -2,6 +2,7 @@ import { cancellationForm, type LeaveEntry } from '@standup/contract/leave';
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import { useSession } from '../../data/session.ts';
 import { useForm } from '../../data/use-form.ts';
+import { joinDetails } from '../../ui/bidi.ts';
 import { Button } from '../../ui/button.tsx';
 import { DateField } from '../../ui/date-pickers.tsx';
 import { formatRange } from '../../ui/dates.ts';
@@ -49,10 +50,9 @@ export function CancelLeaveSheet({ entry, today, onClose }: Props) {
     <Sheet title={t('cancelTitle')} onClose={onClose} footer={footer}>
       <Column>
         <Text weight="medium">{formatRange(entry)}</Text>
-        <Text
-          preset="secondary"
-          color="textMuted"
-        >{`${entry.person.name} · ${formatLeave(entry)}`}</Text>
+        <Text preset="secondary" color="textMuted">
+          {joinDetails([entry.person.name, formatLeave(entry)])}
+        </Text>
       </Column>
       {entry.from !== entry.to && (
         <DateField

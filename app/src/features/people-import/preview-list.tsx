@@ -2,6 +2,7 @@ import type { ImportPreview, ImportRow } from '@standup/contract/people-import';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../ui/badge.tsx';
+import { joinDetails } from '../../ui/bidi.ts';
 import { formatDate } from '../../ui/dates.ts';
 import { LongList } from '../../ui/long-list.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
@@ -26,8 +27,8 @@ function PreviewRow({ row }: { row: ImportRow }) {
   const t = useStrings();
   const { rowNumber, status, messages, name, role, startDate } = row;
   const startText = startDate && t('starts', { date: formatDate(startDate, 'withYear') });
-  const addresses = [row.email, row.phone].filter(Boolean).join(' · ');
-  const details = [row.team, row.location, row.employeeId, startText].filter(Boolean).join(' · ');
+  const addresses = joinDetails([row.email, row.phone]);
+  const details = joinDetails([row.team, row.location, row.employeeId, startText]);
 
   return (
     <Column gap={2} style={styles.row}>

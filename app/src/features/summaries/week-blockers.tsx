@@ -4,6 +4,7 @@ import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import { StyleSheet } from 'react-native';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { Badge } from '../../ui/badge.tsx';
+import { joinDetails } from '../../ui/bidi.ts';
 import { RowGroup, Section } from '../../ui/card.tsx';
 import { formatDate } from '../../ui/dates.ts';
 import { Icon } from '../../ui/icon.tsx';
@@ -17,7 +18,7 @@ function BlockerRow({ text, person, raisedOn, resolvedOn, updateId }: SummaryBlo
   return (
     <ListRow
       title={text}
-      subtitle={`${person.name} · ${t('raisedOn', { date: formatDate(raisedOn) })}`}
+      subtitle={joinDetails([person.name, t('raisedOn', { date: formatDate(raisedOn) })])}
       onPress={updateId ? () => navigation.push('Update', { id: updateId }) : undefined}
     >
       <Row style={styles.status}>

@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { loadNextPage } from '../../data/pagination.ts';
 import { useParams, useSelection } from '../../navigation/hooks.ts';
+import { joinDetails } from '../../ui/bidi.ts';
 import { Chip } from '../../ui/chip.tsx';
 import { IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -44,7 +45,7 @@ export function TeamsScreen() {
       <ListRow
         oneLine
         title={team.name}
-        subtitle={`${team.lead?.name ?? t('noLead')} · ${memberCount}`}
+        subtitle={joinDetails([team.lead?.name ?? t('noLead'), memberCount])}
         leading={
           isMissingLead(team) ? (
             <IconTile glyph={TriangleAlert} tone="warning" />

@@ -8,6 +8,7 @@ import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useForm } from '../../data/use-form.ts';
 import { useDevice } from '../../device/device.ts';
+import { joinDetails } from '../../ui/bidi.ts';
 import { Button } from '../../ui/button.tsx';
 import { formatRange } from '../../ui/dates.ts';
 import { Field } from '../../ui/field.tsx';
@@ -60,7 +61,7 @@ function ExportSheet({ onClose, ...target }: Props & { onClose: () => void }) {
       onClose={onClose}
       footer={<FormFooter form={form} submitLabel={t('exportNow')} />}
     >
-      <Text color="textMuted">{`${target.subjectName} · ${formatRange(target.range)}`}</Text>
+      <Text color="textMuted">{joinDetails([target.subjectName, formatRange(target.range)])}</Text>
       <Field label={t('layout')} hint={t(`${form.values.layout}Hint`)}>
         <Segmented
           label={t('layout')}

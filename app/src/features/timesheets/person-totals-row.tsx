@@ -1,5 +1,6 @@
 import type { PersonTotals } from '@standup/contract/timesheets';
 import { Avatar } from '../../ui/avatar.tsx';
+import { joinDetails } from '../../ui/bidi.ts';
 import { Column, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAttendanceStrings } from '../attendance/strings.ts';
@@ -50,9 +51,7 @@ export function PersonTotalsRow({
   const counts = COMPACT_COUNT_KEYS.filter((key) => key === 'present' || totals[key] > 0).map(
     (key) => t(`${key}Days`, { count: totals[key] }),
   );
-  const subtitle = (hasAllColumns ? [employeeId, ...teamNames] : counts)
-    .filter(Boolean)
-    .join(' · ');
+  const subtitle = joinDetails(hasAllColumns ? [employeeId, ...teamNames] : counts);
 
   return (
     <TableRow labelParts={[name, ...counts, hours]} onPress={onPress}>
@@ -63,7 +62,7 @@ export function PersonTotalsRow({
             {name}
           </Text>
           {subtitle !== '' && (
-            <Text preset="caption" color="textMuted">
+            <Text preset="caption" color="textMuted" numberOfLines={hasAllColumns ? 1 : undefined}>
               {subtitle}
             </Text>
           )}
