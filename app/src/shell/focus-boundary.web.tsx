@@ -1,12 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type FocusEvent, type ReactNode, useEffect, useRef } from 'react';
+import { focusContainer } from '../ui/focus-container.web.ts';
 
 /**
- * Keeps the Tab key out of a screen that another tab or a dialog covers, and restores the screen's
- * focused element when the covering one unmounts.
+ * Keeps the Tab key out of a covered screen. A screen that the keyboard opens takes the focus, and
+ * one that is uncovered restores it to the element that had it.
  */
 export function FocusBoundary({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
+  const boundaryRef = useRef<HTMLDivElement>(null);
   const lastFocusedElement = useRef<HTMLElement>(null);
 
   function handleFocus(event: FocusEvent<HTMLElement>) {
@@ -14,12 +16,15 @@ export function FocusBoundary({ children }: { children: ReactNode }) {
   }
 
   useEffect(() => {
-    const isFocusLost = document.activeElement === document.body;
-    if (isFocused && isFocusLost) lastFocusedElement.current?.focus({ preventScroll: true });
+    if (!isFocused) return;
+    if (document.activeElement === document.body)
+      lastFocusedElement.current?.focus({ preventScroll: true });
+    else if (document.activeElement?.matches(':focus-visible'))
+      focusContainer(boundaryRef.current?.firstElementChild);
   }, [isFocused]);
 
   return (
-    <div inert={!isFocused} onFocus={handleFocus} style={{ display: 'contents' }}>
+    <div ref={boundaryRef} inert={!isFocused} onFocus={handleFocus} style={{ display: 'contents' }}>
       {children}
     </div>
   );

@@ -5,6 +5,9 @@ import { Text } from './text.tsx';
 import { useColors } from './theme.ts';
 import { type ColorName, radius, TOUCH_TARGET } from './tokens.ts';
 
+/** Gives a small button's background the height of a chip. */
+const SMALL_INSET = 6;
+
 const KINDS = {
   primary: { ink: 'onAccent', ground: 'accentSolid', pressedGround: 'accentPressed' },
   secondary: { ink: 'text', ground: 'fill', pressedGround: 'hairline' },
@@ -18,6 +21,7 @@ interface ButtonProps extends Omit<TappableProps, 'children'> {
   kind?: keyof typeof KINDS;
   icon?: Glyph;
   busy?: boolean;
+  /** Looks smaller, but keeps the full touch target. */
   small?: boolean;
 }
 
@@ -39,6 +43,7 @@ export function Button({
       {...props}
       aria-busy={busy}
       onPress={busy ? undefined : onPress}
+      backgroundStyle={small ? styles.smallBackground : undefined}
       style={[styles.button, small && styles.small, style]}
     >
       {busy ? (
@@ -58,13 +63,19 @@ interface IconButtonProps extends Omit<TappableProps, 'children'> {
   icon: Glyph;
   color?: ColorName;
   dot?: boolean;
+  small?: boolean;
 }
 
-export function IconButton({ label, icon, color, dot, style, ...props }: IconButtonProps) {
+export function IconButton({ label, icon, color, dot, small, style, ...props }: IconButtonProps) {
   const colors = useColors();
   return (
-    <Tappable {...props} aria-label={label} style={[styles.iconButton, style]}>
-      <Icon glyph={icon} size={22} color={color} />
+    <Tappable
+      {...props}
+      aria-label={label}
+      backgroundStyle={small ? styles.smallIconBackground : undefined}
+      style={[styles.iconButton, small && styles.smallIcon, style]}
+    >
+      <Icon glyph={icon} size={small ? 20 : 22} color={color} />
       {dot && (
         <View
           style={[styles.dot, { backgroundColor: colors.accentSolid, borderColor: colors.canvas }]}
@@ -77,6 +88,7 @@ export function IconButton({ label, icon, color, dot, style, ...props }: IconBut
 const styles = StyleSheet.create({
   button: {
     minHeight: TOUCH_TARGET,
+    minWidth: 96,
     maxWidth: '100%',
     paddingHorizontal: 16,
     paddingVertical: 8,
@@ -86,7 +98,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  small: { paddingHorizontal: 12 },
+  small: { minWidth: TOUCH_TARGET, paddingHorizontal: 12 },
+  smallBackground: { marginVertical: SMALL_INSET, borderRadius: radius.control },
+  // Aligns the background, not the touch target, with the content below.
+  smallIcon: { marginRight: -SMALL_INSET },
+  smallIconBackground: { margin: SMALL_INSET, borderRadius: radius.control },
   iconButton: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

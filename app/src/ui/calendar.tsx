@@ -13,11 +13,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './button.tsx';
 import { formatDate } from './dates.ts';
+import { RadioGroup } from './radio-group.tsx';
 import { Column, Row } from './stack.tsx';
 import { useUiStrings } from './strings.ts';
 import { Tappable } from './tappable.tsx';
 import { Text } from './text.tsx';
-import { radius, TOUCH_TARGET } from './tokens.ts';
+import { MAX_HEADER_TEXT_SCALE, radius, TOUCH_TARGET } from './tokens.ts';
 
 export interface CalendarProps {
   value: CalendarDate | null;
@@ -63,7 +64,13 @@ export function Calendar(props: CalendarProps) {
       <Row gap={0}>
         <IconButton label={t('previousYear')} icon={ChevronsLeft} onPress={turn(-12)} />
         <IconButton label={t('previousMonth')} icon={ChevronLeft} onPress={turn(-1)} />
-        <Text weight="strong" center grow aria-live="polite">
+        <Text
+          weight="strong"
+          center
+          grow
+          maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+          aria-live="polite"
+        >
           {formatDate(month.from, 'month')}
         </Text>
         <IconButton label={t('nextMonth')} icon={ChevronRight} onPress={turn(1)} />
@@ -76,7 +83,7 @@ export function Calendar(props: CalendarProps) {
           </Text>
         ))}
       </Row>
-      <View role="radiogroup" aria-label={formatDate(month.from, 'month')} style={styles.days}>
+      <RadioGroup columnCount={7} label={formatDate(month.from, 'month')} style={styles.days}>
         {datesIn({ from: mondayOf(month.from), to: month.to }).map((date) =>
           date < month.from ? (
             <View key={date} style={styles.cell} />
@@ -84,7 +91,7 @@ export function Calendar(props: CalendarProps) {
             <Day key={date} {...props} date={date} />
           ),
         )}
-      </View>
+      </RadioGroup>
     </Column>
   );
 }

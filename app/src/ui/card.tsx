@@ -57,7 +57,7 @@ interface SectionProps {
 export function Section({ title, leading, count, action, children }: SectionProps) {
   return (
     <Column gap={8} role="group" aria-label={title}>
-      <Row style={useStyles().sectionTitle}>
+      <Row wrap={!!action} style={useStyles().sectionTitle}>
         {leading}
         <Text preset="label" color="textMuted" headingLevel={2}>
           {title}
@@ -81,5 +81,5 @@ const useStyles = themedStyles((colors) => ({
     overflow: 'hidden',
   },
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.hairline },
-  sectionTitle: { paddingHorizontal: 4 },
+  sectionTitle: { paddingHorizontal: 4, rowGap: 0 },
 }));

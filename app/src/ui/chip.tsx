@@ -41,7 +41,7 @@ export function Chip({ label, icon, tone, checked, ...props }: Props) {
           ]}
         >
           {icon && <Icon glyph={icon} size={15} color={ink} />}
-          <Text preset="secondary" weight="medium" color={ink}>
+          <Text preset="secondary" weight="medium" color={ink} numberOfLines={2}>
             {label}
           </Text>
         </Row>

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { themedStyles } from './theme.ts';
 import { FLOATING_SHADOW, radius } from './tokens.ts';
 import { useDialogFocus } from './use-dialog-focus';
@@ -9,7 +9,7 @@ import { useShortcuts } from './use-shortcuts';
 /** The distance from a floating dialog to the bottom of the window. It is 0 anywhere else. */
 export const DialogMarginContext = createContext(0);
 
-/** Renders a `dialog` screen: full size on a phone, otherwise at most 640 by `maxHeight`. */
+/** Renders a `dialog` screen: full size on a phone, otherwise at most 640 wide. */
 export function DialogFrame({
   label,
   maxHeight = 860,
@@ -17,6 +17,7 @@ export function DialogFrame({
   children,
 }: {
   label: string;
+  /** Applies on a tablet. */
   maxHeight?: number;
   onClose: () => void;
   children: ReactNode;
@@ -25,6 +26,11 @@ export function DialogFrame({
   const isFloating = useLayout().twoPanes;
   const dialogRef = useRef<View>(null);
   const [verticalMargin, setVerticalMargin] = useState(0);
+  // A tablet needs spare height to scroll a field above its keyboard. A browser fits the content.
+  const heightStyle = Platform.select<ViewStyle>({
+    web: { height: 'auto', minHeight: 280, maxHeight: '92%' },
+    default: { height: '92%', maxHeight },
+  });
   useDialogFocus(dialogRef);
   useShortcuts({ Escape: onClose });
   return (
@@ -41,7 +47,7 @@ export function DialogFrame({
         accessibilityViewIsModal
         onAccessibilityEscape={onClose}
         onLayout={(event) => setVerticalMargin(event.nativeEvent.layout.y)}
-        style={[styles.frame, isFloating && [styles.floating, { maxHeight }]]}
+        style={[styles.frame, isFloating && [styles.floating, heightStyle]]}
       >
         <DialogMarginContext value={isFloating ? verticalMargin : 0}>
           {children}
@@ -58,7 +64,6 @@ const useStyles = themedStyles((colors) => ({
   floating: {
     width: '94%',
     maxWidth: 640,
-    height: '92%',
     overflow: 'hidden',
     borderRadius: radius.sheet,
     borderWidth: StyleSheet.hairlineWidth,

@@ -1,8 +1,11 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ButtonGroup } from './button-group.tsx';
 import { Button } from './button.tsx';
 import { DialogFrame } from './dialog-frame.tsx';
 import { Screen } from './screen.tsx';
 import { Sheet } from './sheet.tsx';
+import { Column } from './stack.tsx';
 import { Notice } from './states.tsx';
 import { useUiStrings } from './strings.ts';
 import { DiscardSheet, UnsavedChangesGuard } from './unsaved-changes.tsx';
@@ -30,20 +33,28 @@ function useIsDirty(values: object): boolean {
   return JSON.stringify(values) !== JSON.stringify(initialValues);
 }
 
-export function FormFooter({ form, submitLabel }: FooterProps) {
+/** `children` are further buttons, shown after the submit button. */
+export function FormFooter({
+  form,
+  submitLabel,
+  children,
+}: FooterProps & { children?: ReactNode }) {
   const t = useUiStrings();
   return (
-    <>
+    <Column gap={8} style={styles.footer}>
       {form.failure !== undefined && <Notice tone="danger" message={form.failure} />}
       {form.disabledReason !== undefined && <Notice message={form.disabledReason} />}
-      <Button
-        kind="primary"
-        label={submitLabel ?? t('save')}
-        busy={form.busy}
-        disabled={form.disabledReason !== undefined}
-        onPress={form.submit}
-      />
-    </>
+      <ButtonGroup>
+        <Button
+          kind="primary"
+          label={submitLabel ?? t('save')}
+          busy={form.busy}
+          disabled={form.disabledReason !== undefined}
+          onPress={form.submit}
+        />
+        {children}
+      </ButtonGroup>
+    </Column>
   );
 }
 
@@ -75,3 +86,5 @@ export function FormDialog({ title, onClose, children, ...footer }: Props) {
     </DialogFrame>
   );
 }
+
+const styles = StyleSheet.create({ footer: { width: '100%' } });

@@ -13,6 +13,8 @@ export interface ListRowProps extends Omit<TappableProps, 'children'> {
   subtitle?: string | null;
   /** Cuts title and subtitle to one line each, for lists whose detail shows the rest. */
   oneLine?: boolean;
+  /** A smaller title, for one that is a whole sentence. */
+  compact?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   chevron?: boolean;
@@ -26,6 +28,7 @@ export function ListRow({
   titleColor,
   subtitle,
   oneLine,
+  compact,
   leading,
   trailing,
   chevron,
@@ -39,7 +42,12 @@ export function ListRow({
     <>
       {leading}
       <Column grow>
-        <Text weight="medium" color={titleColor} numberOfLines={numberOfLines}>
+        <Text
+          preset={compact ? 'secondary' : 'body'}
+          weight="medium"
+          color={titleColor}
+          numberOfLines={numberOfLines}
+        >
           {title}
         </Text>
         {!!subtitle && (

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MeasurementBoundary } from './measurement-boundary';
+import { getRowFocusProps, RowFocusOrder } from './row-focus';
 import { useRefreshControl } from './screen.tsx';
 import { themedStyles } from './theme.ts';
 import { radius } from './tokens.ts';
@@ -27,28 +28,31 @@ export function LongList<Item>({
   const styles = useStyles();
   return (
     <MeasurementBoundary>
-      <FlashList
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={useRefreshControl(onRefresh)}
-        contentContainerStyle={styles.content}
-        {...props}
-        data={items}
-        renderItem={({ item, index }) => (
-          <View
-            style={
-              look === 'grouped' && [
-                styles.row,
-                index === 0 && styles.first,
-                index === items.length - 1 && styles.last,
-              ]
-            }
-          >
-            {renderRow(item, index)}
-          </View>
-        )}
-      />
+      <RowFocusOrder>
+        <FlashList
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={useRefreshControl(onRefresh)}
+          contentContainerStyle={styles.content}
+          {...props}
+          data={items}
+          renderItem={({ item, index }) => (
+            <View
+              {...getRowFocusProps(index)}
+              style={
+                look === 'grouped' && [
+                  styles.row,
+                  index === 0 && styles.first,
+                  index === items.length - 1 && styles.last,
+                ]
+              }
+            >
+              {renderRow(item, index)}
+            </View>
+          )}
+        />
+      </RowFocusOrder>
     </MeasurementBoundary>
   );
 }

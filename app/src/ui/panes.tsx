@@ -1,13 +1,20 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { isValidElement, type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DetailContext } from './screen-header.tsx';
+import { SetIsEmptyContext } from './states.tsx';
 import { themedStyles } from './theme.ts';
 import { useLayout } from './use-layout.ts';
+import { usePaneFocus } from './use-pane-focus';
+import { useTextScale } from './use-text-scale';
+
+/** The share of the window up to which large text widens the fixed pane. */
+const MAX_FIXED_PANE_SHARE = 0.42;
 
 interface Props {
-  /** Each of these is a `Screen`. Without a detail, wide windows show the placeholder. */
   list: ReactNode;
+  /** A `Screen`, like `list`. Its `key` identifies the selection. */
   detail: ReactNode;
+  /** Shown in place of the detail while the list has rows and none is selected. */
   placeholder: ReactNode;
   /** Gives the list the remaining width and the detail the fixed one, for a list that is a table. */
   wideList?: boolean;
@@ -18,16 +25,26 @@ interface Props {
 export function Panes({ list, detail, placeholder, wideList, onCloseDetail }: Props) {
   const styles = useStyles();
   const { twoPanes, listWidth } = useLayout();
-  const fixedWidth = { width: listWidth };
+  const [isListEmpty, setIsListEmpty] = useState(false);
+  const listRef = useRef<View>(null);
+  const detailRef = useRef<View>(null);
+  usePaneFocus({ listRef, detailRef, detailKey: isValidElement(detail) ? detail.key : null });
+
+  const maxWidth = useWindowDimensions().width * MAX_FIXED_PANE_SHARE;
+  const fixedWidth = { width: Math.max(listWidth, Math.min(listWidth * useTextScale(), maxWidth)) };
   const listStyle = twoPanes && !wideList ? fixedWidth : styles.fill;
   const detailStyle = twoPanes && wideList ? fixedWidth : styles.fill;
   return (
     <View style={styles.panes}>
-      {(twoPanes || !detail) && <View style={[listStyle, twoPanes && styles.list]}>{list}</View>}
+      {(twoPanes || !detail) && (
+        <View ref={listRef} style={[listStyle, twoPanes && styles.list]}>
+          <SetIsEmptyContext value={setIsListEmpty}>{list}</SetIsEmptyContext>
+        </View>
+      )}
       {(twoPanes || !!detail) && (
-        <View style={detailStyle}>
+        <View ref={detailRef} style={detailStyle}>
           <DetailContext value={{ back: twoPanes ? null : onCloseDetail }}>
-            {detail || placeholder}
+            {detail || (!isListEmpty && placeholder)}
           </DetailContext>
         </View>
       )}

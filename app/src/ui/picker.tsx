@@ -6,6 +6,7 @@ import { Button } from './button.tsx';
 import { type FieldProps, OpenerField } from './field.tsx';
 import { Icon } from './icon.tsx';
 import { ListRow } from './list-row.tsx';
+import { RadioGroup } from './radio-group.tsx';
 import { Sheet } from './sheet.tsx';
 import { Column } from './stack.tsx';
 import { useUiStrings } from './strings.ts';
@@ -59,7 +60,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
 
   return (
     <Sheet title={title} onClose={onClose} header={header} flush>
-      <Column role="radiogroup" aria-label={title}>
+      <RadioGroup label={title}>
         {options.map((option) => (
           <ListRow
             key={String(option.value)}
@@ -74,7 +75,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
             }}
           />
         ))}
-      </Column>
+      </RadioGroup>
       {status}
       {hasMore && <Button kind="quiet" label={t('showMore')} onPress={props.onShowMore} />}
       {options.length === 0 && !status && (

@@ -12,12 +12,11 @@ import { IconButton } from './button.tsx';
 import { Column, Row } from './stack.tsx';
 import { useUiStrings } from './strings.ts';
 import { Text } from './text.tsx';
+import { MAX_HEADER_TEXT_SCALE } from './tokens.ts';
 import { useAndroidBackButton } from './use-android-back-button.ts';
 import { useLayout } from './use-layout.ts';
 import { useTextScale } from './use-text-scale';
 
-// The header does not scroll, so its text grows less than the content's.
-const MAX_TEXT_SCALE = 1.4;
 // Actions that would leave the title less than this wrap to a second line.
 const MIN_TITLE_WIDTH = 80;
 
@@ -88,7 +87,8 @@ export function ScreenHeader({
             preset="secondary"
             weight="medium"
             color="textMuted"
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
           >
             {overline}
           </Text>
@@ -97,7 +97,7 @@ export function ScreenHeader({
           preset={back || detail ? 'heading' : 'title'}
           headingLevel={besideList ? 2 : 1}
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
         >
           {title}
         </Text>
@@ -106,7 +106,7 @@ export function ScreenHeader({
             preset="secondary"
             color="textMuted"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
           >
             {subtitle}
           </Text>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { RadioGroup } from './radio-group.tsx';
 import { Row } from './stack.tsx';
 import { Tappable } from './tappable.tsx';
 import { Text } from './text.tsx';
@@ -15,24 +15,29 @@ interface Props<Value> {
 export function Segmented<Value extends string>({ label, options, value, onChange }: Props<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <RadioGroup label={label} style={styles.track}>
       {options.map((option) => {
-        const chosen = option.value === value;
+        const isSelected = option.value === value;
         return (
           <Tappable
             key={option.value}
             role="radio"
-            aria-checked={chosen}
+            aria-checked={isSelected}
             pressedGround="hairline"
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <Row gap={4} justify="center" style={[styles.face, chosen && styles.chosen]}>
-              <Text preset="label" color={chosen ? 'text' : 'textMuted'} center>
+            <Row gap={4} justify="center" style={[styles.face, isSelected && styles.selected]}>
+              <Text
+                preset="label"
+                color={isSelected ? 'text' : 'textMuted'}
+                center
+                numberOfLines={2}
+              >
                 {option.label}
               </Text>
               {option.count !== undefined && (
-                <Text preset="caption" color={chosen ? 'accent' : 'textMuted'} tabular>
+                <Text preset="caption" color={isSelected ? 'accent' : 'textMuted'} tabular>
                   {option.count}
                 </Text>
               )}
@@ -40,7 +45,7 @@ export function Segmented<Value extends string>({ label, options, value, onChang
           </Tappable>
         );
       })}
-    </View>
+    </RadioGroup>
   );
 }
 
@@ -54,7 +59,8 @@ const useStyles = themedStyles((colors) => ({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    maxWidth: '100%',
+    // A long label leaves room for a short one beside it.
+    maxWidth: '78%',
     minHeight: TOUCH_TARGET,
     padding: 3,
     borderRadius: radius.control,
@@ -66,5 +72,5 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  chosen: { backgroundColor: colors.surface, borderColor: colors.hairline },
+  selected: { backgroundColor: colors.thumb, borderColor: colors.hairline },
 }));

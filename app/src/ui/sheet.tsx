@@ -2,16 +2,18 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { ButtonGroup } from './button-group.tsx';
 import { Button, IconButton } from './button.tsx';
 import { KeyboardAvoidingView } from './keyboard';
 import { ModalLayer } from './modal-layer.tsx';
 import { useSheetRegistration } from './sheet-stack.ts';
-import { Column, Row } from './stack.tsx';
+import { Row } from './stack.tsx';
 import { useUiStrings } from './strings.ts';
 import { Text } from './text.tsx';
 import { themedStyles } from './theme.ts';
 import { SheetToast } from './toast.tsx';
-import { FLOATING_SHADOW, radius } from './tokens.ts';
+import { FLOATING_SHADOW, MAX_HEADER_TEXT_SCALE, radius } from './tokens.ts';
+import { useReturnFocus } from './use-dialog-focus';
 import { useLayout } from './use-layout.ts';
 
 export interface SheetProps {
@@ -31,6 +33,7 @@ export function Sheet({ title, onClose, header, footer, flush, children }: Sheet
   const styles = useStyles();
   const isCentered = useLayout().twoPanes;
   const { isCovered } = useSheetRegistration();
+  useReturnFocus();
   return (
     <ModalLayer label={title} isCovered={isCovered} onClose={onClose}>
       <SafeAreaProvider>
@@ -49,7 +52,13 @@ export function Sheet({ title, onClose, header, footer, flush, children }: Sheet
             style={[styles.sheet, isCentered && styles.dialog]}
           >
             <Row style={styles.titleRow}>
-              <Text preset="heading" headingLevel={2} grow numberOfLines={3}>
+              <Text
+                preset="heading"
+                headingLevel={2}
+                grow
+                numberOfLines={3}
+                maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+              >
                 {title}
               </Text>
               <IconButton label={t('close')} icon={X} onPress={onClose} />
@@ -61,11 +70,7 @@ export function Sheet({ title, onClose, header, footer, flush, children }: Sheet
             >
               {children}
             </ScrollView>
-            {footer && (
-              <Column gap={8} style={styles.footer}>
-                {footer}
-              </Column>
-            )}
+            {footer && <ButtonGroup style={styles.footer}>{footer}</ButtonGroup>}
           </SafeAreaView>
         </KeyboardAvoidingView>
         <SheetToast isCovered={isCovered} />
@@ -125,7 +130,12 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: FLOATING_SHADOW,
     overflow: 'hidden',
   },
-  dialog: { maxWidth: 460, borderRadius: radius.sheet },
+  dialog: {
+    maxWidth: 460,
+    borderRadius: radius.sheet,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+  },
   titleRow: { paddingLeft: 16, padding: 8 },
   inset: { paddingHorizontal: 16, paddingBottom: 16, gap: 16 },
   flush: { paddingBottom: 8 },

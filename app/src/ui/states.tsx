@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactNode, useEffect, useState } from 'react';
+import { createContext, type ReactNode, use, useEffect, useLayoutEffect, useState } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import { RowGroup } from './card.tsx';
 import { type Glyph, Icon, IconTile } from './icon.tsx';
@@ -10,6 +10,9 @@ import { Text } from './text.tsx';
 import { useColors } from './theme.ts';
 import { radius, type Tone, tones } from './tokens.ts';
 import { useAnnouncement } from './use-announcement.ts';
+
+/** Set by `Panes` around its list, to learn whether the list shows an `EmptyState`. */
+export const SetIsEmptyContext = createContext<((isEmpty: boolean) => void) | null>(null);
 
 export function EmptyState({
   icon,
@@ -22,6 +25,12 @@ export function EmptyState({
   tone?: Tone;
   action?: ReactNode;
 }) {
+  const setIsEmpty = use(SetIsEmptyContext);
+  useLayoutEffect(() => {
+    setIsEmpty?.(true);
+    return () => setIsEmpty?.(false);
+  }, [setIsEmpty]);
+
   return (
     <Column gap={12} padding={24} align="center" justify="center" style={styles.empty}>
       <IconTile glyph={icon} tone={tone} size={48} />

@@ -3,7 +3,8 @@ import {
   Pressable,
   type PressableProps,
   type StyleProp,
-  type View,
+  StyleSheet,
+  View,
   type ViewStyle,
 } from 'react-native';
 import { useColors } from './theme.ts';
@@ -16,6 +17,8 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
   ground?: ColorName;
   /** The ground under a finger or a pointer. */
   pressedGround?: ColorName;
+  /** Insets and corners for a background that is smaller than the touch target. */
+  backgroundStyle?: ViewStyle;
 }
 
 /** The base of everything that can be pressed. */
@@ -23,12 +26,14 @@ export function Tappable({
   style,
   ground,
   pressedGround = 'fill',
+  backgroundStyle,
   role = 'button',
   onPress,
+  children,
   ...props
 }: TappableProps) {
   const colors = useColors();
-  const [hovered, setHovered] = useState(false);
+  const [isHovered, setIsHovered] = useState(false);
 
   // React Native for web gives the space bar to buttons only, not to checkboxes, radios or switches.
   const onKeyDown = (event: KeyboardEvent) => {
@@ -43,22 +48,35 @@ export function Tappable({
     onPress?.();
   };
 
+  function getBackgroundColor(isPressed: boolean) {
+    const colorName = (isPressed || isHovered) && !props.disabled ? pressedGround : ground;
+    return colorName && { backgroundColor: colors[colorName] };
+  }
+
   return (
     <Pressable
       role={role}
-      onHoverIn={() => setHovered(true)}
-      onHoverOut={() => setHovered(false)}
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
       onPress={() => onPress?.()}
       {...{ onKeyDown }}
       {...props}
-      style={({ pressed }) => {
-        const shown = (pressed || hovered) && !props.disabled ? pressedGround : ground;
-        return [
-          style,
-          shown && { backgroundColor: colors[shown] },
-          props.disabled && { opacity: 0.5 },
-        ];
-      }}
-    />
+      style={({ pressed }) => [
+        style,
+        !backgroundStyle && getBackgroundColor(pressed),
+        props.disabled && { opacity: 0.5 },
+      ]}
+    >
+      {(state) => (
+        <>
+          {backgroundStyle && (
+            <View
+              style={[StyleSheet.absoluteFill, backgroundStyle, getBackgroundColor(state.pressed)]}
+            />
+          )}
+          {typeof children === 'function' ? children(state) : children}
+        </>
+      )}
+    </Pressable>
   );
 }

@@ -44,7 +44,7 @@ export function Input({
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
-  useGrowingInput(input, growing ? props.value : null);
+  useGrowingInput(input, growing ? props.value || (props.placeholder ?? '') : null);
 
   return (
     <TextInput

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from './button.tsx';
 import { Field, type FieldProps, OpenerField } from './field.tsx';
+import { RadioGroup } from './radio-group.tsx';
 import { Sheet } from './sheet.tsx';
-import { Row } from './stack.tsx';
 import { Stepper } from './stepper.tsx';
 import { useUiStrings } from './strings.ts';
 import { Tappable } from './tappable.tsx';
@@ -30,7 +30,7 @@ function Grid({
 }) {
   return (
     <Field label={label}>
-      <Row wrap gap={0} role="radiogroup" aria-label={label}>
+      <RadioGroup label={label} columnCount={6} style={styles.grid}>
         {choices.map((choice) => (
           <Tappable
             key={choice}
@@ -49,7 +49,7 @@ function Grid({
             </Text>
           </Tappable>
         ))}
-      </Row>
+      </RadioGroup>
     </Field>
   );
 }
@@ -123,6 +123,7 @@ export function TimeField({ value, onChange, onClear, ...field }: Props) {
 }
 
 const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: {
     width: '16.66%',
     minHeight: TOUCH_TARGET,

@@ -3,6 +3,7 @@ const light = {
   surface: '#FFFFFF',
   raised: '#FFFFFF',
   fill: '#EEEEF3',
+  thumb: '#FFFFFF',
   hairline: '#E2E3EA',
   outline: '#808495',
   text: '#16171F',
@@ -15,8 +16,10 @@ const light = {
   onAccent: '#FFFFFF',
   success: '#11733F',
   successSoft: '#E2F5EA',
+  successSolid: '#2B9A5F',
   warning: '#835A00',
   warningSoft: '#FCF2D2',
+  warningSolid: '#BF8000',
   danger: '#BE2537',
   dangerSoft: '#FDE9EB',
   streak: '#B2420A',
@@ -31,6 +34,7 @@ const dark: Palette = {
   surface: '#171920',
   raised: '#20232C',
   fill: '#262933',
+  thumb: '#383C4A',
   hairline: '#2C2F3A',
   outline: '#767B8E',
   text: '#F1F2F6',
@@ -43,8 +47,10 @@ const dark: Palette = {
   onAccent: '#FFFFFF',
   success: '#56D394',
   successSoft: '#12301F',
+  successSolid: '#3FB97C',
   warning: '#EFC351',
   warningSoft: '#342A0E',
+  warningSolid: '#E0B03A',
   danger: '#FF8B94',
   dangerSoft: '#3C1A20',
   streak: '#FFA260',
@@ -76,6 +82,8 @@ export const motion = { quick: 120, calm: 280 };
 
 export const TOUCH_TARGET = 48;
 export const READING_WIDTH = 680;
+/** A header does not scroll, so its text grows less than the content's. */
+export const MAX_HEADER_TEXT_SCALE = 1.4;
 export const FLOATING_SHADOW = '0 12px 40px rgba(0, 0, 0, 0.22)';
 
 export const typeScale = {

@@ -8,6 +8,7 @@ export function AddButton(props: { label: string; icon: Glyph; onPress: () => vo
   return (
     <IconButton
       {...props}
+      small
       disabled={!isOnline}
       color="onAccent"
       ground="accentSolid"

@@ -8,6 +8,7 @@ export function EditButton({ onPress }: { onPress: () => void }) {
   const isOnline = useOnline();
   return (
     <IconButton
+      small
       label={t('edit')}
       icon={PenLine}
       color="text"

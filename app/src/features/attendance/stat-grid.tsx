@@ -1,3 +1,4 @@
+import type { ViewStyle } from 'react-native';
 import { Card } from '../../ui/card.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -5,6 +6,8 @@ import type { ColorName } from '../../ui/tokens.ts';
 import { useTextScale } from '../../ui/use-text-scale';
 
 const MIN_CELL_WIDTH = 52;
+/** Fixed, so that the columns of a wrapped list line up. */
+const WRAPPED_CELL_WIDTH = 68;
 const CELL_GAP = 12;
 /** Above this, a group no longer fits one row on a phone, so all cells wrap as one list. */
 const MAX_GROUPED_TEXT_SCALE = 1.2;
@@ -15,9 +18,9 @@ export interface Stat {
   color?: ColorName;
 }
 
-function StatCell({ label, value, color, minWidth }: Stat & { minWidth: number }) {
+function StatCell({ label, value, color, style }: Stat & { style: ViewStyle }) {
   return (
-    <Column accessible role="group" aria-label={`${label}: ${value}`} grow style={{ minWidth }}>
+    <Column accessible role="group" aria-label={`${label}: ${value}`} style={style}>
       <Text preset="heading" color={value === 0 ? 'textFaint' : color} tabular>
         {value}
       </Text>
@@ -32,7 +35,11 @@ function StatCell({ label, value, color, minWidth }: Stat & { minWidth: number }
 export function StatGrid({ groups }: { groups: Stat[][] }) {
   const textScale = useTextScale();
   const minCellWidth = MIN_CELL_WIDTH * textScale;
-  const rows = textScale > MAX_GROUPED_TEXT_SCALE ? [groups.flat()] : groups;
+  const isGrouped = textScale <= MAX_GROUPED_TEXT_SCALE;
+  const rows = isGrouped ? groups : [groups.flat()];
+  const cellStyle = isGrouped
+    ? { flex: 1, minWidth: minCellWidth }
+    : { width: WRAPPED_CELL_WIDTH * textScale };
   return (
     <Card>
       <Row wrap gap={16} align="flex-start">
@@ -49,7 +56,7 @@ export function StatGrid({ groups }: { groups: Stat[][] }) {
             }}
           >
             {stats.map((stat) => (
-              <StatCell key={stat.label} {...stat} minWidth={minCellWidth} />
+              <StatCell key={stat.label} {...stat} style={cellStyle} />
             ))}
           </Row>
         ))}

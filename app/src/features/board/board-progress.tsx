@@ -18,8 +18,8 @@ export const GROUP_LOOKS = {
 };
 
 const SEGMENTS = [
-  { group: 'onTime', color: 'success' },
-  { group: 'late', color: 'warning' },
+  { group: 'onTime', color: 'successSolid' },
+  { group: 'late', color: 'warningSolid' },
   { group: 'notPosted', color: 'hairline' },
 ] as const;
 

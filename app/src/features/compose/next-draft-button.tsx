@@ -17,6 +17,7 @@ export function NextDraftButton({ today }: { today: Today }) {
       icon={CalendarPlus}
       label={t('startNextDraft')}
       onPress={() => navigation.navigate('Compose', { date: nextDay.date })}
+      style={{ marginBottom: -8 }}
     />
   );
 }

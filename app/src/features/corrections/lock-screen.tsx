@@ -10,11 +10,12 @@ import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { useScreenQuery } from '../../data/use-screen-query.ts';
 import { useNavigator } from '../../navigation/hooks.ts';
+import { ButtonGroup } from '../../ui/button-group.tsx';
 import { Button } from '../../ui/button.tsx';
 import { RowGroup, Section } from '../../ui/card.tsx';
 import { DateField } from '../../ui/date-pickers.tsx';
 import { formatDate, formatRange } from '../../ui/dates.ts';
-import { Icon, IconTile } from '../../ui/icon.tsx';
+import { IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { ConfirmSheet } from '../../ui/sheet.tsx';
@@ -63,7 +64,7 @@ function ReviewLinks({ date }: { date: CalendarDate }) {
           chevron
           title={t('reviewTimesheets')}
           subtitle={formatRange(range)}
-          leading={<Icon glyph={Table2} />}
+          leading={<IconTile glyph={Table2} />}
           onPress={() => navigation.push('Timesheet', { of: ORGANISATION_SCOPE, ...range })}
         />
       </RowGroup>
@@ -97,32 +98,34 @@ function LockForm({ lock, today }: { lock: AttendanceLock; today: CalendarDate }
           allows={(candidate) => candidate <= lockableThrough}
           onChange={setDate}
         />
-        {lockedThrough !== null && date < lockedThrough ? (
-          <Button
-            icon={LockOpen}
-            label={t('unlockAfter')}
-            disabled={!isOnline}
-            busy={save.busy}
-            onPress={() => setUnlockRequest({ lockedThrough: date })}
-          />
-        ) : (
-          <Button
-            kind="primary"
-            icon={Lock}
-            label={t('lock')}
-            disabled={!isOnline || date === lockedThrough}
-            busy={save.busy}
-            onPress={() => save.run({ lockedThrough: date })}
-          />
-        )}
-        {lockedThrough !== null && (
-          <Button
-            kind="quiet"
-            label={t('unlockAll')}
-            disabled={!isOnline}
-            onPress={() => setUnlockRequest({ lockedThrough: null })}
-          />
-        )}
+        <ButtonGroup>
+          {lockedThrough !== null && date < lockedThrough ? (
+            <Button
+              icon={LockOpen}
+              label={t('unlockAfter')}
+              disabled={!isOnline}
+              busy={save.busy}
+              onPress={() => setUnlockRequest({ lockedThrough: date })}
+            />
+          ) : (
+            <Button
+              kind="primary"
+              icon={Lock}
+              label={t('lock')}
+              disabled={!isOnline || date === lockedThrough}
+              busy={save.busy}
+              onPress={() => save.run({ lockedThrough: date })}
+            />
+          )}
+          {lockedThrough !== null && (
+            <Button
+              kind="quiet"
+              label={t('unlockAll')}
+              disabled={!isOnline}
+              onPress={() => setUnlockRequest({ lockedThrough: null })}
+            />
+          )}
+        </ButtonGroup>
       </Column>
       {unlockRequest && (
         <ConfirmSheet

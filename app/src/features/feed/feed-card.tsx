@@ -40,7 +40,7 @@ function CardHeader({ update, feedDate }: Pick<Props, 'update' | 'feedDate'>) {
     <Row gap={12}>
       <Avatar name={author.name} />
       <Column grow gap={2}>
-        <Text weight="strong" headingLevel={2}>
+        <Text weight="strong" headingLevel={2} numberOfLines={2}>
           {author.name}
         </Text>
         <PostingLine posting={update} workDate={workDate} />
@@ -89,7 +89,12 @@ export function FeedCard({
         ))}
       </Column>
       <Divider />
-      <Row wrap gap={4} padding={8} justify="space-between">
+      <Row
+        wrap
+        gap={4}
+        justify="space-between"
+        style={{ paddingHorizontal: 8, paddingVertical: 2 }}
+      >
         <Button
           small
           ground="clear"

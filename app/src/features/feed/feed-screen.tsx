@@ -79,7 +79,7 @@ export function FeedScreen() {
         <TeamSwitcher teams={teams} teamId={teamId} onChange={(team) => setParams({ team })} />
       }
       toolbar={toolbar}
-      footer={hasKeyboard && <FeedShortcutHints isLead={isLead} />}
+      footer={hasKeyboard && !!updates?.length && <FeedShortcutHints isLead={isLead} />}
       scroll={false}
     >
       <Loaded query={query} inset>

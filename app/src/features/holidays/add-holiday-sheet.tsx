@@ -39,7 +39,7 @@ export function AddHolidaySheet({ holidayYear, onClose, onAdded }: Props) {
 
   return (
     <FormSheet title={t('add')} form={form} onClose={onClose}>
-      <TextField label={t('name')} autoCapitalize="words" {...form.textField('name')} />
+      <TextField autoFocus label={t('name')} autoCapitalize="words" {...form.textField('name')} />
       <DateField
         label={t('date')}
         today={today}

@@ -7,6 +7,7 @@ import { UnreadDot } from '../../ui/badge.tsx';
 import { formatDate, useDateWords } from '../../ui/dates.ts';
 import { IconTile } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
+import { Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useStrings } from './strings.ts';
 
@@ -43,10 +44,10 @@ export function NotificationRow({
 
   return (
     <ListRow
+      compact
       title={title}
       titleColor={read ? 'textMuted' : 'text'}
       leading={actor ? <Avatar name={actor.name} /> : <IconTile glyph={Bell} />}
-      trailing={!read && <UnreadDot label={t('unread')} />}
       selected={selected}
       onPress={onPress}
       style={{ alignItems: 'flex-start' }}
@@ -56,9 +57,12 @@ export function NotificationRow({
           {excerpt}
         </Text>
       )}
-      <Text preset="caption" color="textFaint" style={{ paddingTop: 4 }}>
-        {words.ago(createdAt, now)}
-      </Text>
+      <Row justify="space-between" style={{ paddingTop: 4 }}>
+        <Text preset="caption" color="textFaint">
+          {words.ago(createdAt, now)}
+        </Text>
+        {!read && <UnreadDot label={t('unread')} />}
+      </Row>
     </ListRow>
   );
 }

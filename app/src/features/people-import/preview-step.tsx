@@ -12,6 +12,7 @@ import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { useScreenQuery } from '../../data/use-screen-query.ts';
+import { ButtonGroup } from '../../ui/button-group.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { MissingLocations } from './missing-locations.tsx';
@@ -64,7 +65,7 @@ export function PreviewStep({ file, shifts, onChangeShifts, onPickFile, onImport
     }
   }
 
-  const footer = query.data?.canImport ? (
+  const mainButton = query.data?.canImport ? (
     <Button
       kind="primary"
       label={t('submit', { count: query.data.rowsByStatus.new.length })}
@@ -76,7 +77,11 @@ export function PreviewStep({ file, shifts, onChangeShifts, onPickFile, onImport
   );
 
   return (
-    <Screen title={t('title')} footer={footer} scroll={!query.data}>
+    <Screen
+      title={t('title')}
+      footer={<ButtonGroup>{mainButton}</ButtonGroup>}
+      scroll={!query.data}
+    >
       <Loaded query={query}>
         {(preview) => (
           <PreviewList rowsByStatus={preview.rowsByStatus}>

@@ -3,6 +3,7 @@ import { LIMITS } from '@standup/domain/limits';
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Upload from 'lucide-react-native/icons/upload';
+import { StyleSheet } from 'react-native';
 import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { useDevice } from '../../device/device.ts';
@@ -47,7 +48,7 @@ export function StartStep({ onPickFile }: { onPickFile: () => void }) {
             {t('introDetail')}
           </Text>
         </Column>
-        <Column gap={8}>
+        <Column gap={8} style={styles.buttons}>
           <Button kind="primary" icon={Upload} label={t('chooseFile')} onPress={onPickFile} />
           <Button
             icon={Download}
@@ -75,3 +76,7 @@ export function StartStep({ onPickFile }: { onPickFile: () => void }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { width: '100%', maxWidth: 380, alignSelf: 'center' },
+});

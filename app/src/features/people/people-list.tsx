@@ -15,6 +15,7 @@ import { EmptyState } from '../../ui/states.tsx';
 import { SearchField } from '../../ui/text-field.tsx';
 import { CheckMark } from '../../ui/toggles.tsx';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
+import { useShortcuts } from '../../ui/use-shortcuts';
 import { AddButton } from '../admin/add-button.tsx';
 import { OfflineNotice } from '../admin/offline-notice.tsx';
 import { BulkActions } from './bulk-actions.tsx';
@@ -38,6 +39,8 @@ export function PeopleList({ openPersonId, onOpen }: Props) {
   const [checkedIds, setCheckedIds] = useState<string[] | null>(null);
   const canSelect = filter.status !== 'deactivated';
   const loadedIds = query.data?.map(({ id }) => id) ?? [];
+
+  useShortcuts({ Escape: () => setCheckedIds(null) });
 
   function renderRow(person: PersonSummary) {
     const { id } = person;

@@ -4,12 +4,13 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { Avatar } from '../../ui/avatar.tsx';
+import { joinDetails } from '../../ui/bidi.ts';
 import { Button } from '../../ui/button.tsx';
 import { type FieldProps, OpenerField } from '../../ui/field.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
+import { RadioGroup } from '../../ui/radio-group.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
-import { Column } from '../../ui/stack.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { useUiStrings } from '../../ui/strings.ts';
 import { SearchField } from '../../ui/text-field.tsx';
@@ -77,7 +78,7 @@ export function PersonPickerSheet({
     >
       <Loaded query={query}>
         {(people) => (
-          <Column role="radiogroup" aria-label={label}>
+          <RadioGroup label={label}>
             {people.map(({ id, name, team, email }) => (
               <ListRow
                 key={id}
@@ -85,13 +86,13 @@ export function PersonPickerSheet({
                 role="radio"
                 aria-checked={id === value?.id}
                 title={name}
-                subtitle={[team?.name, email].filter(Boolean).join(' · ')}
+                subtitle={joinDetails([team?.name, email])}
                 leading={<Avatar name={name} />}
                 trailing={id === value?.id && <Icon glyph={Check} color="accent" />}
                 onPress={() => handleSelect({ id, name })}
               />
             ))}
-          </Column>
+          </RadioGroup>
         )}
       </Loaded>
       {query.data?.length === 0 && <EmptyState icon={Search} message={t('noMatches')} />}

@@ -34,6 +34,7 @@ export function SearchResultRow({ result, isSelected, onPress }: Props) {
   const { author, workDate, field, excerpt } = result;
   return (
     <ListRow
+      oneLine
       title={author.name}
       leading={<Avatar name={author.name} />}
       selected={isSelected}

@@ -59,9 +59,10 @@ function PasswordForm({ settings }: { settings: UserSettings }) {
           />
         </RowGroup>
       )}
-      <FormFooter form={form} submitLabel={t('savePassword')} />
       {!hasPassword && channels.length === 0 && <Notice message={t('passwordNeeded')} />}
-      <Button small kind="quiet" label={t('notNow')} onPress={goBack} />
+      <FormFooter form={form} submitLabel={t('savePassword')}>
+        <Button kind="quiet" label={t('notNow')} onPress={goBack} />
+      </FormFooter>
     </Column>
   );
 }

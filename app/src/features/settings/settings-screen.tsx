@@ -28,7 +28,7 @@ export function SettingsScreen() {
       <RowGroup>
         <ListRow
           title={name}
-          subtitle={[email, phone].filter(Boolean).join(' · ')}
+          subtitle={[email, phone].filter(Boolean).join('\n')}
           leading={<Avatar name={name} />}
         />
       </RowGroup>

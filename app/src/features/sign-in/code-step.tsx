@@ -47,7 +47,7 @@ export function CodeStep({ purpose, initialIdentifier, onResult, onUsePassword }
   }
   return (
     <Entrance title={t(`${purpose}Title`)} lead={t(`${purpose}Lead`)}>
-      <IdentifierField {...form.textField('identifier')} onSubmitEditing={form.submit} />
+      <IdentifierField autoFocus {...form.textField('identifier')} onSubmitEditing={form.submit} />
       <SendCodeButtons state={state} onSend={form.submit} />
       <StepBackButton label={t('usePassword')} onPress={() => onUsePassword(identifier)} />
     </Entrance>

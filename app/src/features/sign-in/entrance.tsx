@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigator } from '../../navigation/hooks.ts';
+import { IsInNarrowColumnContext } from '../../ui/button-group.tsx';
 import { KeyboardAwareScrollView } from '../../ui/keyboard';
 import { Logo } from '../../ui/logo.tsx';
 import { Column } from '../../ui/stack.tsx';
@@ -29,13 +30,15 @@ export function Entrance({
         <Column gap={24}>
           <Logo size={48} />
           <Column gap={4}>
-            <Text preset="title" headingLevel={1}>
+            <Text preset="title" headingLevel={1} numberOfLines={3}>
               {title}
             </Text>
             <Text color="textMuted">{lead}</Text>
           </Column>
         </Column>
-        <Column gap={16}>{children}</Column>
+        <IsInNarrowColumnContext value>
+          <Column gap={16}>{children}</Column>
+        </IsInNarrowColumnContext>
       </Column>
     </KeyboardAwareScrollView>
   );

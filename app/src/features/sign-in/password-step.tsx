@@ -38,6 +38,8 @@ export function PasswordStep({ initialIdentifier, canSendCodes, onResult, onUseC
     explain: useSignInErrorMessage(),
   });
   const { identifier, password } = form.values;
+  // `useForm` looks for the first invalid field in the order of these calls.
+  const identifierField = form.textField('identifier');
   const passwordField = form.textField('password');
   const passwordInput = useRef<Focusable>(null);
 
@@ -55,7 +57,7 @@ export function PasswordStep({ initialIdentifier, canSendCodes, onResult, onUseC
     <Entrance title={t('title')} lead={t('lead')}>
       {ended && <Notice tone="warning" message={t(ended)} />}
       <IdentifierField
-        {...form.textField('identifier')}
+        {...identifierField}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={handleIdentifierSubmit}

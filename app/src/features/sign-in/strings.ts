@@ -2,7 +2,7 @@ import { defineStrings } from '../../ui/define-strings.ts';
 
 export const useStrings = defineStrings('signIn', {
   title: 'Sign in',
-  lead: 'Use the work account that your organisation gave you.',
+  lead: 'Use the account from your organisation.',
   identifier: 'Work email or phone',
   password: 'Password',
   submit: 'Sign in',

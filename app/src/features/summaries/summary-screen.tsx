@@ -122,7 +122,9 @@ function WeeklySummary({ today }: { today: CalendarDate }) {
     <Screen
       title={t('title')}
       subtitle={person && query.data?.subject.name}
-      actions={query.data && <CopyButton label={t('copy')} text={formatSummary(query.data)} />}
+      actions={
+        query.data && <CopyButton small label={t('copy')} text={formatSummary(query.data)} />
+      }
       toolbar={toolbar}
       maxWidth={MAX_WIDTH}
       onRefresh={query.refetch}

@@ -18,8 +18,8 @@ const MIN_WEEK_WIDTH = 33;
 
 /** From the bottom of a bar to its top. */
 const SEGMENTS = [
-  { key: 'onTime', color: 'success' },
-  { key: 'late', color: 'warning' },
+  { key: 'onTime', color: 'successSolid' },
+  { key: 'late', color: 'warningSolid' },
   { key: 'missed', color: 'outline' },
 ] as const;
 

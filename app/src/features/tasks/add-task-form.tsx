@@ -83,7 +83,7 @@ export function AddTaskForm({ today, onAdd }: Props) {
           style={styles.input}
         />
         {isWide && pickerChips}
-        <Button kind="primary" small icon={Plus} label={t('add')} onPress={form.submit} />
+        <Button kind="primary" icon={Plus} label={t('add')} onPress={form.submit} />
       </Row>
       {!isWide && title !== '' && pickerChips}
       {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}

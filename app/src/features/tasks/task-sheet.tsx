@@ -13,9 +13,9 @@ import { Field } from '../../ui/field.tsx';
 import { FormFooter } from '../../ui/form-sheet.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
+import { RadioGroup } from '../../ui/radio-group.tsx';
 import { Segmented } from '../../ui/segmented.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
-import { Column } from '../../ui/stack.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { DiscardSheet } from '../../ui/unsaved-changes.tsx';
 import { useStrings } from './strings.ts';
@@ -33,7 +33,7 @@ function TaskMenu({ currentStatus, onMove, onEdit, onDelete }: MenuProps) {
   const t = useStrings();
   return (
     <>
-      <Column role="radiogroup" aria-label={t('status')}>
+      <RadioGroup label={t('status')}>
         {TASK_STATUSES.map((status) => (
           <ListRow
             key={status}
@@ -45,7 +45,7 @@ function TaskMenu({ currentStatus, onMove, onEdit, onDelete }: MenuProps) {
             onPress={() => onMove(status)}
           />
         ))}
-      </Column>
+      </RadioGroup>
       <Divider />
       <ListRow title={t('edit')} leading={<Icon glyph={Pencil} />} onPress={onEdit} />
       <ListRow

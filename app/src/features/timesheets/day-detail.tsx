@@ -14,6 +14,7 @@ import { useNow } from '../../data/use-now.ts';
 import { useScreenQuery } from '../../data/use-screen-query.ts';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { Badge } from '../../ui/badge.tsx';
+import { joinDetails } from '../../ui/bidi.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card, RowGroup, Section } from '../../ui/card.tsx';
 import { formatDate, useDateWords } from '../../ui/dates.ts';
@@ -41,7 +42,7 @@ function DayOutcome({ day, today }: DayProps) {
   return (
     <Card gap={8}>
       <Row wrap>
-        <Text preset="title" tabular grow>
+        <Text preset="title" tabular style={styles.hours}>
           {attendance('hours', { hours: day.hours })}
         </Text>
         <StatusBadge status={getDisplayStatus(day)} />
@@ -78,7 +79,9 @@ function CorrectionHistory({ corrections }: Pick<DayDetail, 'corrections'>) {
             subtitle={reason}
             trailing={index > 0 && <Badge label={t('replaced')} />}
           >
-            <Text preset="caption" color="textFaint">{`${by} · ${words.ago(at, now)}`}</Text>
+            <Text preset="caption" color="textFaint">
+              {joinDetails([by, words.ago(at, now)])}
+            </Text>
           </ListRow>
         ))}
       </RowGroup>
@@ -167,4 +170,4 @@ export function DayDetailPane({ userId, date, today }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const styles = StyleSheet.create({ hours: { marginRight: 'auto' }, action: { flexGrow: 1 } });

@@ -11,6 +11,7 @@ export const useStrings = defineStrings('updates', {
   edit: 'Edit',
   markRead: 'Mark read',
   markReadAndNext: 'Mark read and next',
+  openFirstUnread: 'Start reading',
   nextUpdate: 'Down',
   previousUpdate: 'Up',
   unread: 'Not read yet',

@@ -10,7 +10,8 @@ import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import type { ColorName } from '../../ui/tokens.ts';
+import { type ColorName, typeScale } from '../../ui/tokens.ts';
+import { useTextScale } from '../../ui/use-text-scale';
 import { BlockerAge, ResolveButton } from '../blockers/blocker-controls.tsx';
 import { CarriedBadge } from '../home/focus-list.tsx';
 import { useStrings } from './strings.ts';
@@ -49,16 +50,21 @@ interface LineProps {
 }
 
 function Line({ icon, color, text, note, action }: LineProps) {
+  const lineHeight = typeScale.body.line * useTextScale();
   return (
     <Row align="flex-start">
-      <View style={styles.bullet}>
+      <Column justify="center" style={{ height: lineHeight }}>
         <Icon glyph={icon} size={16} color={color} />
-      </View>
+      </Column>
       <Column grow gap={2}>
         <Text selectable>{text}</Text>
-        {note && <Row>{note}</Row>}
+        {note && (
+          <Row wrap justify="space-between">
+            {note}
+            {action && <View style={styles.action}>{action}</View>}
+          </Row>
+        )}
       </Column>
-      {action}
     </Row>
   );
 }
@@ -113,4 +119,5 @@ export function BlockersSection({ update, compact }: SectionProps) {
   );
 }
 
-const styles = StyleSheet.create({ bullet: { paddingTop: 4 } });
+// Cancels the button's padding, so that its label lines up with the text.
+const styles = StyleSheet.create({ action: { marginHorizontal: -12 } });

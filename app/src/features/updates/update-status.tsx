@@ -42,8 +42,9 @@ function MarkReadButtons({ update, onNextUnread }: Props) {
   useShortcuts({ e: isOnline ? markReadAndAdvance : undefined });
 
   return (
-    <Row wrap>
+    <Row wrap style={styles.buttons}>
       <Button
+        small
         {...(!onNextUnread && { kind: 'primary', icon: CheckCheck })}
         label={t('markRead')}
         disabled={!isOnline}
@@ -53,6 +54,7 @@ function MarkReadButtons({ update, onNextUnread }: Props) {
       />
       {onNextUnread && (
         <Button
+          small
           kind="primary"
           icon={CheckCheck}
           label={t('markReadAndNext')}
@@ -69,17 +71,24 @@ export function UpdateStatus({ update, onNextUnread }: Props) {
   const t = useStrings();
   return (
     <Column gap={12}>
-      <Row wrap justify="space-between">
-        <PostingLine posting={update} workDate={update.workDate} />
-        <Row wrap>
+      <Row wrap>
+        <Row wrap style={styles.badges}>
+          <PostingLine posting={update} workDate={update.workDate} />
           {update.viaVoice && <Badge icon={Mic} label={t('viaVoice')} />}
           {update.readState && <ReadStateBadge readState={update.readState} />}
         </Row>
+        {isUnreadByViewer(update) && (
+          <MarkReadButtons update={update} onNextUnread={onNextUnread} />
+        )}
       </Row>
       <DeviceTimeNotice update={update} />
-      {isUnreadByViewer(update) && <MarkReadButtons update={update} onNextUnread={onNextUnread} />}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  // Takes the spare width of a shared line, so that the buttons grow only on a line of their own.
+  badges: { flexGrow: 1000, flexShrink: 1 },
+  buttons: { flexGrow: 1, flexShrink: 1, rowGap: 0 },
+  button: { flexGrow: 1 },
+});
