@@ -33,7 +33,7 @@ export interface DayOutcome {
   deviceTimeInDoubt: boolean;
 }
 
-const NOTHING: Omit<DayOutcome, 'status'> = {
+const EMPTY_OUTCOME: Omit<DayOutcome, 'status'> = {
   hours: 0,
   timing: null,
   xp: 0,
@@ -43,13 +43,13 @@ const NOTHING: Omit<DayOutcome, 'status'> = {
   deviceTimeInDoubt: false,
 };
 
-function withoutPost({ day, closed, excused }: DayFacts): DayOutcome {
+function getOutcomeWithoutPost({ day, closed, excused }: DayFacts): DayOutcome {
   if (!day.plan.shift)
-    return { ...NOTHING, status: day.plan.kind === 'holiday' ? 'holiday' : 'off' };
-  if (!day.shift) return { ...NOTHING, status: 'leave' };
-  if (!closed) return { ...NOTHING, status: 'pending' };
-  if (excused) return { ...NOTHING, status: 'off' };
-  return { ...NOTHING, status: 'absent', streakEffect: 'reset' };
+    return { status: day.plan.kind === 'holiday' ? 'holiday' : 'off', ...EMPTY_OUTCOME };
+  if (!day.shift) return { status: 'leave', ...EMPTY_OUTCOME };
+  if (!closed) return { status: 'pending', ...EMPTY_OUTCOME };
+  if (excused) return { status: 'off', ...EMPTY_OUTCOME };
+  return { status: 'absent', ...EMPTY_OUTCOME, streakEffect: 'reset' };
 }
 
 function precedes(submission: Submission, leave: Leave): boolean {
@@ -60,7 +60,7 @@ function getSubmissionOutcome(facts: DayFacts, submission: Submission): DayOutco
   const { plan, leave } = facts.day;
   const { postedAt, receivedAt, credit } = submission;
   const deadline = facts.day.deadline ?? plan.deadline;
-  const uncreditedOutcome = { ...withoutPost(facts), postedAt, receivedAt };
+  const uncreditedOutcome = { ...getOutcomeWithoutPost(facts), postedAt, receivedAt };
   if (!plan.shift || deadline === null) return uncreditedOutcome;
   if (leave?.part === 'full' && (credit === 'text_only' || !precedes(submission, leave))) {
     return uncreditedOutcome;
@@ -83,7 +83,7 @@ function bestOf(facts: DayFacts, submissions: Submission[]): DayOutcome {
     .sort((first, second) => first.postedAt - second.postedAt)
     .map((submission) => getSubmissionOutcome(facts, submission))
     .sort((first, second) => second.xp - first.xp);
-  return best ?? withoutPost(facts);
+  return best ?? getOutcomeWithoutPost(facts);
 }
 
 function corrected(outcome: DayOutcome, { status, hours }: Correction): DayOutcome {

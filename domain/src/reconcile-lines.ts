@@ -21,15 +21,16 @@ function likeness(first: Set<string>, second: Set<string>): number {
   return (2 * shared) / (first.size + second.size);
 }
 
-function likeliestRewordings<Item extends LineRecord>(records: Item[], lines: string[]) {
+function rankRewordings<Item extends LineRecord>(records: Item[], lines: string[]) {
+  if (records.length === 0) return [];
   const candidates = lines.map((text) => ({ text, pairs: letterPairs(text) }));
   return records
     .flatMap((record) => {
       const pairs = letterPairs(record.text);
-      const needed = REWORDING_LIKENESS[record.open ? 'open' : 'settled'];
+      const minScore = REWORDING_LIKENESS[record.open ? 'open' : 'settled'];
       return candidates
         .map((line) => ({ record, text: line.text, score: likeness(pairs, line.pairs) }))
-        .filter(({ score }) => score >= needed);
+        .filter(({ score }) => score >= minScore);
     })
     .sort((first, second) => second.score - first.score);
 }
@@ -48,7 +49,7 @@ export function reconcileLines<Item extends LineRecord>(
   const byKey = new Map(records.map((record) => [lineKey(record.text), record]));
   for (const text of lines) match(text, byKey.get(lineKey(text)));
   const newLines = lines.filter((text) => !matches.has(text));
-  for (const { text, record } of likeliestRewordings([...unmatched], newLines)) match(text, record);
+  for (const { text, record } of rankRewordings([...unmatched], newLines)) match(text, record);
 
   return {
     lines: lines.map((text) => ({ text, record: matches.get(text) })),

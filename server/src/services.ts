@@ -31,5 +31,5 @@ export interface Scope extends Services {
 }
 
 export function beginScope(services: Services): Scope {
-  return { ...services, now: services.clock.now() };
+  return { now: services.clock.now(), ...services };
 }

@@ -27,6 +27,9 @@ export function prepared<Args, Row>(build: (db: Db, params: Params<Args>) => Com
     const parameters = compiled.parameters.map((value) =>
       value instanceof Placeholder ? args[value.name as keyof Args] : value,
     );
-    return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
+    const { rows } = await db.executeQuery<Row>({ ...compiled, parameters });
+    // `splice` empties pg's array, which survives minor garbage collections. Rows left in it are
+    // promoted to the old generation, which adds over 100 MB to the heap during an export.
+    return rows.splice(0);
   };
 }

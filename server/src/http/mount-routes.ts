@@ -53,9 +53,9 @@ function mount(
     async handler(request, reply) {
       const scope = beginScope(services);
       const context = {
-        ...scope,
         actor: request.actor,
         caller: createCaller(scope, request, reply),
+        ...scope,
       };
       return sendReply(request, reply, await call(inputOf(request), { context }));
     },

@@ -45,6 +45,7 @@ export const findLedgers = prepared((db, p: Params<DateRange & { userIds: string
       'organisations.locked_through as lockedThrough',
       'organisations.offline_allowance_minutes as allowanceMinutes',
       'standings.closed_through as closedThrough',
+      epochMs(eb.ref('standings.next_close_at')).as('nextCloseAt'),
       jsonBuildObject({
         current: eb.ref('standings.streak'),
         best: eb.ref('standings.best_streak'),

@@ -12,7 +12,12 @@ import type { Scope } from '../../services.ts';
 import { datesAround } from '../schedules/service.ts';
 import { findUnsettledUserIds, lockAllUsers, lockStandings } from './ledger-store.ts';
 import { inBatches, loadLedgers, settleLedgers } from './settle.ts';
-import { insertGameXp, insertStandings, type PersonLedger } from './store.ts';
+import {
+  incrementScheduleRevisions,
+  insertGameXp,
+  insertStandings,
+  type PersonLedger,
+} from './store.ts';
 
 export type { PersonLedger };
 
@@ -49,6 +54,7 @@ async function settleEach(
   for (const batch of inBatches(userIds)) {
     await settleLedgers(scope, await loadLedgers(scope, batch, { from }), daysOf);
   }
+  await incrementScheduleRevisions(scope.db, userIds);
 }
 
 /** Starts keeping attendance for new people. */
@@ -111,6 +117,7 @@ export function changeSchedules<Outer extends Scope>(
         ledgersBefore.set(ledger.userId, ledger);
     }
     await edit(scope);
+    await incrementScheduleRevisions(scope.db, userIds);
 
     const firstDates = new Set<CalendarDate>();
     for (const batch of inBatches(userIds)) {
@@ -145,7 +152,7 @@ export async function settleSubmission(
   ledger: PersonLedger,
   submission: Omit<Submission, 'arrival'> & { date: CalendarDate },
 ): Promise<DayRecord | undefined> {
-  const submissions = [...ledger.submissions, { ...submission, arrival: Infinity }];
+  const submissions = [...ledger.submissions, { arrival: Infinity, ...submission }];
   const [settled] = await settleLedgers(scope, [{ ...ledger, submissions }], () => ({
     dates: [submission.date],
   }));

@@ -26,6 +26,11 @@ export async function loadLedgers(
   return (await findLedgers(db, { userIds, from, to })).map(scheduleOf);
 }
 
+/** XP, the streak and `closedThrough` change only together with a record. */
+function hasChanges({ ledger, records, nextCloseAt }: Settled): boolean {
+  return records.length > 0 || nextCloseAt !== ledger.nextCloseAt;
+}
+
 /** The one path by which day records, their XP and streaks change. The people must be locked. */
 export async function settleLedgers(
   { db, now }: Scope,
@@ -33,7 +38,7 @@ export async function settleLedgers(
   daysOf: (ledger: PersonLedger) => DaysToSettle = () => ({}),
 ): Promise<Settled[]> {
   const settled = ledgers.map((ledger) => ({ ledger, ...settle(ledger, daysOf(ledger), now) }));
-  await saveSettlements(db, settled);
+  await saveSettlements(db, settled.filter(hasChanges));
 
   const toReplay = settled.filter(({ streak }) => !streak).map(({ ledger }) => ledger.userId);
   if (toReplay.length > 0) {

@@ -4,13 +4,14 @@ import type { Ledger, Settlement } from '@standup/domain/settlement';
 import type { Streak } from '@standup/domain/streak';
 import { type Instant, isoOf } from '@standup/domain/time';
 import type { Db } from '../../db/database.ts';
-import { fromExcluded, matchAnyId, packRows, unpackRows } from '../../db/expressions.ts';
+import { anyOf, fromExcluded, matchAnyId, packRows, unpackRows } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 
 export interface PersonLedger extends Ledger {
   userId: string;
   locationId: string | null;
   allowanceMinutes: number;
+  nextCloseAt: Instant | null;
 }
 
 export interface Settled extends Settlement {
@@ -80,11 +81,11 @@ const streakRow = (userId: string, streak: Streak) => ({
   streak_last_date: streak.lastDate,
 });
 
-const standingRow = ({ ledger, streak, xpGained, closedThrough, nextCloseAt }: Settled) => ({
-  ...streakRow(ledger.userId, streak ?? ledger.streak),
+const createStandingRow = ({ ledger, streak, xpGained, closedThrough, nextCloseAt }: Settled) => ({
   xp: xpGained,
   closed_through: closedThrough,
   next_close_at: timestamp(nextCloseAt),
+  ...streakRow(ledger.userId, streak ?? ledger.streak),
 });
 
 const writeSettlements = prepared(
@@ -134,7 +135,7 @@ export async function saveSettlements(db: Db, settled: Settled[]): Promise<void>
       settled.flatMap(({ ledger, records }) => records.map((record) => recordRow(ledger, record))),
     ),
     xpEvents: packRows('xp_events', settled.flatMap(xpRows)),
-    standings: packRows('standings', settled.map(standingRow)),
+    standings: packRows('standings', settled.map(createStandingRow)),
     userIds: settled.map(({ ledger }) => ledger.userId),
   });
 }
@@ -156,6 +157,15 @@ export async function saveStreaks(
       streak_last_date: eb.ref('given.streak_last_date'),
     }))
     .whereRef('standings.user_id', '=', 'given.user_id')
+    .execute();
+}
+
+/** A trigger on this column makes the reminder sweep check the users again. */
+export async function incrementScheduleRevisions(db: Db, userIds: string[]): Promise<void> {
+  await db
+    .updateTable('standings')
+    .set((eb) => ({ schedule_revision: eb('schedule_revision', '+', 1) }))
+    .where('user_id', '=', anyOf(userIds))
     .execute();
 }
 

@@ -8,7 +8,6 @@ import {
   findViewers,
   insertNotifications,
   type Notice,
-  saveRemindersRead,
 } from './store.ts';
 
 /** For notices that the server raises by itself. */
@@ -56,9 +55,4 @@ export async function notifyLead(
       : await findAdminIds(scope.db, scope.actor.orgId);
   const recipientIds = userIds.filter((userId) => userId !== notice.subjectId);
   await notify(scope, recipientIds, notice);
-}
-
-/** Covers nudges too. */
-export function markRemindersRead({ db }: Scope, userIds: string[]): Promise<void> {
-  return saveRemindersRead(db, userIds);
 }

@@ -1,8 +1,10 @@
 import type { Notification } from '@standup/contract/notifications';
 import type { CalendarDate } from '@standup/domain/calendar-date';
+import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
 import { anyOf, countAll, packRows, unpackRows } from '../../db/expressions.ts';
+import type { Params } from '../../db/prepared.ts';
 import { viewerColumns } from '../sessions/store.ts';
 
 export interface Notice {
@@ -181,12 +183,19 @@ export async function saveNoticesRead(
     .execute();
 }
 
-export async function saveRemindersRead(db: Db, userIds: string[]): Promise<void> {
-  await db
-    .updateTable('notifications')
-    .set({ read: true })
-    .where('user_id', '=', anyOf(userIds))
-    .where('kind', 'in', ['reminder', 'nudge'])
-    .where('read', '=', false)
-    .execute();
+/** Marks the user's reminders and nudges up to `workDate` as read. */
+export function buildRemindersRead(
+  db: Db,
+  { userId, workDate }: Params<{ userId: string; workDate: CalendarDate }>,
+) {
+  return (
+    db
+      .updateTable('notifications')
+      .set({ read: true })
+      .where('user_id', '=', userId)
+      .where('kind', 'in', ['reminder', 'nudge'])
+      .where('date', '<=', workDate)
+      // A literal, so that a prepared plan can use the partial index of unread rows.
+      .where('read', '=', sql.lit(false))
+  );
 }

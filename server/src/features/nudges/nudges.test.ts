@@ -32,7 +32,6 @@ test('posting marks the nudge as read', async () => {
   await lead.api.nudges.send({ id });
 
   await asha.postUpdate();
-  await server.setTime('2027-01-12T10:01:00Z');
 
   expect(await listNudgeNotifications(asha)).toMatchObject([{ read: true }]);
 });

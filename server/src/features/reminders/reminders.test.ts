@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY } from '@standup/domain/time';
 import { describe, expect, test } from 'vitest';
 import { countStatements } from '../../../test/count-statements.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
@@ -85,12 +86,18 @@ describe('the in-app reminder', () => {
     expect(await listReminders(member)).toMatchObject([{ updateId: id }]);
   });
 
-  test('is marked read by the first sweep after the post', async () => {
+  test('is marked read by the post', async () => {
     const { member } = await createMember();
     await setMondayTime('09:00');
     await member.postUpdate();
-    await setMondayTime('09:01');
     expect(await listReminders(member)).toMatchObject([{ read: true }]);
+  });
+
+  test('stays unread when a queued post for an earlier date arrives', async () => {
+    const { member } = await createMember();
+    await setMondayTime('09:00');
+    await member.postUpdate({ queuedMs: DAY });
+    expect(await listReminders(member)).toMatchObject([{ read: false }]);
   });
 
   test.each([

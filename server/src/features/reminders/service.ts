@@ -2,7 +2,7 @@ import { checkReminder } from '@standup/domain/reminder-check';
 import { MINUTE } from '@standup/domain/time';
 import type { Scope } from '../../services.ts';
 import { withPeopleLocked } from '../attendance/service.ts';
-import { deliverNotices, markRemindersRead } from '../notifications/service.ts';
+import { deliverNotices } from '../notifications/service.ts';
 import { datesAround, scheduleOf } from '../schedules/service.ts';
 import {
   findRecipients,
@@ -19,24 +19,17 @@ async function loadReminderChecks({ db, now }: Scope, userIds: string[]) {
   const rows = await findRecipients(db, { userIds, ...datesAround(now) });
   return rows.map((row) => {
     const { workDate, ...check } = checkReminder(scheduleOf(row), now);
-    return { ...row, ...check, date: workDate };
+    return { date: workDate, ...row, ...check };
   });
 }
 
-/**
- * Notifies those of `userIds` whose reminder is due, marks the reminders of those who have posted
- * as read, and stores when to check each user again.
- */
+/** Notifies those of `userIds` whose reminder is due, and stores when to check each user again. */
 export function deliverDueReminders(outerScope: Scope, userIds: string[]): Promise<void> {
   return withPeopleLocked(outerScope, userIds, async (scope) => {
     const { db, now } = scope;
     const checks = await loadReminderChecks(scope, await lockDueUserIds(db, userIds, now));
     const dueReminders = checks.filter(({ isReminderDue }) => isReminderDue);
-    const postedUserIds = checks
-      .filter(({ date, lastPostedDate }) => lastPostedDate === date)
-      .map(({ userId }) => userId);
 
-    await markRemindersRead(scope, postedUserIds);
     await deliverNotices(
       scope,
       dueReminders.map(({ userId, date }) => ({

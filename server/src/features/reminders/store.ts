@@ -2,7 +2,7 @@ import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { type Instant, isoOf } from '@standup/domain/time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
-import { anyOf, packRows, unpackRows } from '../../db/expressions.ts';
+import { anyOf, matchAnyId, packRows, unpackRows } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { selectSchedules } from '../schedules/store.ts';
 
@@ -51,7 +51,7 @@ export const findRecipients = prepared((db, params: Params<DateRange & { userIds
         'lastPostedDate',
       ),
     ])
-    .where('users.id', '=', anyOf(params.userIds)),
+    .where('users.id', '=', matchAnyId(params.userIds)),
 );
 
 export async function saveReminderStates(db: Db, states: ReminderState[]): Promise<void> {

@@ -5,6 +5,7 @@ import { type WorkDay, workDayAt } from '@standup/domain/work-day';
 import { isTimeZone } from '@standup/domain/zone';
 import { invalidField, reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
+import { unpackShifts } from './packed-shifts.ts';
 import { findSchedules, type ScheduleRow } from './store.ts';
 
 /** The dates that can bear on which work date an instant has, in any zone from UTC-12 to UTC+14. */
@@ -15,11 +16,11 @@ export function datesAround(instant: Instant): DateRange {
   };
 }
 
-/** Adds `recorded`, the row's day records by date, to `row` in place. */
+/** Adds `shifts` and `recorded`, the row's day records by date, to `row` in place. */
 export function scheduleOf<Row extends ScheduleRow>(row: Row): Row & History {
   const recorded: History['recorded'] = {};
   for (const record of row.records) recorded[record.date] = record;
-  return Object.assign(row, { recorded });
+  return Object.assign(row, { recorded, shifts: unpackShifts(row.packedShifts) });
 }
 
 /** Schedules and day records, good for any date of the range. */

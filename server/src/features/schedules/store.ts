@@ -5,6 +5,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
 import { matchAnyId, epochMs, subquery } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
+import { packedShifts } from './packed-shifts.ts';
 
 type Range = Record<keyof DateRange, Expression<CalendarDate>>;
 
@@ -17,11 +18,6 @@ const local = <Value>(column: 'timezone' | 'holiday_country' | 'holiday_region')
 
 const shiftOf = (start: Expression<string | null>, end: Expression<string | null>) =>
   sql<Shift | null>`case when ${start} is not null then json_build_object('start', ${start}, 'end', ${end}) end`;
-
-const weeklyShifts = subquery
-  .selectFrom('shifts')
-  .select(['weekday', 'start_time as start', 'end_time as end'])
-  .where('shifts.user_id', '=', person('id'));
 
 const holidaysIn = ({ from, to }: Range) =>
   subquery
@@ -121,7 +117,7 @@ export function selectSchedules(db: Db, range: Range) {
       'users.created_on as createdOn',
       'organisations.cutoff_minutes as cutoffMinutes',
       local<string>('timezone').as('zone'),
-      jsonArrayFrom(weeklyShifts).as('shifts'),
+      packedShifts.as('packedShifts'),
       jsonArrayFrom(holidaysIn(range)).as('holidays'),
       jsonArrayFrom(workingSaturdaysIn(range)).as('workingSaturdays'),
       jsonArrayFrom(leaveIn(range)).as('leave'),

@@ -42,14 +42,14 @@ export async function authenticate({ db, now, settings }: Scope, token: string):
   const [session] = await findSession(db, { sessionId });
   if (!session) throw signInRequired();
 
-  const { deactivated, createdAt, lastSeenAt, ...person } = session;
-  if (deactivated)
+  if (session.deactivated)
     throw new Refusal(401, 'ACCOUNT_DEACTIVATED', 'This account has been deactivated');
-  const idle = now - lastSeenAt.getTime();
-  if (idle >= IDLE_LIFETIME || now - createdAt.getTime() >= SESSION_LIFETIME)
+  const idleMs = now - session.lastSeenAt;
+  if (idleMs >= IDLE_LIFETIME || now - session.createdAt >= SESSION_LIFETIME)
     throw signInRequired();
-  if (idle >= LAST_SEEN_PRECISION) await touchSession(db, sessionId, new Date(now));
-  return { ...person, sessionId };
+  if (idleMs >= LAST_SEEN_PRECISION) await touchSession(db, { sessionId, now: new Date(now) });
+  const { id, orgId, teamId, role, ledTeamIds, plan } = session;
+  return { id, orgId, teamId, role, ledTeamIds, plan, sessionId };
 }
 
 /** The unexpired sessions of `userId`, most recently used first after the actor's own. */

@@ -17,12 +17,12 @@ export const findSession = prepared((db, p: Params<{ sessionId: string }>) =>
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
     .innerJoin('organisations', 'organisations.id', 'users.org_id')
-    .select([
+    .select((eb) => [
       ...viewerColumns,
       'organisations.plan',
       sql<boolean>`sessions.ended_by_deactivation or not users.active`.as('deactivated'),
-      'sessions.created_at as createdAt',
-      'sessions.last_seen_at as lastSeenAt',
+      epochMs(eb.ref('sessions.created_at')).as('createdAt'),
+      epochMs(eb.ref('sessions.last_seen_at')).as('lastSeenAt'),
     ])
     .where('sessions.id', '=', p.sessionId),
 );
@@ -35,9 +35,9 @@ export function insertSession(db: Db, userId: string, userAgent: string, now: Da
     .executeTakeFirstOrThrow();
 }
 
-export async function touchSession(db: Db, id: string, now: Date): Promise<void> {
-  await db.updateTable('sessions').set({ last_seen_at: now }).where('id', '=', id).execute();
-}
+export const touchSession = prepared((db, params: Params<{ sessionId: string; now: Date }>) =>
+  db.updateTable('sessions').set({ last_seen_at: params.now }).where('id', '=', params.sessionId),
+);
 
 /** Returns false if `userId` has no such session. */
 export async function deleteSession(db: Db, userId: string, sessionId: string): Promise<boolean> {

@@ -44,10 +44,7 @@ async function loadTimesheets(
     to: addDays(range.to, 1),
   });
   const dates = datesIn(range);
-  // `splice` empties pg's result array, which survives minor garbage collections. Left in it, every
-  // batch of an export is promoted to the old generation, and the heap grows by over 100 MB.
   return rows
-    .splice(0)
     .map(scheduleOf)
     .map((user) => ({ user, entries: dates.map((date) => getTimesheetEntry(user, date, now)) }));
 }

@@ -37,6 +37,15 @@ async function writingState({ db, actor }: ActorScope, date: string): Promise<Wr
   return reachable(state);
 }
 
+function createTextVersion(input: UpdateWriting, receivedAt: Instant) {
+  return {
+    viaVoice: input.viaVoice,
+    writtenAt: receivedAt - input.queuedMs,
+    deviceId: input.deviceId ?? null,
+    ...textOf(input),
+  };
+}
+
 /** Stores an update with the focus items and blockers that its lines make. */
 async function storeUpdate(
   scope: ActorScope,
@@ -88,20 +97,14 @@ export function postUpdate(outer: ActorScope, input: UpdateWriting): Promise<Pos
       allowanceMinutes: ledger.allowanceMinutes,
       locked: isLocked(ledger, day.date),
     });
-    const submission = { ...times, credit, id: input.id, date: day.date };
+    const submission = { id: input.id, date: day.date, credit, ...times };
 
     const state = await writingState(scope, day.date);
-    const written = {
-      ...textOf(input),
-      viaVoice: input.viaVoice,
-      writtenAt: times.postedAt,
-      deviceId: input.deviceId ?? null,
-    };
+    const written = createTextVersion(input, now);
     const { teamId } = ledger.recorded[day.date] ?? ledger;
     const update: StoredUpdate = state.update
       ? applySecondPost(state.update, written, { editable: now < day.closesAt })
       : {
-          ...written,
           id: input.id,
           userId: actor.id,
           teamId,
@@ -110,6 +113,7 @@ export function postUpdate(outer: ActorScope, input: UpdateWriting): Promise<Pos
           blockerIds: [],
           revision: 1,
           otherTexts: [],
+          ...written,
         };
     await storeUpdate(scope, update, {
       state,
@@ -152,12 +156,7 @@ export function editUpdate(outer: ActorScope, input: UpdateWriting): Promise<Upd
     }
 
     const state = await writingState(scope, workDate);
-    const update = applyEdit(reachable(state.update), {
-      ...textOf(input),
-      viaVoice: input.viaVoice,
-      writtenAt: now - input.queuedMs,
-      deviceId: input.deviceId ?? null,
-    });
+    const update = applyEdit(reachable(state.update), createTextVersion(input, now));
     await storeUpdate(scope, update, {
       state,
       schedule: ledger,

@@ -17,6 +17,7 @@ import {
 import { type Params, prepared } from '../../db/prepared.ts';
 import { buildBlockerDelete, buildBlockerUpsert, packBlockers } from '../blockers/store.ts';
 import { buildFocusDelete, buildFocusUpsert, packFocusItems } from '../focus/store.ts';
+import { buildRemindersRead } from '../notifications/store.ts';
 import { formatSearchVector } from '../search/vector.ts';
 
 export interface StoredUpdate extends UpdateText {
@@ -139,6 +140,8 @@ const UPDATE = ['id', 'user_id', 'team_id', 'work_date', 'shared', ...REWRITTEN]
 const SUBMISSION = ['id', 'user_id', 'work_date', 'posted_at', 'received_at', 'credit'] as const;
 
 interface WriteUpdateArgs {
+  userId: string;
+  workDate: CalendarDate;
   updates: string;
   submissions: string;
   focusItems: string;
@@ -153,6 +156,7 @@ const writeUpdate = prepared((db, p: Params<WriteUpdateArgs>) =>
     .with('removed_focus', () => buildFocusDelete(db, p.removedFocusIds))
     .with('saved_blockers', () => buildBlockerUpsert(db, p.blockers))
     .with('withdrawn_blockers', () => buildBlockerDelete(db, p.withdrawnBlockerIds))
+    .with('read_reminders', () => buildRemindersRead(db, p))
     .with('submitted', (query) =>
       query
         .insertInto('submissions')
@@ -205,6 +209,8 @@ export async function saveUpdate(
     received_at: isoOf(receivedAt),
   }));
   await writeUpdate(db, {
+    userId: update.userId,
+    workDate: update.workDate,
     updates: packRows('updates', [row]),
     submissions: packRows('submissions', submissionRows),
     focusItems: packFocusItems(update.userId, focusPlan.save),
