@@ -85,3 +85,31 @@ test("a board cached yesterday is not shown as today's", async ({
 
   await expect(page.getByRole('button', { name: 'Choose a date: Yesterday' })).toBeVisible();
 });
+
+test('an edit that arrives too late stays on the update with its text', async ({
+  server,
+  member,
+  page,
+  faultProxy,
+  openAs,
+}) => {
+  const update = await member.postUpdate();
+  await page.clock.install();
+  await openAs(member, `/updates/${update.id}`);
+  await clickButton(page, 'Edit');
+  await page.getByRole('textbox', { name: 'Finished' }).fill('Edited on the train');
+  await disconnect(page, faultProxy);
+  await clickButton(page, 'Save');
+  await expect(page.getByText('Your edit is waiting to send.')).toBeVisible();
+  await server.setTime('2027-01-13T09:20:00Z');
+  await page.clock.fastForward('24:00:00');
+  await expect(page.getByRole('button', { name: 'Edit' })).toBeHidden();
+
+  faultProxy.setFault('none');
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+
+  await expect(page.getByRole('alert').filter({ visible: true })).toContainText(
+    'This day has closed',
+  );
+  await expect(page.getByText('Edited on the train').filter({ visible: true })).toBeVisible();
+});

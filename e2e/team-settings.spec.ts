@@ -1,3 +1,4 @@
+import { deliverNotices } from '../server/src/features/notifications/service.ts';
 import { startWebhookReceiver } from '../server/test/webhook-receiver.ts';
 import { test as base, expect, expectNoAccessibilityViolations } from './support/fixtures.ts';
 
@@ -79,4 +80,24 @@ test('a failed chat delivery is shown to the lead', async ({ server, receiver, p
   await openAs(lead, '/team/settings');
 
   await expect(page.getByRole('alert')).toContainText('The chat service answered with error 404.');
+});
+
+test("a failed digest's notification opens that team's settings", async ({
+  server,
+  page,
+  openAs,
+}) => {
+  const { admin, lead } = await server.createOrganisation({
+    admin: { role: 'admin' },
+    lead: { role: 'lead' },
+  });
+  const team = await admin.api.teams.create({ name: 'Support', leadId: lead.id });
+  await deliverNotices(server.createScope(), [
+    { kind: 'digest_failed', userId: lead.id, teamId: team.id, date: '2027-01-08' },
+  ]);
+  await openAs(lead, '/notifications');
+
+  await page.getByRole('button', { name: /could not be delivered/ }).click();
+
+  await expect(page).toHaveURL(`/team/settings?team=${team.id}`);
 });

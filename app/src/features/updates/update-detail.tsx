@@ -85,12 +85,11 @@ export function UpdateDetail({ id, onNextUnread }: Props) {
   const today = useToday().data;
   // Known from Home, so today's update can be edited even when this screen cannot load.
   const isTodays = today?.update?.id === id;
+  const isOwn = isTodays || update?.author.id === me.id;
 
   return (
     <Screen
-      title={
-        isTodays || update?.author.id === me.id ? t('yours') : (update?.author.name ?? t('title'))
-      }
+      title={isOwn ? t('yours') : (update?.author.name ?? t('title'))}
       subtitle={update && formatDate(update.workDate, 'long')}
       actions={
         isTodays && (
@@ -105,7 +104,7 @@ export function UpdateDetail({ id, onNextUnread }: Props) {
       footer={update && <CommentField updateId={update.id} />}
       onRefresh={query.refetch}
     >
-      {isTodays && <FailedWrites under="updates." />}
+      {isOwn && <FailedWrites under="updates." />}
       {isTodays && today.unsent && !today.unsent.failure && (
         <Notice tone="warning" icon={CloudUpload} message={t('editWaiting')} />
       )}
