@@ -52,7 +52,8 @@
         outline-offset: -2px;
       }
       /* A second ring keeps the focus visible on a button of the same colour. */
-      button:focus-visible {
+      button:focus-visible,
+      [role='radio']:focus-visible {
         box-shadow: inset 0 0 0 4px Canvas;
       }
     </style>

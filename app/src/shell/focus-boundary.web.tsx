@@ -20,7 +20,7 @@ export function FocusBoundary({ children }: { children: ReactNode }) {
     if (document.activeElement === document.body)
       lastFocusedElement.current?.focus({ preventScroll: true });
     else if (document.activeElement?.matches(':focus-visible'))
-      focusContainer(boundaryRef.current?.firstElementChild);
+      focusContainer(boundaryRef.current?.parentElement);
   }, [isFocused]);
 
   return (

@@ -22,7 +22,9 @@ import { useStrings } from './strings.ts';
 const STACK = {
   screenOptions: { headerShown: false },
   screenLayout: ({ children }: { children: ReactElement }) => (
-    <CrashBoundary>{children}</CrashBoundary>
+    <FocusBoundary>
+      <CrashBoundary>{children}</CrashBoundary>
+    </FocusBoundary>
   ),
 };
 const DIALOG = {
@@ -53,34 +55,30 @@ function Tabs() {
   // renders the rail and the sidebar instead.
   const tabBarPosition = hasBottomTabs ? 'bottom' : 'right';
   return (
-    <FocusBoundary>
-      <Tab.Navigator
-        backBehavior={TAB_BACK_BEHAVIOR}
-        tabBar={(props) => hasBottomTabs && <NavigationBar {...props} />}
-        layout={({ state, navigation, children }) => (
-          <Row grow gap={0} align="stretch">
-            {!hasBottomTabs && (
-              <NavigationBar
-                state={state}
-                navigation={navigation as BottomTabBarProps['navigation']}
-              />
-            )}
-            <Column grow>{children}</Column>
-          </Row>
-        )}
-        screenOptions={{ headerShown: false, tabBarPosition }}
-      >
-        {tabsFor(useMe()).map(({ tab, screen }) => (
-          <Tab.Screen key={tab} name={tab} navigationKey={screen}>
-            {() => (
-              <FocusBoundary>
-                <TabStack first={screen} />
-              </FocusBoundary>
-            )}
-          </Tab.Screen>
-        ))}
-      </Tab.Navigator>
-    </FocusBoundary>
+    <Tab.Navigator
+      backBehavior={TAB_BACK_BEHAVIOR}
+      tabBar={(props) => hasBottomTabs && <NavigationBar {...props} />}
+      layout={({ state, navigation, children }) => (
+        <Row grow gap={0} align="stretch">
+          {!hasBottomTabs && (
+            <NavigationBar
+              state={state}
+              navigation={navigation as BottomTabBarProps['navigation']}
+            />
+          )}
+          <Column grow role="main">
+            {children}
+          </Column>
+        </Row>
+      )}
+      screenOptions={{ headerShown: false, tabBarPosition }}
+    >
+      {tabsFor(useMe()).map(({ tab, screen }) => (
+        <Tab.Screen key={tab} name={tab} navigationKey={screen}>
+          {() => <TabStack first={screen} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
   );
 }
 

@@ -54,12 +54,30 @@ export function filterOptions<Value>(options: readonly Option<Value>[], search: 
 export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
   const { title, options, value, search, hasMore, status, onChange, onClose } = props;
   const t = useUiStrings();
+
+  function selectOption(option: Option<Value>) {
+    onClose();
+    onChange(option.value);
+  }
+
+  function selectOnlyMatch() {
+    // `options` from the server can still belong to an earlier search.
+    const [option, ...otherMatches] = filterOptions(options, search ?? '');
+    if (option && otherMatches.length === 0 && !hasMore) selectOption(option);
+  }
+
   const header = search !== undefined && (
-    <SearchField label={t('search')} value={search} onChange={props.onSearchChange} autoFocus />
+    <SearchField
+      label={t('search')}
+      value={search}
+      onChange={props.onSearchChange}
+      onSubmitEditing={selectOnlyMatch}
+      autoFocus
+    />
   );
 
   return (
-    <Sheet title={title} onClose={onClose} header={header} flush>
+    <Sheet title={title} onClose={onClose} header={header} flush fixedHeight={!!header}>
       <RadioGroup label={title}>
         {options.map((option) => (
           <ListRow
@@ -69,10 +87,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
             title={option.label}
             subtitle={option.detail}
             trailing={option.value === value && <Icon glyph={Check} color="accent" />}
-            onPress={() => {
-              onClose();
-              onChange(option.value);
-            }}
+            onPress={() => selectOption(option)}
           />
         ))}
       </RadioGroup>

@@ -24,11 +24,21 @@ export interface SheetProps {
   footer?: ReactNode;
   /** For rows, which bring their own padding. */
   flush?: boolean;
+  /** Keeps a search field in `header` from moving as its results change. */
+  fixedHeight?: boolean;
   children?: ReactNode;
 }
 
 /** A bottom sheet on phones and a dialog elsewhere. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, header, footer, flush, children }: SheetProps) {
+export function Sheet({
+  title,
+  onClose,
+  header,
+  footer,
+  flush,
+  fixedHeight,
+  children,
+}: SheetProps) {
   const t = useUiStrings();
   const styles = useStyles();
   const isCentered = useLayout().twoPanes;
@@ -49,7 +59,7 @@ export function Sheet({ title, onClose, header, footer, flush, children }: Sheet
           <SafeAreaView
             edges={isCentered ? [] : ['bottom']}
             onAccessibilityEscape={onClose}
-            style={[styles.sheet, isCentered && styles.dialog]}
+            style={[styles.sheet, isCentered && styles.dialog, fixedHeight && styles.fixedHeight]}
           >
             <Row style={styles.titleRow}>
               <Text
@@ -136,6 +146,7 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.hairline,
   },
+  fixedHeight: { height: 640 },
   titleRow: { paddingLeft: 16, padding: 8 },
   inset: { paddingHorizontal: 16, paddingBottom: 16, gap: 16 },
   flush: { paddingBottom: 8 },

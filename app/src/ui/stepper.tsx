@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from './button.tsx';
 import type { Glyph } from './icon.tsx';
 import { Row } from './stack.tsx';
@@ -21,31 +21,33 @@ interface Props {
 export function Stepper({ text, previousLabel, nextLabel, onStep, atEnd, opens }: Props) {
   const styles = useStyles();
   return (
-    <Row gap={0} style={styles.stepper}>
-      <IconButton label={previousLabel} icon={ChevronLeft} onPress={() => onStep(-1)} />
-      {opens ? (
-        <Button
-          small
-          ground="clear"
-          pressedGround="fill"
-          label={text}
-          aria-label={`${opens.label}: ${text}`}
-          icon={opens.icon}
-          onPress={opens.onPress}
-          style={styles.middle}
+    <View style={styles.stepper}>
+      <Row gap={0} style={styles.content}>
+        <IconButton label={previousLabel} icon={ChevronLeft} onPress={() => onStep(-1)} />
+        {opens ? (
+          <Button
+            small
+            ground="clear"
+            pressedGround="fill"
+            label={text}
+            aria-label={`${opens.label}: ${text}`}
+            icon={opens.icon}
+            onPress={opens.onPress}
+            style={styles.middle}
+          />
+        ) : (
+          <Text preset="secondary" weight="strong" tabular center grow aria-live="polite">
+            {text}
+          </Text>
+        )}
+        <IconButton
+          label={nextLabel}
+          icon={ChevronRight}
+          disabled={atEnd}
+          onPress={() => onStep(1)}
         />
-      ) : (
-        <Text preset="secondary" weight="strong" tabular center grow aria-live="polite">
-          {text}
-        </Text>
-      )}
-      <IconButton
-        label={nextLabel}
-        icon={ChevronRight}
-        disabled={atEnd}
-        onPress={() => onStep(1)}
-      />
-    </Row>
+      </Row>
+    </View>
   );
 }
 
@@ -56,5 +58,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
   },
+  // Overlaps the border, so that a stepper is as tall as the controls beside it.
+  content: { marginVertical: -StyleSheet.hairlineWidth },
   middle: { flex: 1, paddingHorizontal: 0 },
 }));

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useOnline } from '../../data/reachability.ts';
 import { useAction } from '../../data/use-action.ts';
+import { ButtonGroup } from '../../ui/button-group.tsx';
 import { Button } from '../../ui/button.tsx';
 import { ConfirmSheet } from '../../ui/sheet.tsx';
 import { useAdminStrings } from './strings.ts';
@@ -26,7 +27,7 @@ export function DeleteButton({ name, sendRequest, onDeleted }: Props) {
   });
 
   return (
-    <>
+    <ButtonGroup>
       <Button
         kind="danger"
         label={t('delete')}
@@ -44,6 +45,6 @@ export function DeleteButton({ name, sendRequest, onDeleted }: Props) {
           onClose={() => setIsConfirming(false)}
         />
       )}
-    </>
+    </ButtonGroup>
   );
 }

@@ -8,6 +8,7 @@ import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { Avatar } from '../../ui/avatar.tsx';
+import { ButtonGroup } from '../../ui/button-group.tsx';
 import { Button } from '../../ui/button.tsx';
 import { formatDate } from '../../ui/dates.ts';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -17,11 +18,15 @@ import { ConfirmSheet } from '../../ui/sheet.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useTextScale } from '../../ui/use-text-scale';
 import { OfflineNotice } from '../attendance/offline-notice.tsx';
 import { getDayParams } from '../timesheets/day-params.ts';
 import { useStrings } from './strings.ts';
 import { useAcceptAction } from './use-accept-action.ts';
 import { useDeviceTimes } from './use-device-times.ts';
+
+/** With large text, the button wraps below the summary rather than making it narrower. */
+const MIN_SUMMARY_WIDTH = 180;
 
 const getDeviceTimeKey = ({ person, date }: DeviceTime) => `${person.id}/${date}`;
 
@@ -30,16 +35,17 @@ function DeviceTimeRow({ person, date, postedTime, received }: DeviceTime) {
   const { api } = useSession();
   const navigation = useNavigator();
   const online = useOnline();
+  const textScale = useTextScale();
   const accept = useAcceptAction(() =>
     api.corrections.acceptDeviceTime({ userId: person.id, date }),
   );
   return (
-    <Row gap={0} style={styles.row}>
+    <Row wrap gap={0} justify="flex-end" style={styles.row}>
       <ListRow
         title={person.name}
         leading={<Avatar name={person.name} />}
         onPress={() => navigation.push('PersonTimesheet', getDayParams(person.id, date))}
-        style={styles.summary}
+        style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * textScale }]}
       >
         <Text preset="caption" color="textMuted">
           {t('submitted', { date: formatDate(date), time: postedTime })}
@@ -71,7 +77,7 @@ function AcceptAllButton({ list }: { list: DeviceTimeList }) {
     api.corrections.acceptAllDeviceTimes({ receivedThrough: receivedThrough ?? undefined }),
   );
   return (
-    <>
+    <ButtonGroup>
       <Button
         kind="primary"
         icon={CheckCheck}
@@ -92,7 +98,7 @@ function AcceptAllButton({ list }: { list: DeviceTimeList }) {
           onClose={() => setConfirmedList(null)}
         />
       )}
-    </>
+    </ButtonGroup>
   );
 }
 
@@ -158,5 +164,5 @@ const styles = StyleSheet.create({
   heading: { paddingHorizontal: 4 },
   footer: { paddingTop: 8 },
   row: { paddingRight: 4 },
-  summary: { flex: 1, paddingRight: 0 },
+  summary: { flexGrow: 1, flexShrink: 1, paddingRight: 0 },
 });

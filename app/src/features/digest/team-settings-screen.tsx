@@ -1,5 +1,6 @@
 import type { Me } from '@standup/contract/me';
 import { Loaded } from '../../data/loaded.tsx';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
@@ -54,7 +55,7 @@ export function TeamSettingsScreen() {
       }
       onRefresh={query.refetch}
     >
-      {!isOnline && <Notice message={t('needsConnection')} />}
+      {!isOnline && <Notice icon={CloudOff} message={t('needsConnection')} />}
       {team && <SharingSection team={team} />}
       <Loaded query={query}>
         {(settings) => team && <DigestSection team={team} settings={settings} />}

@@ -59,6 +59,7 @@ export function NotificationsScreen() {
                     label={t('markAllRead')}
                     disabled={count === 0 || !online}
                     onPress={() => markRead.run(undefined)}
+                    style={{ marginHorizontal: -12 }}
                   />
                 }
               >

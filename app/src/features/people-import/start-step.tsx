@@ -4,6 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Upload from 'lucide-react-native/icons/upload';
 import { StyleSheet } from 'react-native';
+import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { useDevice } from '../../device/device.ts';
@@ -28,6 +29,7 @@ const COLUMN_GROUPS = [
 
 export function StartStep({ onPickFile }: { onPickFile: () => void }) {
   const t = useStrings();
+  const isOnline = useOnline();
   const session = useSession();
   const { files } = useDevice();
   const shareTemplate = useAction(async () => {
@@ -49,10 +51,17 @@ export function StartStep({ onPickFile }: { onPickFile: () => void }) {
           </Text>
         </Column>
         <Column gap={8} style={styles.buttons}>
-          <Button kind="primary" icon={Upload} label={t('chooseFile')} onPress={onPickFile} />
+          <Button
+            kind="primary"
+            icon={Upload}
+            label={t('chooseFile')}
+            disabled={!isOnline}
+            onPress={onPickFile}
+          />
           <Button
             icon={Download}
             label={t('downloadTemplate')}
+            disabled={!isOnline}
             busy={shareTemplate.busy}
             onPress={shareTemplate.run}
           />

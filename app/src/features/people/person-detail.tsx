@@ -5,6 +5,7 @@ import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';
 import { useScreenQuery } from '../../data/use-screen-query.ts';
 import { useNavigator } from '../../navigation/hooks.ts';
+import { ButtonGroup } from '../../ui/button-group.tsx';
 import { RowGroup, Section } from '../../ui/card.tsx';
 import { formatDate } from '../../ui/dates.ts';
 import { Icon } from '../../ui/icon.tsx';
@@ -77,7 +78,11 @@ function PersonSections({ person }: { person: Person }) {
           onPress={() => navigation.push('Audit', { subject: id })}
         />
       </RowGroup>
-      {active && !isPastLastDay && <DeactivateButton person={person} />}
+      {active && !isPastLastDay && (
+        <ButtonGroup>
+          <DeactivateButton person={person} />
+        </ButtonGroup>
+      )}
     </>
   );
 }

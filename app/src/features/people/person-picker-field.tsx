@@ -61,6 +61,7 @@ export function PersonPickerSheet({
   return (
     <Sheet
       flush
+      fixedHeight
       title={label}
       onClose={onClose}
       header={

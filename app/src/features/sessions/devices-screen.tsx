@@ -10,6 +10,7 @@ import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { useNow } from '../../data/use-now.ts';
 import { useScreenQuery } from '../../data/use-screen-query.ts';
+import { ButtonGroup } from '../../ui/button-group.tsx';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { RowGroup, Section } from '../../ui/card.tsx';
 import { useDateWords } from '../../ui/dates.ts';
@@ -91,12 +92,14 @@ function OtherDevices({ sessions, totalCount }: { sessions: DeviceSession[]; tot
           <ListRow title={t('truncated', { count: sessions.length })} titleColor="textMuted" />
         )}
       </RowGroup>
-      <Button
-        label={t('signOutOthers')}
-        disabled={!isOnline}
-        busy={signOut.busy}
-        onPress={() => setTarget('all')}
-      />
+      <ButtonGroup>
+        <Button
+          label={t('signOutOthers')}
+          disabled={!isOnline}
+          busy={signOut.busy}
+          onPress={() => setTarget('all')}
+        />
+      </ButtonGroup>
       {target && (
         <ConfirmSheet
           destructive

@@ -3,6 +3,7 @@ import { Loaded } from '../../data/loaded.tsx';
 import { useOnline } from '../../data/reachability.ts';
 import { useMe } from '../../data/use-me.ts';
 import { Avatar } from '../../ui/avatar.tsx';
+import { ButtonGroup } from '../../ui/button-group.tsx';
 import { RowGroup, Section } from '../../ui/card.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -49,7 +50,9 @@ export function SettingsScreen() {
           </>
         )}
       </Loaded>
-      <SignOutButton />
+      <ButtonGroup>
+        <SignOutButton />
+      </ButtonGroup>
     </Screen>
   );
 }

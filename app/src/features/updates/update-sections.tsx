@@ -59,7 +59,7 @@ function Line({ icon, color, text, note, action }: LineProps) {
       <Column grow gap={2}>
         <Text selectable>{text}</Text>
         {note && (
-          <Row wrap justify="space-between">
+          <Row wrap justify="space-between" style={!!action && styles.noteWithAction}>
             {note}
             {action && <View style={styles.action}>{action}</View>}
           </Row>
@@ -119,5 +119,8 @@ export function BlockersSection({ update, compact }: SectionProps) {
   );
 }
 
-// Cancels the button's padding, so that its label lines up with the text.
-const styles = StyleSheet.create({ action: { marginHorizontal: -12 } });
+// These cancel the button's padding, so that its label lines up with the text.
+const styles = StyleSheet.create({
+  noteWithAction: { marginBottom: -12 },
+  action: { marginHorizontal: -12 },
+});
