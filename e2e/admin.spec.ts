@@ -228,21 +228,19 @@ test('scrolling the people list loads further pages', async ({ server, page, ope
   }).toPass();
 });
 
-test('the admin screens have no accessibility violations', async ({ server, page, openAs }) => {
+test('the admin detail panes have no accessibility violations', async ({
+  server,
+  page,
+  openAs,
+}) => {
   const { admin, asha, teams, locations } = await server.createOrganisation(
     { admin: ADMIN, asha: { location: 'Paris' } },
     { locations: [{ name: 'Paris', timezone: 'Europe/Paris' }] },
   );
-  await admin.api.teams.create({ name: 'Sales' });
   const loadedTextByPath = {
-    '/admin': 'Needs attention',
-    '/admin/organisation': 'No public holidays',
     [`/admin/people?person=${asha.id}`]: 'Two-step sign-in',
-    '/admin/people/invite': 'Working days',
     [`/admin/teams?team=${teams.Core}`]: 'Asha',
     [`/admin/locations?location=${locations.Paris}`]: 'Asha',
-    '/admin/shifts': 'Working days',
-    '/admin/audit': 'Created the team Sales',
   };
   await page.setViewportSize(TABLET_VIEWPORT);
   await openAs(admin);

@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
+import axe, { type AxeResults } from 'axe-core';
 import type { TestServer } from '../../server/test/test-server.ts';
 import { PASSWORD, type TestUser } from '../../server/test/test-user.ts';
 import { signInContext, startWebServer } from './web-server.ts';
@@ -42,7 +42,11 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
 });
 
 export async function expectNoAccessibilityViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const isInjected = await page.evaluate(() => 'axe' in window);
+  if (!isInjected) await page.evaluate(axe.source);
+  const violations = await page.evaluate<AxeResults['violations']>(
+    "axe.run({ resultTypes: ['violations'] }).then((results) => results.violations)",
+  );
   const summaries = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
