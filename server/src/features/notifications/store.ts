@@ -2,8 +2,9 @@ import type { Notification } from '@standup/contract/notifications';
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { buildBulkInsert } from '../../db/bulk-insert.ts';
 import type { Db } from '../../db/database.ts';
-import { anyOf, countAll, packRows, unpackRows } from '../../db/expressions.ts';
+import { anyOf, countAll } from '../../db/expressions.ts';
 import type { Params } from '../../db/prepared.ts';
 import { viewerColumns } from '../sessions/store.ts';
 
@@ -45,13 +46,7 @@ export async function insertNotifications(
     excerpt,
     created_at: now,
   }));
-  await db
-    .insertInto('notifications')
-    .columns(COLUMNS)
-    .expression(
-      db.selectFrom(unpackRows('notifications', packRows('notifications', rows))).select(COLUMNS),
-    )
-    .execute();
+  await buildBulkInsert(db, 'notifications', COLUMNS, rows).execute();
 }
 
 export function findViewers(db: Db, userIds: string[]) {

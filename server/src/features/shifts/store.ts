@@ -1,6 +1,7 @@
 import type { WeeklyShift } from '@standup/domain/shift';
+import { buildBulkInsert } from '../../db/bulk-insert.ts';
 import type { Db } from '../../db/database.ts';
-import { anyOf, packRows, unpackRows } from '../../db/expressions.ts';
+import { anyOf } from '../../db/expressions.ts';
 
 export interface PersonShifts {
   id: string;
@@ -22,9 +23,5 @@ export async function replaceShifts(db: Db, people: PersonShifts[]): Promise<voi
     .deleteFrom('shifts')
     .where('user_id', '=', anyOf(people.map(({ id }) => id)))
     .execute();
-  await db
-    .insertInto('shifts')
-    .columns(COLUMNS)
-    .expression(db.selectFrom(unpackRows('shifts', packRows('shifts', rows))).select(COLUMNS))
-    .execute();
+  await buildBulkInsert(db, 'shifts', COLUMNS, rows).execute();
 }
