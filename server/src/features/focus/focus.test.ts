@@ -84,3 +84,16 @@ test("a mark on another user's item has no effect", async () => {
   await other.postUpdate({ focus: [{ id, state: 'done' }] });
   expect(await listFocusItems(member)).toMatchObject([{ id, state: 'open' }]);
 });
+
+test.each([
+  ['a working Saturday', '2027-01-16', (api) => api.saturdays.add({ dates: ['2027-01-16'] })],
+  ['a holiday', '2027-01-19', (api) => api.holidays.add({ date: '2027-01-18', name: 'Snow day' })],
+])("%s added after Friday's post moves its items to %s", async (_label, forDate, editCalendar) => {
+  const { admin } = await server.createOrganisation({ admin: { role: 'admin' } });
+  await server.setTime('2027-01-15T09:00:00Z');
+  await admin.postUpdate({ next: 'Write tests' });
+
+  await editCalendar(admin.api);
+
+  expect(await listFocusItems(admin)).toMatchObject([{ forDate }]);
+});

@@ -1,5 +1,6 @@
 import { addDays } from '@standup/domain/calendar-date';
-import { LOOKAHEAD_DAYS, nextWorkingDay } from '@standup/domain/schedule';
+import { getFocusDate } from '@standup/domain/focus-date';
+import { LOOKAHEAD_DAYS } from '@standup/domain/schedule';
 import { workDayAt } from '@standup/domain/work-day';
 import type { ActorScope } from '../../http/context.ts';
 import { reachable, Refusal } from '../../refusal.ts';
@@ -26,13 +27,11 @@ export async function rescheduleFocusItems(scope: Scope, userId: string): Promis
   const schedules = await loadSchedules(scope, [userId], { from, to: addDays(to, LOOKAHEAD_DAYS) });
   const schedule = reachable(schedules[0]);
   const today = workDayAt(schedule, scope.now).date;
-  const firstDayFromToday = nextWorkingDay(schedule, addDays(today, -1));
-  const firstDayAfterToday = nextWorkingDay(schedule, today);
 
   const items = await findOpenItemsFrom(scope.db, userId, today);
   const movedItems = items.map(({ id, forDate, originDate }) => ({
     id,
-    forDate: (originDate < today ? firstDayFromToday : firstDayAfterToday) ?? forDate,
+    forDate: getFocusDate(schedule, today, { forDate, isFromToday: originDate >= today }),
   }));
   await saveItemDates(scope.db, movedItems);
 }

@@ -1,6 +1,7 @@
 import type { Home, ScheduledDay } from '@standup/contract/home';
 import { addDays, datesIn } from '@standup/domain/calendar-date';
 import { standingOf } from '@standup/domain/day-record';
+import { getFocusDate } from '@standup/domain/focus-date';
 import { reminderAt } from '@standup/domain/reminder';
 import { isoOf, MINUTES_PER_DAY, type WallTime } from '@standup/domain/time';
 import { textOf } from '@standup/domain/update-text';
@@ -31,10 +32,11 @@ function presentDay(day: WorkDay, reminderTime: WallTime | null): ScheduledDay {
 
 export async function getHome({ db, actor, now }: ActorScope): Promise<Home> {
   const { from, to } = datesAround(now);
+  const lastLoadedDate = addDays(to, DAYS_AHEAD);
   const [row] = await findHome(db, {
     userId: actor.id,
     from: addDays(from, -DAYS_BACK),
-    to: addDays(to, DAYS_AHEAD),
+    to: lastLoadedDate,
   });
   const person = scheduleOf(reachable(row));
   const today = workDayAt(person, now);
@@ -43,13 +45,18 @@ export async function getHome({ db, actor, now }: ActorScope): Promise<Home> {
       workDayOn(person, date),
     );
   const update = person.updates.find(({ workDate }) => workDate === today.date);
+  // Edits to holidays, Saturdays and shifts can cover everyone, so they do not rewrite stored dates.
+  const focus = person.focus.flatMap(({ settledOn, ...item }) => {
+    if (settledOn !== null) return settledOn === today.date ? [item] : [];
+    const isFromToday = item.updateId === update?.id;
+    const forDate = getFocusDate(person, today.date, { forDate: item.forDate, isFromToday });
+    return [forDate <= lastLoadedDate ? { ...item, forDate } : item];
+  });
 
   return {
     workDate: today.date,
     shift: today.shift,
-    focus: person.focus.flatMap(({ settledOn, ...item }) =>
-      settledOn === null || settledOn === today.date ? [item] : [],
-    ),
+    focus,
     openBlockers: person.openBlockers,
     streak: person.streak,
     bestStreak: person.bestStreak,
