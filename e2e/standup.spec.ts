@@ -198,3 +198,18 @@ test('folding a tablet keeps the open update and a typed comment', async ({
   await expect(page.getByRole('group', { name: 'On time' })).toBeHidden();
   await expect(page.getByRole('textbox', { name: 'Add a comment' })).toHaveValue('Half a comment');
 });
+
+test('reading a comment in the update clears its notification', async ({
+  server,
+  page,
+  openAs,
+}) => {
+  const { member, lead, update } = await createMemberWithStreak(server);
+  await member.api.notifications.markRead({});
+  await lead.api.comments.add({ id: randomUUID(), updateId: update.id, body: 'Nice work' });
+
+  await openAs(member, `/updates/${update.id}`);
+
+  await expect(page.getByText('Nice work')).toBeVisible();
+  await expect.poll(async () => (await member.api.home.get()).unreadNotifications).toBe(0);
+});

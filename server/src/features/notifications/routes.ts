@@ -2,7 +2,7 @@ import { DONE } from '@standup/contract/replies';
 import { mayReadUpdate } from '@standup/domain/permissions';
 import { signedIn } from '../../http/implement.ts';
 import { readableUpdate } from '../updates/service.ts';
-import { markNoticesRead } from './read-service.ts';
+import { markNoticesRead } from './service.ts';
 import { countUnread, findNotifications, markNotificationsRead } from './store.ts';
 
 const PAGE_SIZE = 50;

@@ -8,6 +8,8 @@ import {
   findViewers,
   insertNotifications,
   type Notice,
+  type NoticeFilter,
+  saveNoticesRead,
 } from './store.ts';
 
 /** For notices that the server raises by itself. */
@@ -55,4 +57,9 @@ export async function notifyLead(
       : await findAdminIds(scope.db, scope.actor.orgId);
   const recipientIds = userIds.filter((userId) => userId !== notice.subjectId);
   await notify(scope, recipientIds, notice);
+}
+
+/** For notices that the actor has dealt with without opening them. */
+export function markNoticesRead({ db, actor }: ActorScope, filter: NoticeFilter): Promise<void> {
+  return saveNoticesRead(db, actor.id, filter);
 }
