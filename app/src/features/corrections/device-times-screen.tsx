@@ -34,7 +34,7 @@ function DeviceTimeRow({ person, date, postedTime, received }: DeviceTime) {
   const t = useStrings();
   const { api } = useSession();
   const navigation = useNavigator();
-  const online = useOnline();
+  const isOnline = useOnline();
   const textScale = useTextScale();
   const accept = useAcceptAction(() =>
     api.corrections.acceptDeviceTime({ userId: person.id, date }),
@@ -59,7 +59,7 @@ function DeviceTimeRow({ person, date, postedTime, received }: DeviceTime) {
         kind="quiet"
         label={t('accept')}
         aria-label={t('acceptFor', { name: person.name, date: formatDate(date) })}
-        disabled={!online}
+        disabled={!isOnline}
         busy={accept.busy}
         onPress={accept.run}
       />
@@ -70,7 +70,7 @@ function DeviceTimeRow({ person, date, postedTime, received }: DeviceTime) {
 function AcceptAllButton({ list }: { list: DeviceTimeList }) {
   const t = useStrings();
   const { api } = useSession();
-  const online = useOnline();
+  const isOnline = useOnline();
   // A copy of the list, so that a poll cannot add to what the user is confirming.
   const [confirmedList, setConfirmedList] = useState<DeviceTimeList | null>(null);
   const acceptAll = useAcceptAction(({ receivedThrough }: DeviceTimeList) =>
@@ -82,7 +82,7 @@ function AcceptAllButton({ list }: { list: DeviceTimeList }) {
         kind="primary"
         icon={CheckCheck}
         label={t('acceptAll', { count: list.totalCount })}
-        disabled={!online}
+        disabled={!isOnline}
         busy={acceptAll.busy}
         onPress={() => setConfirmedList(list)}
       />

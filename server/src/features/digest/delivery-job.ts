@@ -24,8 +24,13 @@ async function sendUnsentMessages(scope: Scope, team: DigestTeam, delivery: Deli
   await saveDeliveryStatus(scope.db, id, { status: 'sent', error: null });
 }
 
-function recordFinalFailure(outer: Scope, team: DigestTeam, { id, date }: Delivery, error: string) {
-  return transact(outer, async (scope) => {
+function recordFinalFailure(
+  outerScope: Scope,
+  team: DigestTeam,
+  { id, date }: Delivery,
+  error: string,
+) {
+  return transact(outerScope, async (scope) => {
     await saveUnsentMessages(scope.db, id, []);
     await saveDeliveryStatus(scope.db, id, { status: 'failed', error });
     await deliverNotices(scope, [

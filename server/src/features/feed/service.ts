@@ -59,8 +59,12 @@ export async function getFeed(
   return { date, today, items };
 }
 
-export function updateSharing(outer: ActorScope, teamId: string, shares: boolean): Promise<void> {
-  return transact(outer, async (scope) => {
+export function updateSharing(
+  outerScope: ActorScope,
+  teamId: string,
+  shares: boolean,
+): Promise<void> {
+  return transact(outerScope, async (scope) => {
     if (!leads(scope.actor, teamId)) throw notFound();
     const team = reachable(await lockTeam(scope.db, teamId));
     if (team.shares === shares) return;

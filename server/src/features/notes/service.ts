@@ -99,10 +99,10 @@ export async function getNote(scope: ActorScope, id: string): Promise<Note> {
 }
 
 export function saveNote(
-  outer: ActorScope,
+  outerScope: ActorScope,
   input: NoteTarget & { body: string },
 ): Promise<NoteWriteResult> {
-  return once(outer, { action: 'notes.save', writeId: input.writeId }, async (scope) => {
+  return once(outerScope, { action: 'notes.save', writeId: input.writeId }, async (scope) => {
     const write = { ...input, editedAt: scope.now - input.queuedMs };
     const note = await findNote(scope.db, input.id);
     if (note) return applyWrite(scope, requireOwnNote(scope, note), write);
@@ -113,8 +113,8 @@ export function saveNote(
 }
 
 /** Without `baseVersion` and `branchId`, it deletes whichever version is stored. */
-export function deleteNote(outer: ActorScope, input: NoteTarget): Promise<NoteWriteResult> {
-  return once(outer, { action: 'notes.delete', writeId: input.writeId }, async (scope) => {
+export function deleteNote(outerScope: ActorScope, input: NoteTarget): Promise<NoteWriteResult> {
+  return once(outerScope, { action: 'notes.delete', writeId: input.writeId }, async (scope) => {
     const note = requireOwnNote(scope, await findNote(scope.db, input.id));
     const isUnconditional = input.baseVersion === null && input.branchId === null;
     return applyWrite(scope, note, {

@@ -15,7 +15,7 @@ const holdingTeamId = sql<
 ) end`;
 
 /** Each user's XP, focus items and blockers in a week. */
-export const findWeekActivity = prepared((db, p: Params<DateRange & { userIds: string[] }>) =>
+export const findWeekActivity = prepared((db, params: Params<DateRange & { userIds: string[] }>) =>
   db
     .selectFrom('users')
     .select((eb) => [
@@ -25,14 +25,14 @@ export const findWeekActivity = prepared((db, p: Params<DateRange & { userIds: s
           .selectFrom('xp_events')
           .select(['date', 'points'])
           .whereRef('user_id', '=', 'users.id')
-          .where((row) => row.between('date', p.from, p.to)),
+          .where((row) => row.between('date', params.from, params.to)),
       ).as('xpEvents'),
       jsonArrayFrom(
         eb
           .selectFrom('focus_items')
           .select((row) => [row.ref('settled_on').$notNull().as('date'), 'state'])
           .whereRef('user_id', '=', 'users.id')
-          .where((row) => row.between('settled_on', p.from, p.to)),
+          .where((row) => row.between('settled_on', params.from, params.to)),
       ).as('focusItems'),
       jsonArrayFrom(
         eb
@@ -49,22 +49,22 @@ export const findWeekActivity = prepared((db, p: Params<DateRange & { userIds: s
           ])
           .whereRef('blockers.user_id', '=', 'users.id')
           // Two days of margin cover every time zone. The service compares local dates.
-          .where(sql<boolean>`(resolved_at is null or resolved_at >= ${p.from}::date - 2)`)
-          .where('updates.work_date', '<=', p.to)
+          .where(sql<boolean>`(resolved_at is null or resolved_at >= ${params.from}::date - 2)`)
+          .where('updates.work_date', '<=', params.to)
           .orderBy('blockers.arrival'),
       ).as('blockers'),
     ])
-    .where('users.id', '=', matchAnyId(p.userIds)),
+    .where('users.id', '=', matchAnyId(params.userIds)),
 );
 export type WeekActivity = Awaited<ReturnType<typeof findWeekActivity>>[number];
 
 function defineTrendQuery(column: 'user_id' | 'team_id') {
-  return prepared((db, p: Params<DateRange & { id: string }>) =>
+  return prepared((db, params: Params<DateRange & { id: string }>) =>
     db
       .selectFrom('day_records')
       .select(['date', 'team_id as teamId', 'status', 'timing', countAll.as('dayCount')])
-      .where(column, '=', p.id)
-      .where((eb) => eb.between('date', p.from, p.to))
+      .where(column, '=', params.id)
+      .where((eb) => eb.between('date', params.from, params.to))
       .groupBy(['date', 'team_id', 'status', 'timing']),
   );
 }

@@ -16,46 +16,47 @@ function selectName(table: 'teams' | 'locations', idColumn: string) {
   return sql<string | null>`(select name from ${sql.table(table)} where id = ${sql.ref(idColumn)})`;
 }
 
-export const findTimesheetUsers = prepared((db, p: Params<DateRange & { userIds: string[] }>) =>
-  selectSchedules(db, p)
-    .select((eb) => [
-      'users.org_id as orgId',
-      'users.email',
-      'users.employee_id as employeeId',
-      selectName('teams', 'users.team_id').as('teamName'),
-      'locations.name as locationName',
-      'organisations.locked_through as lockedThrough',
-      // Only the dates that were recorded with a team or location other than the current one.
-      sql<Partial<Record<CalendarDate, Assignment>> | null>`(
+export const findTimesheetUsers = prepared(
+  (db, params: Params<DateRange & { userIds: string[] }>) =>
+    selectSchedules(db, params)
+      .select((eb) => [
+        'users.org_id as orgId',
+        'users.email',
+        'users.employee_id as employeeId',
+        selectName('teams', 'users.team_id').as('teamName'),
+        'locations.name as locationName',
+        'organisations.locked_through as lockedThrough',
+        // Only the dates that were recorded with a team or location other than the current one.
+        sql<Partial<Record<CalendarDate, Assignment>> | null>`(
         select json_object_agg(day.date, json_build_object(
           'teamName', ${selectName('teams', 'day.team_id')},
           'locationName', ${selectName('locations', 'day.location_id')}
         ))
         from day_records as day
-        where day.user_id = users.id and day.date between ${p.from} and ${p.to}
+        where day.user_id = users.id and day.date between ${params.from} and ${params.to}
           and (day.team_id, day.location_id) is distinct from (users.team_id, users.location_id)
       )`.as('formerAssignments'),
-      jsonArrayFrom(
-        eb
-          .selectFrom('corrections')
-          .innerJoin('users as editor', 'editor.id', 'corrections.corrected_by')
-          .select((row) => [
-            'corrections.id',
-            'date',
-            'status',
-            'hours',
-            'reason',
-            'editor.name as by',
-            epochMs(row.ref('corrected_at')).as('at'),
-          ])
-          .whereRef('corrections.user_id', '=', 'users.id')
-          .where((row) => row.between('date', p.from, p.to))
-          .orderBy('arrival', 'desc'),
-      ).as('corrections'),
-    ])
-    .where('users.id', '=', matchAnyId(p.userIds))
-    .orderBy('users.name')
-    .orderBy('users.id'),
+        jsonArrayFrom(
+          eb
+            .selectFrom('corrections')
+            .innerJoin('users as editor', 'editor.id', 'corrections.corrected_by')
+            .select((row) => [
+              'corrections.id',
+              'date',
+              'status',
+              'hours',
+              'reason',
+              'editor.name as by',
+              epochMs(row.ref('corrected_at')).as('at'),
+            ])
+            .whereRef('corrections.user_id', '=', 'users.id')
+            .where((row) => row.between('date', params.from, params.to))
+            .orderBy('arrival', 'desc'),
+        ).as('corrections'),
+      ])
+      .where('users.id', '=', matchAnyId(params.userIds))
+      .orderBy('users.name')
+      .orderBy('users.id'),
 );
 export type TimesheetUserRow = Awaited<ReturnType<typeof findTimesheetUsers>>[number];
 
