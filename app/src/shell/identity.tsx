@@ -1,5 +1,6 @@
 import { useMe } from '../data/use-me.ts';
 import { Avatar } from '../ui/avatar.tsx';
+import { joinDetails } from '../ui/bidi.ts';
 import { Column, Row } from '../ui/stack.tsx';
 import { Text } from '../ui/text.tsx';
 
@@ -14,7 +15,7 @@ export function Identity({ size }: { size: 32 | 48 }) {
           {name}
         </Text>
         <Text preset={large ? 'secondary' : 'caption'} color="textMuted" numberOfLines={1}>
-          {[team?.name, organisation.name].filter(Boolean).join(' · ')}
+          {joinDetails([team?.name, organisation.name])}
         </Text>
       </Column>
     </Row>

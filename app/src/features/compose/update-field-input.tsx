@@ -2,6 +2,7 @@ import { lengthOf, LIMITS } from '@standup/domain/limits';
 import { blockerLinesOf, linesOf } from '@standup/domain/lines';
 import { formatInteger } from '@standup/domain/number-text';
 import type { UpdateField } from '@standup/domain/update-text';
+import { joinDetails } from '../../ui/bidi.ts';
 import { type InputProps, TextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useStrings } from './strings.ts';
@@ -25,7 +26,7 @@ export function UpdateFieldInput({
   ];
   const aside = (
     <Text preset="caption" color={length > LIMITS.updateField ? 'danger' : 'textFaint'} tabular>
-      {counts.filter(Boolean).join(' · ')}
+      {joinDetails(counts)}
     </Text>
   );
   return (

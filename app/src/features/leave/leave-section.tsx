@@ -14,6 +14,7 @@ import { useSession } from '../../data/session.ts';
 import { useDeferredFocus } from '../../data/use-deferred-focus.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Badge } from '../../ui/badge.tsx';
+import { joinDetails } from '../../ui/bidi.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { Card, RowGroup, Section } from '../../ui/card.tsx';
 import { formatRange } from '../../ui/dates.ts';
@@ -91,7 +92,7 @@ function LeaveRow({ entry, scope, period, today, onCancel }: Props & { entry: Le
     >
       {notes.length > 0 && (
         <Text preset="caption" color="textFaint">
-          {notes.join(' · ')}
+          {joinDetails(notes)}
         </Text>
       )}
       {isWithin(entry, today) && (

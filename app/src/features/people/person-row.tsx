@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Badge } from '../../ui/badge.tsx';
+import { joinDetails } from '../../ui/bidi.ts';
 import { ListRow, type ListRowProps } from '../../ui/list-row.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { usePeopleStrings } from './strings.ts';
@@ -18,7 +19,7 @@ export function PersonRow({ person, ...row }: Props) {
     <ListRow
       oneLine
       title={name}
-      subtitle={[team?.name, location?.name].filter(Boolean).join(' · ') || email}
+      subtitle={joinDetails([team?.name, location?.name]) || email}
       leading={<Avatar name={name} />}
       trailing={role !== 'member' && <Badge tone="accent" label={t(role)} />}
       {...row}

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { loadNextPage } from '../../data/pagination.ts';
 import { useNavigator, useParams } from '../../navigation/hooks.ts';
+import { joinDetails } from '../../ui/bidi.ts';
 import { formatShift } from '../../ui/dates.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 import { LongList } from '../../ui/long-list.tsx';
@@ -30,14 +31,14 @@ function SaturdayRow({ saturday, isPast, onPress }: SaturdayRowProps) {
   const { date, team, location, shift } = saturday;
   const audience = team ?? location;
   const details = [
-    getYear(date),
+    String(getYear(date)),
     shift ? formatShift(shift) : t('usualHours'),
     audience && t(team ? 'team' : 'location'),
   ];
   return (
     <ListRow
       title={audience?.name ?? t('everyone')}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       leading={<DateTile date={date} isMuted={isPast} />}
       chevron={!isPast}
       onPress={isPast ? undefined : onPress}
