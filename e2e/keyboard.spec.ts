@@ -109,6 +109,17 @@ test('the arrow keys move by day and by week in a calendar', async ({ page, open
   await expect(getButton(page, 'From 13 Jan 2027')).toBeVisible();
 });
 
+test('Enter in a picker selects its only match', async ({ page, openAs }) => {
+  await openAs(admin, '/admin/organisation');
+  await getButton(page, 'Time zone: Europe/London').press('Enter');
+  await page.getByRole('searchbox').fill('Lisbon');
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveCount(1);
+
+  await page.keyboard.press('Enter');
+
+  await expect(getButton(page, 'Time zone: Europe/Lisbon')).toBeFocused();
+});
+
 test('submitting an empty sign-in form focuses its first field', async ({ page }) => {
   await page.goto('/sign-in');
 

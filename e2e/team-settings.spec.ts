@@ -42,7 +42,7 @@ test('a lead turns sharing on from the board', async ({ server, page, openAs }) 
 test('the e-mail digest arrives at the chosen time', async ({ server, page, openAs }) => {
   const { lead } = await createTeam(server, { shares: false });
   await openAs(lead, '/team/settings');
-  await enableSwitch(page, 'E-mail me the digest');
+  await enableSwitch(page, 'Email me the digest');
   await page.getByRole('button', { name: 'Send at: 10:00' }).click();
   await page.getByRole('button', { name: 'One minute earlier' }).click();
   await page.getByRole('button', { name: 'Done' }).click();

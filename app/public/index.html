@@ -47,14 +47,24 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      /* `:where` lets a control override these. The radius keeps a row's ring inside its card. */
+      :where(:focus-visible) {
         outline: 2px solid var(--focus);
         outline-offset: -2px;
+        border-radius: 13px;
       }
       /* A second ring keeps the focus visible on a button of the same colour. */
       button:focus-visible,
       [role='radio']:focus-visible {
         box-shadow: inset 0 0 0 4px Canvas;
+      }
+      :focus-visible:has(> [data-focus-ring]) {
+        outline: none;
+        box-shadow: none;
+      }
+      :focus-visible > [data-focus-ring] {
+        outline: 2px solid var(--focus);
+        outline-offset: 2px;
       }
     </style>
   </head>

@@ -3,10 +3,7 @@ import { type Glyph, Icon } from './icon.tsx';
 import { Tappable, type TappableProps } from './tappable.tsx';
 import { Text } from './text.tsx';
 import { useColors } from './theme.ts';
-import { type ColorName, radius, TOUCH_TARGET } from './tokens.ts';
-
-/** Gives a small button's background the height of a chip. */
-const SMALL_INSET = 6;
+import { type ColorName, radius, SMALL_CONTROL_INSET, TOUCH_TARGET } from './tokens.ts';
 
 const KINDS = {
   primary: { ink: 'onAccent', ground: 'accentSolid', pressedGround: 'accentPressed' },
@@ -99,10 +96,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   small: { minWidth: TOUCH_TARGET, paddingHorizontal: 12 },
-  smallBackground: { marginVertical: SMALL_INSET, borderRadius: radius.control },
+  smallBackground: { marginVertical: SMALL_CONTROL_INSET, borderRadius: radius.control },
   // Aligns the background, not the touch target, with the content below.
-  smallIcon: { marginRight: -SMALL_INSET },
-  smallIconBackground: { margin: SMALL_INSET, borderRadius: radius.control },
+  smallIcon: { marginRight: -SMALL_CONTROL_INSET },
+  smallIconBackground: { margin: SMALL_CONTROL_INSET, borderRadius: radius.control },
   iconButton: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

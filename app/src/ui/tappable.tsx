@@ -1,5 +1,6 @@
 import { type KeyboardEvent, type Ref, useState } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -10,6 +11,9 @@ import {
 import { useColors } from './theme.ts';
 import type { ColorName } from './tokens.ts';
 
+/** Marks the view around which index.html draws its parent's focus ring. */
+const FOCUS_RING_PROPS = Platform.select({ web: { dataSet: { focusRing: true } } });
+
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   ref?: Ref<View>;
   onPress?: () => void;
@@ -18,7 +22,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
   /** The ground under a finger or a pointer. */
   pressedGround?: ColorName;
   /** Insets and corners for a background that is smaller than the touch target. */
-  backgroundStyle?: ViewStyle;
+  backgroundStyle?: StyleProp<ViewStyle>;
 }
 
 /** The base of everything that can be pressed. */
@@ -71,6 +75,7 @@ export function Tappable({
         <>
           {backgroundStyle && (
             <View
+              {...FOCUS_RING_PROPS}
               style={[StyleSheet.absoluteFill, backgroundStyle, getBackgroundColor(state.pressed)]}
             />
           )}

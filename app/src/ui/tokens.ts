@@ -81,6 +81,8 @@ export const radius = { badge: 6, control: 10, card: 14, sheet: 20, round: 999 }
 export const motion = { quick: 120, calm: 280 };
 
 export const TOUCH_TARGET = 48;
+/** The inset of a chip's or a small button's background within its touch target. */
+export const SMALL_CONTROL_INSET = 6;
 export const READING_WIDTH = 680;
 /** A header does not scroll, so its text grows less than the content's. */
 export const MAX_HEADER_TEXT_SCALE = 1.4;

@@ -7,7 +7,7 @@ import { useNavigator } from '../../navigation/hooks.ts';
 import { IconButton } from '../../ui/button.tsx';
 import { formatDate } from '../../ui/dates.ts';
 import { Screen } from '../../ui/screen.tsx';
-import { Column, Row } from '../../ui/stack.tsx';
+import { Column } from '../../ui/stack.tsx';
 import { Bone, RowBones } from '../../ui/states.tsx';
 import { useLayout } from '../../ui/use-layout.ts';
 import { SetupPrompt } from '../admin/setup-prompt.tsx';
@@ -31,10 +31,9 @@ function greetingAt(hour: number) {
 
 function Cards({ today }: { today: Today }) {
   const { wide } = useLayout();
-  const Columns = wide ? Row : Column;
 
   return (
-    <Columns gap={24} align={wide ? 'flex-start' : undefined}>
+    <Column gap={24} style={wide && { flexDirection: 'row' }}>
       <Column gap={12} grow={wide}>
         <TodayCard today={today} />
         <StreakCard today={today} />
@@ -44,7 +43,7 @@ function Cards({ today }: { today: Today }) {
         <FocusList today={today} />
         <BlockerCount today={today} />
       </Column>
-    </Columns>
+    </Column>
   );
 }
 

@@ -143,6 +143,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderWidth: 1,
     borderRadius: radius.control,
+    // Separates the focus ring from a selected day's border.
+    outlineOffset: -6,
   },
   perDayToggle: { minHeight: TOUCH_TARGET, paddingHorizontal: 0, borderRadius: radius.control },
 });
