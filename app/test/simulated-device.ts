@@ -11,7 +11,7 @@ export function createHistory() {
     typedWords: [],
     /** Words that were on a device's screen when it deleted their note. */
     deletedWords: new Set(),
-    /** The device that typed each branch, and the note that it typed in. */
+    /** The device that typed each branch, and the note and version that it typed on. */
     noteBranches: new Map(),
     /** Each task's fields as they were last edited, on whichever device. */
     taskFields: new Map(),
@@ -63,7 +63,8 @@ export class SimulatedDevice {
 
   async queueDraft(kind, body) {
     this.draft = { ...this.draft, body, editedAt: new Date().toISOString() };
-    this.history.noteBranches.set(this.draft.branchId, { device: this, noteId: this.draft.id });
+    const { id: noteId, branchId, baseVersion } = this.draft;
+    this.history.noteBranches.set(branchId, { device: this, noteId, baseVersion });
     await this.session.outbox.add(kind, this.draft);
   }
 

@@ -1,9 +1,9 @@
 import { TASK_PRIORITIES, TASK_STATUSES } from '@standup/domain/task';
 import { MINUTE } from '@standup/domain/time';
 import fc from 'fast-check';
-import { sql } from 'kysely';
 import { afterEach, expect, test, vi } from 'vitest';
 import { startSuiteServer } from '../../../../server/test/suite-server.ts';
+import { createCopyWriteLog, listSelfConflicts } from '../../../test/note-conflicts.ts';
 import { createHistory, SimulatedDevice } from '../../../test/simulated-device.ts';
 
 const SEED_COUNT = Number(process.env.SIMULATION_SEEDS ?? 30);
@@ -57,17 +57,7 @@ const stepArbitrary = fc.noBias(
 
 const server = await startSuiteServer();
 
-// Later conflicts reuse a copy's row, so each write to a copy is logged as its transaction commits.
-await sql`
-  create table copy_writes (user_id uuid, copy_id uuid, copy_branch uuid, original_branch uuid);
-  create function log_copy_write() returns trigger language plpgsql as $$ begin
-    insert into copy_writes
-      select new.user_id, new.id, new.branch_id, branch_id from notes where id = new.original_id;
-    return null;
-  end $$;
-  create constraint trigger log_copy_write after insert or update on notes
-    initially deferred for each row execute function log_copy_write();
-`.execute(server.db);
+await createCopyWriteLog(server.db);
 
 afterEach(() => vi.useRealTimers());
 
@@ -118,18 +108,6 @@ function expectNoLostWords(notes, { typedWords, deletedWords }) {
   expect(lostWords).toEqual([]);
 }
 
-async function expectNoSelfConflicts(member, { noteBranches }) {
-  const { rows } = await sql`select * from copy_writes where user_id = ${member.id}`.execute(
-    server.db,
-  );
-  const selfConflicts = rows.filter(({ copy_id, copy_branch, original_branch }) => {
-    const losingBranch = noteBranches.get(copy_branch);
-    const isDirectEdit = losingBranch.noteId === copy_id;
-    return !isDirectEdit && losingBranch.device === noteBranches.get(original_branch).device;
-  });
-  expect(selfConflicts).toEqual([]);
-}
-
 function expectLastTaskEdits(tasks, history) {
   const { taskFields, taskEditors, deletedTaskIds, delayedRequestIds } = history;
   const expectedIds = [...taskFields.keys()].filter((id) => !deletedTaskIds.has(id));
@@ -155,7 +133,7 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
       expect(sortById(device.listTasks())).toEqual(tasks);
     }
     expectNoLostWords(notes, history);
-    await expectNoSelfConflicts(member, history);
+    expect(await listSelfConflicts(server.db, member.id, history.noteBranches)).toEqual([]);
     expectLastTaskEdits(tasks, history);
   },
 );
