@@ -251,3 +251,22 @@ test('the admin detail panes have no accessibility violations', async ({
     await expectNoAccessibilityViolations(page);
   }
 });
+
+test('the wheel scrolls a centred list from the margin beside it', async ({
+  server,
+  page,
+  openAs,
+}) => {
+  const members = Object.fromEntries([...'abcdefgh'].map((key) => [key, {}]));
+  const { admin } = await server.createOrganisation({ admin: { role: 'admin' }, ...members });
+  await page.setViewportSize({ width: 1440, height: 500 });
+  await openAs(admin, '/timesheet?of=organisation');
+  const note = page.getByText('Hours are scheduled, not clocked.');
+  await expect(note).toBeInViewport();
+  await page.mouse.move(1420, 300);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    expect((await note.boundingBox()).y).toBeLessThan(0);
+  }).toPass();
+});

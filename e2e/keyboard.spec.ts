@@ -120,6 +120,18 @@ test('Enter in a picker selects its only match', async ({ page, openAs }) => {
   await expect(getButton(page, 'Time zone: Europe/Lisbon')).toBeFocused();
 });
 
+test('Ctrl+Z presses the Undo button of a toast', async ({ page, openAs }) => {
+  await openAs(admin, '/tasks');
+  await page.getByLabel('Add a task').fill('Report');
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: /^Report/ }).press('Enter');
+  await expect(getButton(page, 'Undo')).toBeVisible();
+
+  await page.keyboard.press('Control+z');
+
+  await expect(page.getByRole('group', { name: 'To do' })).toContainText('Report');
+});
+
 test('submitting an empty sign-in form focuses its first field', async ({ page }) => {
   await page.goto('/sign-in');
 

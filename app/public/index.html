@@ -47,6 +47,9 @@
       #root {
         display: flex;
       }
+      * {
+        scrollbar-width: thin;
+      }
       /* `:where` lets a control override these. The radius keeps a row's ring inside its card. */
       :where(:focus-visible) {
         outline: 2px solid var(--focus);

@@ -3,7 +3,7 @@ import { type Glyph, Icon } from '../ui/icon.tsx';
 import { Tappable } from '../ui/tappable.tsx';
 import { Text } from '../ui/text.tsx';
 import { useColors } from '../ui/theme.ts';
-import { radius, TOUCH_TARGET, typeScale } from '../ui/tokens.ts';
+import { MAX_HEADER_TEXT_SCALE, radius, TOUCH_TARGET, typeScale } from '../ui/tokens.ts';
 
 interface Props {
   shape: 'tabs' | 'rail' | 'sidebar';
@@ -28,7 +28,12 @@ export function NavigationItem({ shape, label, icon, current, onPress }: Props) 
         style={styles.line}
       >
         <Icon glyph={icon} size={18} color={ink} />
-        <Text preset="secondary" weight={current ? 'strong' : 'medium'} color={ink}>
+        <Text
+          preset="secondary"
+          weight={current ? 'strong' : 'medium'}
+          color={ink}
+          maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+        >
           {label}
         </Text>
       </Tappable>

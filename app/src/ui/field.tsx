@@ -88,5 +88,5 @@ export const useControlStyles = themedStyles((colors) => ({
   },
   opener: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+  invalid: { borderColor: colors.danger },
 }));

@@ -1,14 +1,11 @@
 import { isValidElement, type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DetailContext } from './screen-header.tsx';
 import { SetIsEmptyContext } from './states.tsx';
 import { themedStyles } from './theme.ts';
 import { useLayout } from './use-layout.ts';
 import { usePaneFocus } from './use-pane-focus';
 import { useTextScale } from './use-text-scale';
-
-/** The share of the window up to which large text widens the fixed pane. */
-const MAX_FIXED_PANE_SHARE = 0.42;
 
 interface Props {
   list: ReactNode;
@@ -30,8 +27,7 @@ export function Panes({ list, detail, placeholder, wideList, onCloseDetail }: Pr
   const detailRef = useRef<View>(null);
   usePaneFocus({ listRef, detailRef, detailKey: isValidElement(detail) ? detail.key : null });
 
-  const maxWidth = useWindowDimensions().width * MAX_FIXED_PANE_SHARE;
-  const fixedWidth = { width: Math.max(listWidth, Math.min(listWidth * useTextScale(), maxWidth)) };
+  const fixedWidth = { width: listWidth * Math.max(1, useTextScale()), maxWidth: '50%' } as const;
   const listStyle = twoPanes && !wideList ? fixedWidth : styles.fill;
   const detailStyle = twoPanes && wideList ? fixedWidth : styles.fill;
   return (

@@ -3,6 +3,7 @@ import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DialogMarginContext } from './dialog-frame.tsx';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { marginScrollProps } from './margin-scroll';
 import { type HeaderProps, ScreenHeader } from './screen-header.tsx';
 import { TabBarHeightContext } from './tab-bar-height';
 import { themedStyles, useColors } from './theme.ts';
@@ -98,7 +99,12 @@ export function Screen({
           </KeyboardStickyView>
         </>
       ) : (
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          automaticOffset
+          {...marginScrollProps}
+          style={styles.fill}
+        >
           <View style={[column, styles.fill]}>{children}</View>
           {footerBar}
         </KeyboardAvoidingView>

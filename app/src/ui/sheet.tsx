@@ -134,7 +134,8 @@ const useStyles = themedStyles((colors) => ({
     width: '100%',
     maxWidth: 600,
     maxHeight: '88%',
-    backgroundColor: colors.raised,
+    // In the dark theme, secondary buttons and pressed rows would not show on `raised`.
+    backgroundColor: colors.surface,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     boxShadow: FLOATING_SHADOW,

@@ -6,6 +6,7 @@ export const useUiStrings = defineStrings('ui', {
   cancel: 'Cancel',
   done: 'Done',
   save: 'Save',
+  undo: 'Undo',
   clear: 'Clear',
   search: 'Search',
   choose: 'Choose',

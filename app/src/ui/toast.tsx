@@ -5,9 +5,11 @@ import { Button } from './button.tsx';
 import { KeyboardStickyView } from './keyboard';
 import { useIsAnySheetOpen } from './sheet-stack.ts';
 import { Row } from './stack.tsx';
+import { useUiStrings } from './strings.ts';
 import { Text } from './text.tsx';
 import { themedStyles } from './theme.ts';
 import { FLOATING_SHADOW, radius, TOUCH_TARGET } from './tokens.ts';
+import { useUndoShortcut } from './use-undo-shortcut';
 
 interface Toast {
   message: string;
@@ -26,6 +28,7 @@ export const useToast = () => use(SetToastContext);
 
 /** The live region stays mounted without a toast, because browsers announce only its changes. */
 function ToastRegion({ toast, style }: { toast: Toast | null; style?: ViewStyle[] }) {
+  const t = useUiStrings();
   const styles = useStyles();
   const setToast = useToast();
 
@@ -33,6 +36,7 @@ function ToastRegion({ toast, style }: { toast: Toast | null; style?: ViewStyle[
     setToast(null);
     toast?.action?.onPress();
   }
+  useUndoShortcut(toast?.action?.label === t('undo') ? handleActionPress : undefined);
 
   return (
     <View role="status" style={[styles.region, style]}>

@@ -55,6 +55,7 @@ export function WebhookSheet({ teamId, chat: { webhookHost, allowedHosts }, onCl
     <Sheet title={t('webhook')} footer={footer} onClose={onClose}>
       <Text color="textMuted">{t('webhookHint')}</Text>
       <TextField
+        autoFocus={!hasWebhook}
         label={t('webhook')}
         hint={
           allowedHosts.length > 0

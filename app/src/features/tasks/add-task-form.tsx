@@ -4,7 +4,7 @@ import { TASK_PRIORITIES, type TaskFields } from '@standup/domain/task';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useForm } from '../../data/use-form.ts';
 import { Button } from '../../ui/button.tsx';
 import { Chip } from '../../ui/chip.tsx';
@@ -15,10 +15,13 @@ import { Column, Row } from '../../ui/stack.tsx';
 import { Notice } from '../../ui/states.tsx';
 import { Input } from '../../ui/text-field.tsx';
 import { useLayout } from '../../ui/use-layout.ts';
+import { useTextScale } from '../../ui/use-text-scale';
 import { ADD_TASK_ELEMENT_ID } from './focus-order.ts';
 import { useStrings } from './strings.ts';
 import { PRIORITY_ICONS } from './task-icons.ts';
 
+/** The window width that the field, its chips and the button need at the default text size. */
+const MIN_SINGLE_ROW_WIDTH = 500;
 const EMPTY_TASK: TaskFields = { title: '', status: 'todo', due: null, priority: 'medium' };
 
 interface Props {
@@ -29,7 +32,8 @@ interface Props {
 export function AddTaskForm({ today, onAdd }: Props) {
   const t = useStrings();
   const dateWords = useDateWords();
-  const { twoPanes: isWide } = useLayout();
+  const fitsOneRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH * useTextScale();
+  const isWide = useLayout().twoPanes && fitsOneRow;
   const [openPicker, setOpenPicker] = useState<'due' | 'priority' | null>(null);
   const closePicker = () => setOpenPicker(null);
 

@@ -68,13 +68,14 @@ export function DayFacts({ day }: { day: DayDetail }) {
             accessible
             role="group"
             aria-label={`${label}: ${value}`}
+            wrap
             align="flex-start"
             style={styles.fact}
           >
             <Text preset="secondary" color="textMuted">
               {label}
             </Text>
-            <Text preset="secondary" weight="medium" tabular grow style={styles.value}>
+            <Text preset="secondary" weight="medium" tabular style={styles.value}>
               {value}
             </Text>
           </Row>
@@ -84,6 +85,6 @@ export function DayFacts({ day }: { day: DayDetail }) {
 }
 
 const styles = StyleSheet.create({
-  fact: { paddingHorizontal: 16, paddingVertical: 12 },
-  value: { textAlign: 'right' },
+  fact: { paddingHorizontal: 16, paddingVertical: 12, rowGap: 0 },
+  value: { flexGrow: 1, textAlign: 'right' },
 });

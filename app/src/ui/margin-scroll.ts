@@ -1,0 +1,2 @@
+/** Only a browser has wheel events. */
+export const marginScrollProps = {};
