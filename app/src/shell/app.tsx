@@ -8,6 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import { Accounts, AccountsContext, useAccounts } from '../data/accounts.ts';
 import { type Device, DeviceContext } from '../device/device.ts';
+import { LanguageProvider } from '../ui/define-strings.ts';
 import { KeyboardProvider } from '../ui/keyboard';
 import { useColors } from '../ui/theme.ts';
 import { features } from './features.ts';
@@ -70,7 +71,9 @@ export function App({ device }: { device: Device }) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <ThemeProvider>
-              <Window accounts={accounts} />
+              <LanguageProvider>
+                <Window accounts={accounts} />
+              </LanguageProvider>
             </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -1,5 +1,7 @@
 import './plural-rules';
+import { memoize } from '@standup/domain/memoize';
 import { createInstance } from 'i18next';
+import { createContext, createElement, type ReactNode, use } from 'react';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { isolateRightToLeft } from './bidi.ts';
 
@@ -11,6 +13,13 @@ const i18n = createInstance({
   interpolation: { escape: isolateRightToLeft },
 });
 void i18n.use(initReactI18next).init();
+
+const LanguageContext = createContext(i18n.language);
+
+/** Calls `useTranslation` once for the app, because each call copies the i18next instance on mount. */
+export function LanguageProvider({ children }: { children: ReactNode }) {
+  return createElement(LanguageContext, { value: useTranslation().i18n.language }, children);
+}
 
 type KeyOf<Strings> = keyof Strings extends infer Key
   ? Key extends `${infer Stem}_${'zero' | 'one' | 'other'}`
@@ -32,7 +41,8 @@ export function defineStrings<Strings extends Record<string, string>>(
   english: Strings,
 ) {
   i18n.addResourceBundle('en', namespace, english);
+  const getTranslate = memoize((language: string) => i18n.getFixedT(language, namespace));
   return function useStrings() {
-    return useTranslation(namespace).t as unknown as Translate<Strings>;
+    return getTranslate(use(LanguageContext)) as unknown as Translate<Strings>;
   };
 }
