@@ -1,12 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GlyphImage } from './glyph-image';
 import { useColors } from './theme.ts';
 import { type ColorName, radius, type Tone, tones } from './tokens.ts';
 
 export type Glyph = LucideIcon;
 
-export function Icon({
-  glyph: Drawing,
+/** Memoised, because each shape of a glyph is a component of its own. */
+export const Icon = memo(function Icon({
+  glyph,
   size = 20,
   color = 'textMuted',
 }: {
@@ -14,12 +17,8 @@ export function Icon({
   size?: number;
   color?: ColorName;
 }) {
-  return (
-    <View aria-hidden>
-      <Drawing size={size} color={useColors()[color]} />
-    </View>
-  );
-}
+  return <GlyphImage glyph={glyph} size={size} color={useColors()[color]} />;
+});
 
 /** An icon on its tone's tint, to lead a row or an empty state. */
 export function IconTile({
