@@ -1,11 +1,16 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MeasurementBoundary } from './measurement-boundary';
 import { getRowFocusProps, RowFocusOrder } from './row-focus';
 import { useRefreshControl } from './screen.tsx';
 import { themedStyles } from './theme.ts';
 import { radius } from './tokens.ts';
+
+/** FlashList's default on phones. Its default in a browser renders twice as many off-screen rows. */
+const DRAW_DISTANCE = 250;
+/** FlashList lays out every item on mount, so the others are added after the first paint. */
+const INITIAL_ITEM_LIMIT = 50;
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem' | 'onRefresh'> {
   ref?: Ref<FlashListRef<Item>>;
@@ -26,6 +31,7 @@ export function LongList<Item>({
   ...props
 }: Props<Item>) {
   const styles = useStyles();
+  const isTruncated = useDeferredValue(false, items.length > INITIAL_ITEM_LIMIT);
   return (
     <MeasurementBoundary>
       <RowFocusOrder>
@@ -35,8 +41,9 @@ export function LongList<Item>({
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={useRefreshControl(onRefresh)}
           contentContainerStyle={styles.content}
+          drawDistance={DRAW_DISTANCE}
           {...props}
-          data={items}
+          data={isTruncated ? items.slice(0, INITIAL_ITEM_LIMIT) : items}
           renderItem={({ item, index }) => (
             <View
               {...getRowFocusProps(index)}
