@@ -10,6 +10,7 @@ interface SuggestionSources {
 
 /** The distinct `candidates`, each as one line, that `fieldText` does not contain yet. */
 export function listMissingLines(fieldText: string, candidates: string[]): string[] {
+  if (candidates.length === 0) return [];
   const typedKeys = new Set(linesOf(fieldText).map(lineKey));
   const singleLines = candidates.map((candidate) => candidate.replace(/\s+/g, ' '));
   return linesOf(singleLines.join('\n')).filter((line) => !typedKeys.has(lineKey(line)));

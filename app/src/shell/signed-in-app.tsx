@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { type Session, SessionContext } from '../data/session.ts';
 import { MeContext, useWatchedMe } from '../data/use-me.ts';
 import { ToastHost } from '../ui/toast.tsx';
@@ -9,6 +9,13 @@ import { OfflineBanner } from './offline-banner.tsx';
 import { screensFor } from './screens.ts';
 
 const PRELOAD_AFTER_MS = 500;
+
+/** They render nothing, so they mount after the first screen. */
+function FeatureBackgrounds() {
+  const isFirstRender = useDeferredValue(false, true);
+  if (isFirstRender) return null;
+  return features.map(({ Background }, index) => Background && <Background key={index} />);
+}
 
 function Workspace() {
   const me = useWatchedMe();
@@ -28,7 +35,7 @@ function Workspace() {
         <Navigation me={me}>
           <OfflineBanner />
           <SignedInScreens />
-          {features.map(({ Background }, index) => Background && <Background key={index} />)}
+          <FeatureBackgrounds />
         </Navigation>
       </ToastHost>
     </MeContext>

@@ -3,6 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useEffect, useMemo, useState } from 'react';
 import { Linking } from 'react-native';
 import { useSession } from '../../data/session.ts';
+import { useDevice } from '../../device/device.ts';
 import { Button } from '../../ui/button.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { Notice } from '../../ui/states.tsx';
@@ -29,8 +30,7 @@ function PermissionPrompt({
   );
 }
 
-/** For Home: explains the permission before the system asks for it, until the user answers once. */
-export function ReminderOffer() {
+function PhoneReminderOffer() {
   const { shelf } = useSession();
   const storage = useMemo(() => shelf.within<boolean>('reminders'), [shelf]);
   const { permission, requestPermission } = useReminderPermission();
@@ -54,6 +54,11 @@ export function ReminderOffer() {
 
   if (permission !== 'prompt' || !isVisible) return null;
   return <PermissionPrompt onAccept={acceptOffer} onDecline={dismissOffer} />;
+}
+
+/** For Home: explains the permission before the system asks for it, until the user answers once. */
+export function ReminderOffer() {
+  return useDevice().localReminders && <PhoneReminderOffer />;
 }
 
 /** For Settings: renders nothing in a browser, or while the permission is granted. */
