@@ -80,6 +80,7 @@ test.describe('at midnight', () => {
   test('typing continues at the cursor', async ({ server, page, openAs }) => {
     await openAs(member, '/compose');
     await page.getByRole('textbox', { name: 'Finished' }).fill('Typed on Sunday');
+    await expect(page.getByText('Draft saved')).toBeVisible();
 
     await passMidnight(server, page);
     await page.keyboard.type(' night');
@@ -89,10 +90,22 @@ test.describe('at midnight', () => {
     );
   });
 
+  test('an untouched edit gives way to an empty form', async ({ server, page, openAs }) => {
+    await member.postUpdate({ finished: 'Posted on Sunday' });
+    await openAs(member, '/compose');
+    const finishedField = page.getByRole('textbox', { name: 'Finished' });
+    await expect(finishedField).toHaveValue('Posted on Sunday');
+
+    await passMidnight(server, page);
+
+    await expect(finishedField).toHaveValue('');
+  });
+
   test("an open edit becomes the new date's update", async ({ server, page, openAs }) => {
     await member.postUpdate({ finished: 'Posted on Sunday' });
     await openAs(member, '/compose');
     await page.getByRole('textbox', { name: 'Finished' }).fill('Edited at midnight');
+    await expect(page.getByText('Draft saved')).toBeVisible();
 
     await passMidnight(server, page);
     await expect(page.getByText('Sunday 17 January has ended')).toBeVisible();

@@ -18,20 +18,24 @@ interface FormProps {
   onClose: () => void;
 }
 
-/** Loads the draft once, so that a change of `workDate` does not interrupt typing. */
 function FormWithDraft({ today, workDate, onClose }: FormProps) {
   const session = useSession();
-  const [initialDate] = useState(workDate);
-  const [draft, setDraft] = useState<Draft | null>();
+  const [loaded, setLoaded] = useState<{ workDate: CalendarDate; draft: Draft | null }>();
   useEffect(() => {
-    void findLatestDraft(session, initialDate).then(setDraft);
-  }, [session, initialDate]);
+    void findLatestDraft(session, workDate).then((draft) =>
+      // If the latest draft is the open form's own, the form stays mounted and keeps its cursor.
+      setLoaded((current) =>
+        draft && draft.workDate === current?.workDate ? current : { workDate, draft },
+      ),
+    );
+  }, [session, workDate]);
 
-  if (draft === undefined) return null;
+  if (!loaded) return null;
+  const formProps = { today, draft: loaded.draft, onClose };
   return workDate > today.workDate ? (
-    <NextDraftForm today={today} workDate={workDate} draft={draft} onClose={onClose} />
+    <NextDraftForm workDate={workDate} {...formProps} />
   ) : (
-    <ComposeForm today={today} draft={draft} onClose={onClose} />
+    <ComposeForm key={loaded.workDate} {...formProps} />
   );
 }
 
@@ -47,13 +51,18 @@ export function ComposeScreen() {
   const query = useToday();
   const today = query.data;
   const workDate = today && resolveWorkDate(today, requestedDate);
-  const formKind = workDate === today?.workDate ? 'today' : 'nextDraft';
-  const title = t(formKind === 'today' ? 'title' : 'nextDraftTitle');
+  const isForToday = workDate === today?.workDate;
+  const title = t(isForToday ? 'title' : 'nextDraftTitle');
 
   return (
     <DialogFrame label={title} onClose={goBack}>
       {today && workDate ? (
-        <FormWithDraft key={formKind} today={today} workDate={workDate} onClose={goBack} />
+        <FormWithDraft
+          key={isForToday ? 'today' : workDate}
+          today={today}
+          workDate={workDate}
+          onClose={goBack}
+        />
       ) : (
         <Screen title={title} onClose={goBack}>
           <Loaded query={query}>{() => null}</Loaded>
