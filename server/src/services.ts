@@ -31,5 +31,7 @@ export interface Scope extends Services {
 }
 
 export function beginScope(services: Services): Scope {
-  return { now: services.clock.now(), ...services };
+  const { db, clock, codeSender, transcriber, logger, settings } = services;
+  // With a spread followed by a new key, Node 20 would create a hidden class for every request.
+  return { db, clock, codeSender, transcriber, logger, settings, now: clock.now() };
 }

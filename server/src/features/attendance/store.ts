@@ -3,6 +3,7 @@ import type { DayRecord } from '@standup/domain/day-record';
 import type { Ledger, Settlement } from '@standup/domain/settlement';
 import type { Streak } from '@standup/domain/streak';
 import { type Instant, isoOf } from '@standup/domain/time';
+import { buildBulkInsert } from '../../db/bulk-insert.ts';
 import type { Db } from '../../db/database.ts';
 import { anyOf, fromExcluded, matchAnyId, packRows, unpackRows } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
@@ -174,16 +175,8 @@ export async function insertStandings(
   userIds: string[],
   closedThrough: CalendarDate,
 ): Promise<void> {
-  const rows = packRows(
-    'standings',
-    userIds.map((id) => ({ user_id: id, closed_through: closedThrough })),
-  );
-  const columns = ['user_id', 'closed_through'] as const;
-  await db
-    .insertInto('standings')
-    .columns(columns)
-    .expression(db.selectFrom(unpackRows('standings', rows)).select(columns))
-    .execute();
+  const rows = userIds.map((id) => ({ user_id: id, closed_through: closedThrough }));
+  await buildBulkInsert(db, 'standings', ['user_id', 'closed_through'], rows).execute();
 }
 
 /** False when the date already has its game XP. */

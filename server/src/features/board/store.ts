@@ -2,7 +2,7 @@ import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { type Expression, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
-import { anyOf } from '../../db/expressions.ts';
+import { matchSelectedIds } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { selectSchedules } from '../schedules/store.ts';
 
@@ -48,7 +48,7 @@ function selectBoard(db: Db, params: BoardParams, firstDate: Expression<Calendar
   const members = selectSchedules(db, { from: firstDate, to: params.to })
     .innerJoin('standings', 'standings.user_id', 'users.id')
     .select(['standings.closed_through as closedThrough', jsonArrayFrom(updates).as('updates')])
-    .where('users.id', '=', anyOf(sql<string[]>`array${selectMemberIds(db, params)}`))
+    .where('users.id', '=', matchSelectedIds(selectMemberIds(db, params)))
     .orderBy('users.name')
     .orderBy('users.id');
 

@@ -1,6 +1,7 @@
 import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { type Instant, isoOf } from '@standup/domain/time';
 import { sql } from 'kysely';
+import { buildBulkInsert } from '../../db/bulk-insert.ts';
 import type { Db } from '../../db/database.ts';
 import { anyOf, matchAnyId, packRows, unpackRows } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
@@ -76,18 +77,13 @@ export async function insertPendingEmails(
   reminders: Reminder[],
   dueAt: Instant,
 ): Promise<void> {
-  const table = 'pending_reminder_emails';
   const columns = ['user_id', 'date', 'due_at'] as const;
   const rows = reminders.map(({ userId, date }) => ({
     user_id: userId,
     date,
     due_at: isoOf(dueAt),
   }));
-  await db
-    .insertInto(table)
-    .columns(columns)
-    .expression(db.selectFrom(unpackRows(table, packRows(table, rows))).select(columns))
-    .execute();
+  await buildBulkInsert(db, 'pending_reminder_emails', columns, rows).execute();
 }
 
 /** Returns the deleted rows. Of two concurrent callers, only one gets each row. */
