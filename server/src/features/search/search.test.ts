@@ -113,6 +113,18 @@ describe('access', () => {
     }
   });
 
+  test.each(['Core', 'Sales'])(
+    'the lead of Core finds their own update in %s',
+    async (teamName) => {
+      const { lead, admin, teams } = await createTeam({ admin: { role: 'admin', team: 'Sales' } });
+      await admin.api.people.move({ userIds: [lead.id], teamId: teams[teamName] });
+
+      const { id } = await lead.postUpdate({ finished: 'Ran the migration' });
+
+      expect(await searchIds(lead, { q: 'migration' })).toEqual([id]);
+    },
+  );
+
   test("the person filter does not expose a teammate's private update", async () => {
     const { asha, bruno } = await createTeam();
     await asha.postUpdate();

@@ -2,12 +2,24 @@ import type { SearchRequest } from '@standup/contract/search';
 import { leads, type Viewer } from '@standup/domain/permissions';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
-import { matchSelectedIds } from '../../db/expressions.ts';
+import { anyOf, countAll, matchSelectedIds } from '../../db/expressions.ts';
 import { formatPrefixQuery } from './vector.ts';
 
 export interface UpdateFilter extends Omit<SearchRequest, 'q'> {
   terms: string[];
   limit: number;
+}
+
+/**
+ * This range reads a heap page for each row. Two index-only counts skip it for a lead whose own
+ * updates are all in their teams' ranges.
+ */
+function selectOwnRange(db: Db, viewer: Viewer) {
+  const ownUpdates = db.selectFrom('updates').where('user_id', '=', viewer.id);
+  if (viewer.ledTeamIds.length === 0) return ownUpdates;
+  const ownCount = ownUpdates.select(countAll.as('count'));
+  const countInLedTeams = ownCount.where('team_id', '=', anyOf(viewer.ledTeamIds));
+  return ownUpdates.where(ownCount, '>', countInLedTeams);
 }
 
 /**
@@ -20,7 +32,7 @@ function selectReadableRanges(db: Db, viewer: Viewer) {
   if (viewer.teamId && !leads(viewer, viewer.teamId)) {
     teamRanges.push(updates.where('team_id', '=', viewer.teamId).where('shared', '=', true));
   }
-  return { ownRange: updates.where('user_id', '=', viewer.id), teamRanges };
+  return { ownRange: selectOwnRange(db, viewer), teamRanges };
 }
 
 type UpdateRange = ReturnType<typeof selectReadableRanges>['ownRange'];
