@@ -27,9 +27,9 @@ export function Panes({ list, detail, placeholder, wideList, onCloseDetail }: Pr
   const detailRef = useRef<View>(null);
   usePaneFocus({ listRef, detailRef, detailKey: isValidElement(detail) ? detail.key : null });
 
-  const fixedWidth = { width: listWidth * Math.max(1, useTextScale()), maxWidth: '50%' } as const;
-  const listStyle = twoPanes && !wideList ? fixedWidth : styles.fill;
-  const detailStyle = twoPanes && wideList ? fixedWidth : styles.fill;
+  const scaledWidth = { width: listWidth * Math.max(1, useTextScale()), maxWidth: '50%' } as const;
+  const listStyle = twoPanes && !wideList ? scaledWidth : styles.fill;
+  const detailStyle = twoPanes && wideList ? { width: listWidth } : styles.fill;
   return (
     <View style={styles.panes}>
       {(twoPanes || !detail) && (
