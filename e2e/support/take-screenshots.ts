@@ -29,6 +29,12 @@ try {
       for (const colorScheme of options.schemes.split(',')) {
         await page.emulateMedia({ colorScheme });
         await page.goto(server.url + path, { waitUntil: 'networkidle' });
+        // On a busy machine, the network goes idle before the app has rendered.
+        await page.getByRole('heading').first().waitFor();
+        await page
+          .getByRole('progressbar', { name: 'Loading' })
+          .first()
+          .waitFor({ state: 'detached' });
         const screenName = path.slice(1).replace(/\W+/g, '-') || 'home';
         const outputPath = `screenshots/${options.user}-${screenName}-${width}-${colorScheme}.png`;
         await page.screenshot({ path: outputPath });
