@@ -32,6 +32,8 @@ export interface Feature {
   writes?: QueuedWrite<unknown>[];
   /** Mounted, without drawing anything, for as long as someone is signed in. */
   Background?: ComponentType;
+  /** Mounts `Background` with the first screen, before the navigator clears the launch URL. */
+  readsLaunchUrl?: boolean;
 }
 
 export const isLead = (me: Me) => me.ledTeams.length > 0;

@@ -13,8 +13,10 @@ const PRELOAD_AFTER_MS = 500;
 /** They render nothing, so they mount after the first screen. */
 function FeatureBackgrounds() {
   const isFirstRender = useDeferredValue(false, true);
-  if (isFirstRender) return null;
-  return features.map(({ Background }, index) => Background && <Background key={index} />);
+  return features.map(
+    ({ Background, readsLaunchUrl }, index) =>
+      Background && (readsLaunchUrl || !isFirstRender) && <Background key={index} />,
+  );
 }
 
 function Workspace() {

@@ -34,4 +34,5 @@ export const signIn: Feature = {
     },
   ],
   Background: SignInFollowUp,
+  readsLaunchUrl: true,
 };
