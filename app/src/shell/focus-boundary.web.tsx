@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type FocusEvent, type ReactNode, useEffect, useRef } from 'react';
-import { focusContainer } from '../ui/focus-container.web.ts';
+import { focusContainer } from '../ui/focus/focus-container.web.ts';
 
 /**
  * Keeps the Tab key out of a covered screen. A screen that the keyboard opens takes the focus, and

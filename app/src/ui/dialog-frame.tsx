@@ -2,7 +2,7 @@ import { createContext, type ReactNode, useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { themedStyles } from './theme.ts';
 import { FLOATING_SHADOW, radius } from './tokens.ts';
-import { useDialogFocus } from './use-dialog-focus';
+import { useDialogFocus } from './focus/use-dialog-focus';
 import { useLayout } from './use-layout.ts';
 import { useShortcuts } from './use-shortcuts';
 

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { type ReactElement, type Ref, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MeasurementBoundary } from './measurement-boundary';
-import { getRowFocusProps, RowFocusOrder } from './row-focus';
+import { getRowFocusProps, RowFocusOrder } from './focus/row-focus';
 import { useRefreshControl } from './screen.tsx';
 import { themedStyles } from './theme.ts';
 import { radius } from './tokens.ts';

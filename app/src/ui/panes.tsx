@@ -4,7 +4,7 @@ import { DetailContext } from './screen-header.tsx';
 import { SetIsEmptyContext } from './states.tsx';
 import { themedStyles } from './theme.ts';
 import { useLayout } from './use-layout.ts';
-import { usePaneFocus } from './use-pane-focus';
+import { usePaneFocus } from './focus/use-pane-focus';
 import { useTextScale } from './use-text-scale';
 
 interface Props {

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { useRovingFocus } from './use-roving-focus';
+import { useRovingFocus } from './focus/use-roving-focus';
 
 interface Props {
   label: string;

@@ -13,7 +13,7 @@ import { Text } from './text.tsx';
 import { themedStyles } from './theme.ts';
 import { SheetToast } from './toast.tsx';
 import { FLOATING_SHADOW, MAX_HEADER_TEXT_SCALE, radius } from './tokens.ts';
-import { useReturnFocus } from './use-dialog-focus';
+import { useReturnFocus } from './focus/use-dialog-focus';
 import { useLayout } from './use-layout.ts';
 
 export interface SheetProps {

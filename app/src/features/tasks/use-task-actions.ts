@@ -4,7 +4,7 @@ import { isoOf } from '@standup/domain/time';
 import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { useDevice } from '../../device/device.ts';
-import { moveKeyboardFocusAfter } from '../../ui/keyboard-focus';
+import { moveKeyboardFocusAfter } from '../../ui/focus/keyboard-focus';
 import { useToast } from '../../ui/toast.tsx';
 import { listFocusTargets } from './focus-order.ts';
 import { useStrings } from './strings.ts';

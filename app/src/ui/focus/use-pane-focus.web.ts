@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { focusContainer } from './focus-container.web.ts';
 import type { PaneFocusOptions } from './use-pane-focus.ts';
-import { useShortcuts } from './use-shortcuts';
+import { useShortcuts } from '../use-shortcuts';
 
 function findSelectedRow(list: unknown): HTMLElement | null {
   return list instanceof HTMLElement ? list.querySelector('[aria-current=true]') : null;
