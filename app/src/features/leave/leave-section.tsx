@@ -6,6 +6,7 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import Wallet from 'lucide-react-native/icons/wallet';
 import X from 'lucide-react-native/icons/x';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';
 import { flattenPages, PAGED_BY_CURSOR } from '../../data/pagination.ts';
@@ -29,6 +30,8 @@ import { useLeaveLabel } from '../attendance/use-leave-label.ts';
 import { useStrings } from './strings.ts';
 
 const KIND_ICONS = { annual: TreePalm, sick: Thermometer, unpaid: Wallet, other: CalendarOff };
+/** Fills a phone's window. The other rows follow the first paint. */
+const INITIAL_ROW_COUNT = 10;
 
 interface Props {
   scope: AttendanceScope;
@@ -108,6 +111,7 @@ export function LeaveSection(props: Props) {
   const t = useStrings();
   const attendance = useAttendanceStrings();
   const query = useLeavePages(props.scope, props.period);
+  const rowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   return (
     <Section title={t(props.period)}>
       <Loaded query={query} skeleton={<RowBones count={2} />}>
@@ -120,7 +124,7 @@ export function LeaveSection(props: Props) {
             </Card>
           ) : (
             <RowGroup>
-              {entries.map((entry) => (
+              {entries.slice(0, rowCount).map((entry) => (
                 <LeaveRow key={entry.id} entry={entry} {...props} />
               ))}
             </RowGroup>

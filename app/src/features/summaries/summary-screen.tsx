@@ -1,5 +1,6 @@
 import type { Summary } from '@standup/contract/summaries';
 import { type CalendarDate, isCalendarDate, mondayOf } from '@standup/domain/calendar-date';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';
@@ -22,7 +23,7 @@ import { useStrings } from './strings.ts';
 import { TrendChart } from './trend-chart.tsx';
 import { STAT_GROUPS, useSummaryText } from './use-summary-text.ts';
 import { WeekBlockers } from './week-blockers.tsx';
-import { PersonWeek, TeamGrid } from './week-grid.tsx';
+import { INITIAL_ROW_COUNT, PersonWeek, TeamGrid } from './week-grid.tsx';
 
 const MAX_WIDTH = 960;
 
@@ -58,6 +59,8 @@ function SummaryContent({
   onOpenWeek,
 }: ContentProps & { onOpenWeek: (week: CalendarDate) => void }) {
   const t = useStrings();
+  // A large team's grid pushes the sections below it out of view, so they follow the first paint.
+  const isTrendRendered = useDeferredValue(true, summary.people.length < INITIAL_ROW_COUNT);
   const statGroups = STAT_GROUPS.map((keys) =>
     keys.map((key) => ({
       label: t(key),
@@ -69,18 +72,20 @@ function SummaryContent({
     <>
       <StatGrid groups={statGroups} />
       <WeekDays summary={summary} today={today} />
-      <Row wrap gap={24} align="flex-start">
-        <View style={styles.column}>
-          <Section title={t('trend')}>
-            <TrendChart trend={summary.trend} onOpenWeek={onOpenWeek} />
-          </Section>
-        </View>
-        {summary.blockers && (
+      {isTrendRendered && (
+        <Row wrap gap={24} align="flex-start">
           <View style={styles.column}>
-            <WeekBlockers blockers={summary.blockers} />
+            <Section title={t('trend')}>
+              <TrendChart trend={summary.trend} onOpenWeek={onOpenWeek} />
+            </Section>
           </View>
-        )}
-      </Row>
+          {summary.blockers && (
+            <View style={styles.column}>
+              <WeekBlockers blockers={summary.blockers} />
+            </View>
+          )}
+        </Row>
+      )}
     </>
   );
 }

@@ -25,7 +25,7 @@ const TOTAL_COLUMN_WIDTH = 56;
 const WEEKDAY_NAMES_WIDTH = 280;
 
 /** About the rows that a phone shows before scrolling. The others render after the first paint. */
-const INITIAL_ROW_COUNT = 8;
+export const INITIAL_ROW_COUNT = 8;
 
 interface WeekProps {
   week: CalendarDate;
