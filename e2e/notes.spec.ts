@@ -5,6 +5,7 @@ import {
   getOfflineBanner,
   getVisibleText,
   listNoteBodies,
+  START_TIME,
   test,
 } from './support/offline-fixtures.ts';
 import { signInContext } from './support/web-server.ts';
@@ -117,4 +118,18 @@ test('a long list renders no further rows while the editor covers it', async ({
   await expect.poll(() => listNoteBodies(member)).toContain('Agenda');
 
   expect(await rows.count()).toBeLessThan(40);
+});
+
+test('a link to a note that failed to load offers Retry instead of an empty editor', async ({
+  member,
+  page,
+  openAs,
+}) => {
+  const id = await createNote(member, 'Original');
+  const headers = { 'x-server-time': String(Date.parse(START_TIME)) };
+  await page.route(/\/api\/notes/, (route) => route.fulfill({ status: 500, headers, json: {} }));
+  await openAs(member, `/notes?note=${id}`);
+
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await expect(getNoteEditor(page)).toBeHidden();
 });

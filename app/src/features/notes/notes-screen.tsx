@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
-import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { useNow } from '../../data/use-now.ts';
@@ -67,8 +66,8 @@ export function NotesScreen() {
   const { outbox, replicas } = useSession();
   const { newId } = useDevice();
   const showToast = useToast();
-  const isOnline = useOnline();
   const selection = useSelection('Notes', 'note');
+  const [newNoteId, setNewNoteId] = useState<string>();
   const [search, setSearch] = useState('');
   const deferredSearch = useDeferredValue(search);
 
@@ -85,18 +84,18 @@ export function NotesScreen() {
     },
   });
 
+  function openNewNote() {
+    const id = newId();
+    setNewNoteId(id);
+    selection.select(id);
+  }
+
   const list = (
     <Screen
       title={t('title')}
       scroll={false}
       actions={
-        <Button
-          kind="primary"
-          small
-          icon={Plus}
-          label={t('newNote')}
-          onPress={() => selection.select(newId())}
-        />
+        <Button kind="primary" small icon={Plus} label={t('newNote')} onPress={openNewNote} />
       }
       toolbar={
         <>
@@ -118,8 +117,8 @@ export function NotesScreen() {
     </Screen>
   );
   // Until the notes are loaded, an existing note's id would open as a new, empty note.
-  const isLoading = query.data === undefined && isOnline && !query.error;
-  const editor = !!selection.selected && !isLoading && (
+  const canEdit = query.data !== undefined || selection.selected === newNoteId;
+  const editor = !!selection.selected && canEdit && (
     <NoteEditor
       key={selection.selected}
       id={selection.selected}
