@@ -1,4 +1,5 @@
 import type { AttendanceEditor, EditRestriction } from '@standup/domain/attendance-permissions';
+import type { Role } from '@standup/domain/vocabulary';
 import type { ActorScope } from '../../http/context.ts';
 import { Refusal } from '../../refusal.ts';
 import { hasOtherAdmin } from './editor-store.ts';
@@ -9,8 +10,16 @@ const REFUSALS: Record<EditRestriction, [status: number, code: string, message: 
   locked: [409, 'DATE_LOCKED', 'Attendance is locked for this date. An admin can unlock it.'],
 };
 
-export async function loadEditor({ db, actor }: ActorScope): Promise<AttendanceEditor> {
-  return { ...actor, isSoleAdmin: actor.role === 'admin' && !(await hasOtherAdmin(db, actor)) };
+/** `user` belongs to the actor's organisation. */
+export async function isSoleAdmin(
+  { db, actor }: ActorScope,
+  user: { id: string; role: Role },
+): Promise<boolean> {
+  return user.role === 'admin' && !(await hasOtherAdmin(db, { id: user.id, orgId: actor.orgId }));
+}
+
+export async function loadEditor(scope: ActorScope): Promise<AttendanceEditor> {
+  return { ...scope.actor, isSoleAdmin: await isSoleAdmin(scope, scope.actor) };
 }
 
 export function assertUnrestricted(restriction: EditRestriction | null): void {

@@ -12,7 +12,8 @@ import { deliverNotices, markNoticesRead } from '../notifications/service.ts';
 import { loadVisibleDay } from '../timesheets/day-detail.ts';
 import { getEditedDay, presentLocalDateTime } from '../timesheets/present.ts';
 import { grantFullCredit } from '../updates/service.ts';
-import { type DayInDoubt, findDaysInDoubt, insertAcceptances, type UserDay } from './store.ts';
+import type { UserDay } from '../updates/store.ts';
+import { type DayInDoubt, findDaysInDoubt, insertAcceptances } from './store.ts';
 
 const PAGE_SIZE = 100;
 

@@ -6,11 +6,7 @@ import { sql } from 'kysely';
 import { buildBulkInsert } from '../../db/bulk-insert.ts';
 import type { Db } from '../../db/database.ts';
 import { anyOf, epochMs, fromExcluded } from '../../db/expressions.ts';
-
-export interface UserDay {
-  userId: string;
-  date: CalendarDate;
-}
+import type { UserDay } from '../updates/store.ts';
 
 export async function insertCorrection(
   db: Db,

@@ -113,18 +113,6 @@ export async function updatePeople(
     .execute();
 }
 
-export function findOtherAdmin(db: Db, orgId: string, userId: string) {
-  return db
-    .selectFrom('users')
-    .select('id')
-    .where('org_id', '=', orgId)
-    .where('role', '=', 'admin')
-    .where('active', '=', true)
-    .where('id', '<>', userId)
-    .limit(1)
-    .executeTakeFirst();
-}
-
 /** The holiday country of `locationId`, or of the organisation when `locationId` is null. */
 export async function findCountry(db: Db, orgId: string, locationId: string | null) {
   const query = locationId

@@ -2,10 +2,11 @@ import type { Person, PersonFields } from '@standup/contract/people';
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import type { ActorScope } from '../../http/context.ts';
 import { invalidField, Refusal } from '../../refusal.ts';
+import { isSoleAdmin } from '../attendance/editor.ts';
 import { getLocation } from '../locations/service.ts';
 import { getTeam } from '../teams/service.ts';
 import { normalisePhone } from './addresses.ts';
-import { findCountry, findOtherAdmin } from './store.ts';
+import { findCountry } from './store.ts';
 
 /** Runs the checks that need the database or the whole record, and converts `phone` to E.164. */
 export async function validatePerson<Fields extends Partial<PersonFields>>(
@@ -39,8 +40,8 @@ export function assertEmploymentEnded(lastDay: CalendarDate | null, today: Calen
 }
 
 /** Call it inside `withOrganisationLock`, or two admins could remove each other concurrently. */
-export async function assertNotLastAdmin({ db, actor }: ActorScope, person: Person): Promise<void> {
-  if (person.role !== 'admin' || (await findOtherAdmin(db, actor.orgId, person.id))) return;
+export async function assertNotLastAdmin(scope: ActorScope, person: Person): Promise<void> {
+  if (!(await isSoleAdmin(scope, person))) return;
   const message = `${person.name} is the last admin. Make someone else an admin first.`;
   throw new Refusal(409, 'LAST_ADMIN', message);
 }
