@@ -1,4 +1,7 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import { CommonActions } from '@react-navigation/native';
 import { use } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -6,7 +9,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMe } from '../data/use-me.ts';
 import { Logo } from '../ui/logo.tsx';
 import { Column, Row } from '../ui/stack.tsx';
-import { SetTabBarHeightContext } from '../ui/tab-bar-height';
 import { Text } from '../ui/text.tsx';
 import { themedStyles } from '../ui/theme.ts';
 import { useLayout } from '../ui/use-layout.ts';
@@ -25,7 +27,7 @@ export function NavigationBar({
   const me = useMe();
   const insets = useSafeAreaInsets();
   const { navigation: shape, twoPanes: hasRoomForLogo } = useLayout();
-  const reportHeight = use(SetTabBarHeightContext);
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
   const current = state.routes[state.index];
   const openUnderMore =
     current?.name === 'more' && current.state?.routes.find(({ name }) => name !== 'More')?.name;

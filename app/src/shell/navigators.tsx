@@ -1,5 +1,6 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Me } from '@standup/contract/me';
 import { clearInitialURL } from 'expo-linking';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
@@ -15,9 +16,11 @@ import { tabsFor } from './destinations.ts';
 import { FocusBoundary } from './focus-boundary';
 import { linkingFor } from './linking.ts';
 import { NavigationBar } from './navigation-bar.tsx';
-import { Stack, Tab } from './platform-navigators';
 import { screensFor } from './screens.ts';
 import { useStrings } from './strings.ts';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
 
 const STACK = {
   screenOptions: { headerShown: false },

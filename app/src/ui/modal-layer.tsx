@@ -1,6 +1,6 @@
-import { createContext, type ReactNode, use } from 'react';
-import { Modal, Platform } from 'react-native';
-import { WindowOverlay } from './window-overlay';
+import { createContext, type ReactNode, use, useLayoutEffect } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 /** True inside a sheet or a dialog screen. On iOS, both are presented view controllers. */
 export const IsInModalContext = createContext(false);
@@ -10,6 +10,19 @@ interface Props {
   isCovered: boolean;
   onClose: () => void;
   children: ReactNode;
+}
+
+/** It covers the system's share sheet and file picker too, so its content must not open them. */
+function WindowOverlay({ children }: { children: ReactNode }) {
+  // Unlike a modal, it leaves the focus in the input that it covers.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return (
+    <FullWindowOverlay>
+      <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true}>
+        {children}
+      </View>
+    </FullWindowOverlay>
+  );
 }
 
 /** Renders `children` over the whole window. */

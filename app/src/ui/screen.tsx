@@ -1,3 +1,4 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, use, useEffect, useState } from 'react';
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,7 +6,6 @@ import { DialogMarginContext } from './dialog-frame.tsx';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { marginScrollProps } from './margin-scroll';
 import { type HeaderProps, ScreenHeader } from './screen-header.tsx';
-import { TabBarHeightContext } from './tab-bar-height';
 import { themedStyles, useColors } from './theme.ts';
 import { READING_WIDTH } from './tokens.ts';
 
@@ -61,7 +61,7 @@ export function Screen({
 }: Props) {
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
-  const tabBarHeight = use(TabBarHeightContext) ?? 0;
+  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
   const distanceToWindowBottom = tabBarHeight + use(DialogMarginContext);
   const paddingBottom = Math.max(0, useSafeAreaInsets().bottom - distanceToWindowBottom);
   const [footerHeight, setFooterHeight] = useState(0);

@@ -1,4 +1,0 @@
-export {
-  BottomTabBarHeightCallbackContext as SetTabBarHeightContext,
-  BottomTabBarHeightContext as TabBarHeightContext,
-} from '@react-navigation/bottom-tabs';
