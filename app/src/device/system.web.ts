@@ -1,11 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
-import { v4 as uuid } from 'uuid';
+import { createRandomUuid } from './random-uuid.web.ts';
 import type { System } from './system.ts';
 
 export const system: System = {
   ownServer: location.origin,
-  // The browser's own randomUUID is missing under plain HTTP.
-  newId: () => uuid(),
+  newId: createRandomUuid,
   onNetworkChange(listener) {
     const events = ['online', 'offline'];
     for (const event of events) addEventListener(event, listener);
