@@ -1,5 +1,5 @@
 import type { CalendarDate } from './calendar-date.ts';
-import { type Instant, minutesOf, type WallTime } from './time.ts';
+import { type Instant, getMinuteOfDay, type WallTime } from './time.ts';
 import { instantAt, localDateAt } from './zone.ts';
 
 interface DigestSchedule {
@@ -17,6 +17,6 @@ export function findDueDigestDate(schedule: DigestSchedule, now: Instant): Calen
   const date = localDateAt(timezone, now);
   if (scheduledAt === null || (claimedDate !== null && claimedDate >= date)) return null;
 
-  const sendAt = instantAt(timezone, date, minutesOf(sendTime));
+  const sendAt = instantAt(timezone, date, getMinuteOfDay(sendTime));
   return scheduledAt <= sendAt && sendAt <= now ? date : null;
 }

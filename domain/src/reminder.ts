@@ -1,5 +1,5 @@
 import { spanOf } from './shift.ts';
-import { type Instant, MINUTES_PER_DAY, minutesOf, type WallTime } from './time.ts';
+import { type Instant, MINUTES_PER_DAY, getMinuteOfDay, type WallTime } from './time.ts';
 import type { WorkDay } from './work-day.ts';
 import { instantAt } from './zone.ts';
 
@@ -10,7 +10,7 @@ export function reminderAt(
 ): Instant | null {
   if (!shift || !plan.shift) return null;
   const { start, middle, end } = spanOf(plan.shift);
-  let minutes = chosen ? minutesOf(chosen) : start;
+  let minutes = chosen ? getMinuteOfDay(chosen) : start;
   // On a night shift, a time in the small hours means the morning after.
   if (minutes + MINUTES_PER_DAY < end) minutes += MINUTES_PER_DAY;
   if (leave?.part === 'morning') minutes = Math.max(minutes, middle);

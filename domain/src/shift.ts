@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY, minutesOf, type WallTime, wallTimeOf } from './time.ts';
+import { MINUTES_PER_DAY, getMinuteOfDay, type WallTime, wallTimeOf } from './time.ts';
 import type { LeavePart } from './vocabulary.ts';
 
 export interface Shift {
@@ -22,8 +22,8 @@ export function isAllowedShift(shift: Shift): boolean {
 
 /** The shift in wall-clock minutes after the midnight that begins its date. */
 export function spanOf(shift: Shift) {
-  const start = minutesOf(shift.start);
-  const end = minutesOf(shift.end) + (isOvernight(shift) ? MINUTES_PER_DAY : 0);
+  const start = getMinuteOfDay(shift.start);
+  const end = getMinuteOfDay(shift.end) + (isOvernight(shift) ? MINUTES_PER_DAY : 0);
   return { start, middle: Math.floor((start + end) / 2), end };
 }
 

@@ -12,9 +12,10 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 export const MINUTES_PER_DAY = 1440;
 
-export function minutesOf(time: WallTime): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
-}
+/** Cached, because the same shift times are parsed for every date of every user. */
+export const getMinuteOfDay = memoize(
+  (time: WallTime) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5)),
+);
 
 export function wallTimeOf(minutes: number): WallTime {
   const withinDay = Math.floor(minutes) % MINUTES_PER_DAY;

@@ -70,12 +70,22 @@ export function workDayOn(schedule: Schedule, date: CalendarDate): WorkDay {
   };
 }
 
+/** The first work day from `firstDate` on that is still open at `instant`. */
+export function findOpenWorkDay(
+  schedule: Schedule,
+  firstDate: CalendarDate,
+  instant: Instant,
+): WorkDay {
+  let day = workDayOn(schedule, firstDate);
+  while (day.closesAt <= instant) day = workDayOn(schedule, addDays(day.date, 1));
+  return day;
+}
+
 /** The work day that an instant belongs to: the earliest one whose close is still ahead. */
 export function workDayAt(schedule: Schedule, instant: Instant): WorkDay {
   // A night shift keeps yesterday open, and a date recorded in another zone may lag a day more.
   const yesterday = addDays(localDateAt(schedule.zone, instant), -1);
   const before = schedule.recorded[addDays(yesterday, -1)];
-  let day = workDayOn(schedule, before && before.zone !== schedule.zone ? before.date : yesterday);
-  while (day.closesAt <= instant) day = workDayOn(schedule, addDays(day.date, 1));
-  return day;
+  const firstDate = before && before.zone !== schedule.zone ? before.date : yesterday;
+  return findOpenWorkDay(schedule, firstDate, instant);
 }

@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY, minutesOf, type WallTime, wallTimeOf } from '@standup/domain/time';
+import { MINUTES_PER_DAY, getMinuteOfDay, type WallTime, wallTimeOf } from '@standup/domain/time';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -88,7 +88,9 @@ export function TimeField({ value, onChange, onClear, ...field }: Props) {
               text={picking}
               previousLabel={t('minuteEarlier')}
               nextLabel={t('minuteLater')}
-              onStep={(step) => setPicking(wallTimeOf(minutesOf(picking) + step + MINUTES_PER_DAY))}
+              onStep={(step) =>
+                setPicking(wallTimeOf(getMinuteOfDay(picking) + step + MINUTES_PER_DAY))
+              }
             />
           }
           footer={

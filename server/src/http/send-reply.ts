@@ -17,7 +17,8 @@ export function sendReply(
       .send(Readable.from(output.chunks, { objectMode: false }));
   }
 
-  const body = JSON.stringify(output);
+  // Encoded once, for the hash, the length and the socket.
+  const body = Buffer.from(JSON.stringify(output));
   reply.type('application/json; charset=utf-8');
   if (request.method !== 'GET') return reply.header('cache-control', 'no-store').send(body);
 

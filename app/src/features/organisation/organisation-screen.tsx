@@ -1,6 +1,6 @@
 import { organisationForm, type OrganisationSettings } from '@standup/contract/organisation';
 import { getChangedFields } from '@standup/domain/changed-fields';
-import { minutesOf, wallTimeOf } from '@standup/domain/time';
+import { getMinuteOfDay, wallTimeOf } from '@standup/domain/time';
 import { PLANS } from '@standup/domain/vocabulary';
 import { DEFAULT_SHIFT } from '@standup/domain/weekly-shifts';
 import { useState } from 'react';
@@ -28,7 +28,7 @@ function getCutoffExample(cutoffMinutes: number) {
   const { start, end } = DEFAULT_SHIFT;
   return {
     start,
-    deadline: wallTimeOf(Math.min(minutesOf(start) + cutoffMinutes, minutesOf(end))),
+    deadline: wallTimeOf(Math.min(getMinuteOfDay(start) + cutoffMinutes, getMinuteOfDay(end))),
   };
 }
 

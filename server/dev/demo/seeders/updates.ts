@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type CalendarDate, daysBetween } from '@standup/domain/calendar-date';
-import { HOUR, type Instant, MINUTES_PER_DAY, minutesOf } from '@standup/domain/time';
+import { HOUR, type Instant, MINUTES_PER_DAY, getMinuteOfDay } from '@standup/domain/time';
 import { instantAt } from '@standup/domain/zone';
 import { getHome } from '../../../src/features/home/service.ts';
 import { postUpdate } from '../../../src/features/updates/posting-service.ts';
@@ -55,7 +55,7 @@ function getOutcome(context: DemoContext, key: DemoUserKey, date: CalendarDate):
 export function getPostTime(context: DemoContext, key: DemoUserKey, date: CalendarDate): Instant {
   const jitterMinutes = Math.floor(getSeededFraction(`time/${key}/${date}`) * 32);
   const offsetMinutes = getOutcome(context, key, date) === 'late' ? 40 : -5;
-  const minutes = minutesOf(DEMO_PEOPLE[key].start) + offsetMinutes + jitterMinutes;
+  const minutes = getMinuteOfDay(DEMO_PEOPLE[key].start) + offsetMinutes + jitterMinutes;
   return instantAt(context.users[key].zone, date, minutes);
 }
 

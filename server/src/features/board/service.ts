@@ -4,9 +4,7 @@ import { addDays, type CalendarDate } from '@standup/domain/calendar-date';
 import { standingOf } from '@standup/domain/day-record';
 import { getFirstLine } from '@standup/domain/lines';
 import { leads, mayOverseeTeam, mayReadUpdate, type Viewer } from '@standup/domain/permissions';
-import type { Schedule } from '@standup/domain/schedule';
-import type { Instant } from '@standup/domain/time';
-import { type WorkDay, workDayAt, workDayOn } from '@standup/domain/work-day';
+import { findOpenWorkDay, workDayOn } from '@standup/domain/work-day';
 import { localDateAt } from '@standup/domain/zone';
 import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
@@ -14,14 +12,6 @@ import { presentDuty } from '../schedules/present.ts';
 import { datesAround, scheduleOf } from '../schedules/service.ts';
 import { presentPosting, readStateOf } from '../updates/present.ts';
 import { findBoardForRange, findCurrentBoard } from './store.ts';
-
-/** The current work day of a member whose closed day records are not loaded. */
-function getOpenWorkDay(member: Schedule & { closedThrough: CalendarDate }, now: Instant): WorkDay {
-  const day = workDayAt(member, now);
-  return day.date > member.closedThrough
-    ? day
-    : workDayOn(member, addDays(member.closedThrough, 1));
-}
 
 /** Without `date`, each member's row is for their own current work date. */
 export async function getBoard(
@@ -50,7 +40,7 @@ export async function getBoard(
     openBlockers: leads(actor, teamId) ? team.openBlockers : null,
   };
   for (const member of team.members.map(scheduleOf)) {
-    const day = date ? workDayOn(member, date) : getOpenWorkDay(member, now);
+    const day = date ? workDayOn(member, date) : findOpenWorkDay(member, member.firstDate, now);
     const record = standingOf(member, day, now);
     const update = member.updates.find(({ workDate }) => workDate === day.date);
     const isBeforeAccount = day.date < member.createdOn && record.status !== 'pending';
@@ -60,13 +50,11 @@ export async function getBoard(
     )
       continue;
 
-    const row: BoardRow = {
+    const memberFields = {
       userId: member.userId,
       name: member.name,
       workDate: day.date,
       status: record.status,
-      ...presentDuty(day),
-      ...presentPosting(record, day),
       update:
         update && mayReadUpdate(actor, { ...update, userId: member.userId })
           ? {
@@ -77,6 +65,11 @@ export async function getBoard(
             }
           : null,
     };
+    const row: BoardRow = Object.assign(
+      memberFields,
+      presentDuty(day),
+      presentPosting(record, day),
+    );
     if (member.userId === team.leadId) board.lead = row;
     else board[boardGroupOf(record)].push(row);
   }

@@ -1,5 +1,5 @@
 import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
-import { type Expression, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
 import { matchSelectedIds } from '../../db/expressions.ts';
@@ -25,7 +25,7 @@ function selectMemberIds(db: Db, { teamId, from, to }: BoardParams) {
 }
 
 /** Loads each member's rows from `firstDate`, which can refer to their `standings` row. */
-function selectBoard(db: Db, params: BoardParams, firstDate: Expression<CalendarDate>) {
+function selectBoard(db: Db, params: BoardParams, firstDate: RawBuilder<CalendarDate>) {
   const updates = db
     .selectFrom('updates')
     .select([
@@ -47,7 +47,7 @@ function selectBoard(db: Db, params: BoardParams, firstDate: Expression<Calendar
 
   const members = selectSchedules(db, { from: firstDate, to: params.to })
     .innerJoin('standings', 'standings.user_id', 'users.id')
-    .select(['standings.closed_through as closedThrough', jsonArrayFrom(updates).as('updates')])
+    .select([firstDate.as('firstDate'), jsonArrayFrom(updates).as('updates')])
     .where('users.id', '=', matchSelectedIds(selectMemberIds(db, params)))
     .orderBy('users.name')
     .orderBy('users.id');
@@ -69,7 +69,7 @@ function selectBoard(db: Db, params: BoardParams, firstDate: Expression<Calendar
 }
 
 export const findBoardForRange = prepared((db, params: BoardParams) =>
-  selectBoard(db, params, params.from),
+  selectBoard(db, params, sql`${params.from}::date`),
 );
 
 /** Skips each member's closed dates, which are most of the range. */
