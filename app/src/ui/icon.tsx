@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GlyphImage } from './glyph-image';
 import { useColors } from './theme.ts';
 import { type ColorName, radius, type Tone, tones } from './tokens.ts';
 
@@ -9,7 +8,7 @@ export type Glyph = LucideIcon;
 
 /** Memoised, because each shape of a glyph is a component of its own. */
 export const Icon = memo(function Icon({
-  glyph,
+  glyph: GlyphComponent,
   size = 20,
   color = 'textMuted',
 }: {
@@ -17,7 +16,11 @@ export const Icon = memo(function Icon({
   size?: number;
   color?: ColorName;
 }) {
-  return <GlyphImage glyph={glyph} size={size} color={useColors()[color]} />;
+  return (
+    <View aria-hidden>
+      <GlyphComponent size={size} color={useColors()[color]} />
+    </View>
+  );
 });
 
 /** An icon on its tone's tint, to lead a row or an empty state. */
