@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createSchedule, createShifts } from '../test/schedules.ts';
-import { dutyOn, leaveOn, nextWorkingDay } from './schedule.ts';
+import { dutyOn, getLeaveOn, nextWorkingDay } from './schedule.ts';
 
 const SATURDAY = '2027-01-16';
 const workingSaturdays = [{ date: SATURDAY, shift: null }];
@@ -34,7 +34,7 @@ describe('the kind of day', () => {
 
   test('leave does not apply to a day off', () => {
     const leave = [{ from: '2027-01-15', to: '2027-01-18', part: 'full' }];
-    expect(leaveOn(createSchedule({ leave }), SATURDAY)).toBeNull();
+    expect(getLeaveOn(createSchedule({ leave }), SATURDAY)).toBeNull();
   });
 });
 

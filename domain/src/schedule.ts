@@ -84,9 +84,13 @@ export function dutyOn(schedule: Schedule, date: CalendarDate): Duty {
 }
 
 /** Leave applies to working days only. */
-export function leaveOn(schedule: Schedule, date: CalendarDate): Leave | null {
-  const leave = schedule.leave.find((range) => isWithin(range, date));
-  return leave && dutyOn(schedule, date).shift ? leave : null;
+export function findLeave(ranges: Leave[], date: CalendarDate, shift: Shift | null): Leave | null {
+  if (!shift) return null;
+  return ranges.find((range) => isWithin(range, date)) ?? null;
+}
+
+export function getLeaveOn(schedule: Schedule, date: CalendarDate): Leave | null {
+  return findLeave(schedule.leave, date, dutyOn(schedule, date).shift);
 }
 
 /** The first date after `date` with a shift to work, or null when none is in sight. */
@@ -94,7 +98,7 @@ export function nextWorkingDay(schedule: Schedule, date: CalendarDate): Calendar
   if (schedule.shifts.length === 0) return null;
   for (let ahead = 1; ahead <= LOOKAHEAD_DAYS; ahead++) {
     const candidate = addDays(date, ahead);
-    if (dutyOn(schedule, candidate).shift && leaveOn(schedule, candidate)?.part !== 'full') {
+    if (dutyOn(schedule, candidate).shift && getLeaveOn(schedule, candidate)?.part !== 'full') {
       return candidate;
     }
   }

@@ -1,7 +1,7 @@
 import type { AttendanceDay } from './attendance-totals.ts';
 import type { CalendarDate } from './calendar-date.ts';
 import { type DayRecord, type History, standingOf } from './day-record.ts';
-import { leaveOn } from './schedule.ts';
+import { getLeaveOn } from './schedule.ts';
 import { isLocked } from './settlement.ts';
 import type { Instant } from './time.ts';
 import { workDayOn } from './work-day.ts';
@@ -44,7 +44,7 @@ export function getTimesheetEntry(
     status: tracked ? record.status : 'off',
     timing: record.timing,
     hours: record.hours,
-    leave: leaveOn(history, date),
+    leave: getLeaveOn(history, date),
     final: record.closedAt !== null,
     locked: isLocked(history, date),
     correctionReason: history.corrections.find((item) => item.date === date)?.reason ?? null,

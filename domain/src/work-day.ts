@@ -1,17 +1,20 @@
 import { addDays, type CalendarDate } from './calendar-date.ts';
-import { type DayPlan, dutyOn, type Leave, leaveOn, type Schedule } from './schedule.ts';
+import { type DayPlan, dutyOn, findLeave, type Leave, type Schedule } from './schedule.ts';
 import { type Shift, shiftToWork, spanOf } from './shift.ts';
 import { HOUR, type Instant, MINUTE, MINUTES_PER_DAY } from './time.ts';
 import { instantAt, localDateAt } from './zone.ts';
 
-/** A date as the person lives it: the plan with their leave applied. */
-export interface WorkDay {
+/** A date's plan with the user's leave applied. */
+export interface EffectiveDay {
   date: CalendarDate;
   plan: DayPlan;
   leave: Leave | null;
   /** Null when no post is expected, as is the deadline. */
   shift: Shift | null;
   deadline: Instant | null;
+}
+
+export interface WorkDay extends EffectiveDay {
   closesAt: Instant;
 }
 
@@ -54,20 +57,28 @@ function closeOf(plan: DayPlan, deadline: Instant | null, nextStart: Instant): I
   return Math.max(Math.min(natural, nextStart - OPEN_BEFORE_SHIFT), deadline ?? -Infinity);
 }
 
-export function workDayOn(schedule: Schedule, date: CalendarDate): WorkDay {
-  const nextStart = shiftStartOn(schedule, addDays(date, 1));
-  const plan = schedule.recorded[date] ?? planFor(schedule, date, nextStart);
-  const leave = leaveOn(schedule, date);
+function getPlannedDeadline(plan: DayPlan, leave: Leave | null): Instant | null {
+  return leave?.part === 'morning' ? plan.deadlineAfterMorningOff : plan.deadline;
+}
+
+export function applyLeave(plan: DayPlan, leaveRanges: Leave[]): EffectiveDay {
+  const leave = findLeave(leaveRanges, plan.date, plan.shift);
   const shift = shiftToWork(plan.shift, leave?.part);
-  const deadline = leave?.part === 'morning' ? plan.deadlineAfterMorningOff : plan.deadline;
   return {
-    date,
+    date: plan.date,
     plan,
     leave,
     shift,
-    deadline: shift && deadline,
-    closesAt: plan.closedAt ?? closeOf(plan, deadline, nextStart),
+    deadline: shift && getPlannedDeadline(plan, leave),
   };
+}
+
+export function workDayOn(schedule: Schedule, date: CalendarDate): WorkDay {
+  const nextStart = shiftStartOn(schedule, addDays(date, 1));
+  const plan = schedule.recorded[date] ?? planFor(schedule, date, nextStart);
+  const { leave, shift, deadline } = applyLeave(plan, schedule.leave);
+  const closesAt = plan.closedAt ?? closeOf(plan, getPlannedDeadline(plan, leave), nextStart);
+  return { date, plan, leave, shift, deadline, closesAt };
 }
 
 /** The first work day from `firstDate` on that is still open at `instant`. */

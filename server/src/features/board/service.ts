@@ -4,7 +4,7 @@ import { addDays, type CalendarDate } from '@standup/domain/calendar-date';
 import { standingOf } from '@standup/domain/day-record';
 import { getFirstLine } from '@standup/domain/lines';
 import { leads, mayOverseeTeam, mayReadUpdate, type Viewer } from '@standup/domain/permissions';
-import { findOpenWorkDay, workDayOn } from '@standup/domain/work-day';
+import { applyLeave, findOpenWorkDay, workDayOn } from '@standup/domain/work-day';
 import { localDateAt } from '@standup/domain/zone';
 import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
@@ -13,20 +13,34 @@ import { datesAround, scheduleOf } from '../schedules/service.ts';
 import { presentPosting, readStateOf } from '../updates/present.ts';
 import { findBoardForRange, findCurrentBoard } from './store.ts';
 
+function getDayKey(userId: string, date: CalendarDate): string {
+  return `${userId}/${date}`;
+}
+
 /** Without `date`, each member's row is for their own current work date. */
 export async function getBoard(
   { db, actor, now }: Scope & { actor: Viewer },
   teamId: string,
   date?: CalendarDate,
 ): Promise<Board> {
+  const viewerId = actor.id;
   const [found] = date
-    ? await findBoardForRange(db, { teamId, from: date, to: addDays(date, 1) })
-    : await findCurrentBoard(db, { teamId, ...datesAround(now) });
+    ? await findBoardForRange(db, { teamId, viewerId, from: date, to: addDays(date, 1) })
+    : await findCurrentBoard(db, { teamId, viewerId, now: new Date(now), ...datesAround(now) });
   const team = reachable(found, (candidate) => mayOverseeTeam(actor, candidate));
-  const today = localDateAt(
-    team.members.find(({ userId }) => userId === actor.id)?.zone ?? team.zone,
-    now,
-  );
+  const today = localDateAt(team.zone, now);
+  const records = new Map(team.records.map((row) => [getDayKey(row.userId, row.date), row]));
+  const updates = new Map(team.updates.map((row) => [getDayKey(row.userId, row.workDate), row]));
+
+  function getMemberDay({ userId, firstDate, leave, schedule }: (typeof team.members)[number]) {
+    if (!schedule) {
+      const record = reachable(records.get(getDayKey(userId, firstDate)));
+      return { record, day: applyLeave(record, leave) };
+    }
+    const history = scheduleOf(schedule);
+    const day = date ? workDayOn(history, date) : findOpenWorkDay(history, firstDate, now);
+    return { record: standingOf(history, day, now), day };
+  }
 
   const board: Board = {
     team: { id: team.id, name: team.name },
@@ -39,10 +53,9 @@ export async function getBoard(
     off: [],
     openBlockers: leads(actor, teamId) ? team.openBlockers : null,
   };
-  for (const member of team.members.map(scheduleOf)) {
-    const day = date ? workDayOn(member, date) : findOpenWorkDay(member, member.firstDate, now);
-    const record = standingOf(member, day, now);
-    const update = member.updates.find(({ workDate }) => workDate === day.date);
+  for (const member of team.members) {
+    const { record, day } = getMemberDay(member);
+    const update = updates.get(getDayKey(member.userId, day.date));
     const isBeforeAccount = day.date < member.createdOn && record.status !== 'pending';
     if (
       record.teamId !== teamId ||
@@ -56,7 +69,7 @@ export async function getBoard(
       workDate: day.date,
       status: record.status,
       update:
-        update && mayReadUpdate(actor, { ...update, userId: member.userId })
+        update && mayReadUpdate(actor, { teamId, userId: update.userId, shared: update.shared })
           ? {
               id: update.id,
               firstLine: getFirstLine(update.excerpt),

@@ -1,16 +1,29 @@
 import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { type RawBuilder, sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
 import { matchSelectedIds } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
-import { selectSchedules } from '../schedules/store.ts';
+import { selectDayRecords, selectLeave, selectSchedules } from '../schedules/store.ts';
 
-type BoardParams = Params<DateRange & { teamId: string }>;
+type BoardArgs = DateRange & { teamId: string; viewerId: string };
+type BoardParams = Params<BoardArgs>;
+
+/** Both expressions can refer to the member's `standings` row. */
+interface MemberDates {
+  /** The earliest date that the member's row can show. */
+  firstDate: RawBuilder<CalendarDate>;
+  /** True if the row is certain to show `firstDate`. Otherwise only the schedule can tell. */
+  isFirstDateShown: RawBuilder<boolean>;
+}
+
+const memberId = sql.ref<string>('members.id');
+const memberFirstDate = sql.ref<CalendarDate>('members.first_date');
+const teamFirstDate = sql<CalendarDate>`(select min(first_date) from members)`;
 
 /** The team's current members, and users who have a day in the range recorded with it. */
-function selectMemberIds(db: Db, { teamId, from, to }: BoardParams) {
-  return db
+function selectMembers(db: Db, { teamId, from, to }: BoardParams, dates: MemberDates) {
+  const memberIds = db
     .selectFrom('users')
     .select('id')
     .where('team_id', '=', teamId)
@@ -22,57 +35,101 @@ function selectMemberIds(db: Db, { teamId, from, to }: BoardParams) {
         .where('team_id', '=', teamId)
         .where((eb) => eb.between('date', from, to)),
     );
+  return db
+    .selectFrom('users')
+    .innerJoin('standings', 'standings.user_id', 'users.id')
+    .select([
+      'id',
+      'name',
+      'created_on',
+      'location_id',
+      dates.firstDate.as('first_date'),
+      dates.isFirstDateShown.as('is_first_date_shown'),
+    ])
+    .where('id', '=', matchSelectedIds(memberIds));
 }
 
-/** Loads each member's rows from `firstDate`, which can refer to their `standings` row. */
-function selectBoard(db: Db, params: BoardParams, firstDate: RawBuilder<CalendarDate>) {
-  const updates = db
+function selectTeamRecords({ teamId, to }: BoardParams) {
+  return selectDayRecords({ from: teamFirstDate, to })
+    .select('day.user_id as userId')
+    .where('day.team_id', '=', teamId);
+}
+
+function selectTeamUpdates(db: Db, { teamId, to }: BoardParams) {
+  const openBlockerCount = sql<number>`(
+    select count(*) from blockers
+    where blocker_ids <> '{}' and id = any(blocker_ids) and resolved_at is null)`;
+  return db
     .selectFrom('updates')
     .select([
       'id',
-      'team_id as teamId',
+      'user_id as userId',
       'work_date as workDate',
       'shared',
       'revision',
       'read_revision as readRevision',
       sql<string>`left(coalesce(nullif(finished, ''), next), 160)`.as('excerpt'),
-      sql<number>`(
-        select count(*) from blockers
-        where blocker_ids <> '{}' and id = any(blocker_ids) and resolved_at is null)`.as(
-        'openBlockers',
-      ),
+      openBlockerCount.as('openBlockers'),
     ])
-    .where('user_id', '=', sql.ref<string>('users.id'))
-    .where((eb) => eb.between('work_date', firstDate, params.to));
+    .where('team_id', '=', teamId)
+    .where((eb) => eb.between('work_date', teamFirstDate, to));
+}
 
-  const members = selectSchedules(db, { from: firstDate, to: params.to })
-    .innerJoin('standings', 'standings.user_id', 'users.id')
-    .select([firstDate.as('firstDate'), jsonArrayFrom(updates).as('updates')])
-    .where('users.id', '=', matchSelectedIds(selectMemberIds(db, params)))
-    .orderBy('users.name')
-    .orderBy('users.id');
+/** Reads records and updates by team, which takes one index lookup instead of one per member. */
+function selectBoard(db: Db, params: BoardParams, dates: MemberDates) {
+  const memberRange = { from: memberFirstDate, to: params.to };
+  // A day record is a snapshot of the schedule, so a member who has one needs no schedule.
+  const hasRecord = sql`is_first_date_shown
+    and (members.id, first_date) in (select "userId", date from records)`;
+  const schedule = selectSchedules(db, memberRange)
+    .where('users.id', '=', memberId)
+    .where(sql<boolean>`not (${hasRecord})`);
 
   return db
+    .with('members', () => selectMembers(db, params, dates))
+    .with('records', () => selectTeamRecords(params))
     .selectFrom('teams')
-    .select([
+    .select((eb) => [
       'id',
       'name',
       'org_id as orgId',
       'lead_id as leadId',
-      sql<string>`(select timezone from organisations where id = teams.org_id)`.as('zone'),
+      // The viewer's zone if they are a member, and otherwise the organisation's.
+      sql<string>`coalesce(
+        (select timezone from members join locations on locations.id = location_id where members.id = ${params.viewerId}),
+        (select timezone from organisations where id = teams.org_id))`.as('zone'),
       sql<number>`(
         select count(*) from blockers join users on users.id = blockers.user_id
         where users.team_id = teams.id and resolved_at is null)`.as('openBlockers'),
-      jsonArrayFrom(members).as('members'),
+      jsonArrayFrom(eb.selectFrom('records').selectAll()).as('records'),
+      jsonArrayFrom(selectTeamUpdates(db, params)).as('updates'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('members')
+          .select([
+            'members.id as userId',
+            'members.name',
+            'created_on as createdOn',
+            'first_date as firstDate',
+            jsonArrayFrom(selectLeave(memberId, memberRange)).as('leave'),
+            jsonObjectFrom(schedule).as('schedule'),
+          ])
+          .orderBy('members.name')
+          .orderBy('members.id'),
+      ).as('members'),
     ])
     .where('id', '=', params.teamId);
 }
 
-export const findBoardForRange = prepared((db, params: BoardParams) =>
-  selectBoard(db, params, sql`${params.from}::date`),
-);
+export const findBoardForRange = prepared((db, params: BoardParams) => {
+  const date = sql<CalendarDate>`${params.from}::date`;
+  return selectBoard(db, params, { firstDate: date, isFirstDateShown: sql`true` });
+});
 
-/** Skips each member's closed dates, which are most of the range. */
-export const findCurrentBoard = prepared((db, params: BoardParams) =>
-  selectBoard(db, params, sql`greatest(${params.from}::date, standings.closed_through + 1)`),
+/** Skips each member's closed dates. The date after them is current until `next_close_at`. */
+export const findCurrentBoard = prepared((db, params: Params<BoardArgs & { now: Date }>) =>
+  selectBoard(db, params, {
+    firstDate: sql`greatest(${params.from}::date, closed_through + 1)`,
+    isFirstDateShown: sql`(next_close_at > ${params.now}) is true`,
+  }),
 );

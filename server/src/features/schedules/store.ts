@@ -58,7 +58,7 @@ const workingSaturdaysIn = ({ from, to }: Range) =>
     .orderBy('saturday.team_id')
     .orderBy('saturday.location_id');
 
-const leaveIn = ({ from, to }: Range) =>
+export const selectLeave = (userId: Expression<string>, { from, to }: Range) =>
   subquery
     .selectFrom('leave')
     .select((eb) => [
@@ -69,12 +69,12 @@ const leaveIn = ({ from, to }: Range) =>
       'arrival',
       epochMs(eb.ref('entered_at')).as('enteredAt'),
     ])
-    .where('leave.user_id', '=', person('id'))
+    .where('leave.user_id', '=', userId)
     .where('to_date', '>=', from)
     .where('from_date', '<=', to)
     .where('cancelled_at', 'is', null);
 
-const dayRecordsIn = ({ from, to }: Range) =>
+export const selectDayRecords = ({ from, to }: Range) =>
   subquery
     .selectFrom('day_records as day')
     .select((eb) => [
@@ -96,7 +96,6 @@ const dayRecordsIn = ({ from, to }: Range) =>
       epochMs(eb.ref('received_at')).as('receivedAt'),
       'device_time_in_doubt as deviceTimeInDoubt',
     ])
-    .where('day.user_id', '=', person('id'))
     .where((eb) => eb.between('day.date', from, to));
 
 /**
@@ -120,8 +119,8 @@ export function selectSchedules(db: Db, range: Range) {
       packedShifts.as('packedShifts'),
       jsonArrayFrom(holidaysIn(range)).as('holidays'),
       jsonArrayFrom(workingSaturdaysIn(range)).as('workingSaturdays'),
-      jsonArrayFrom(leaveIn(range)).as('leave'),
-      jsonArrayFrom(dayRecordsIn(range)).as('records'),
+      jsonArrayFrom(selectLeave(person('id'), range)).as('leave'),
+      jsonArrayFrom(selectDayRecords(range).where('day.user_id', '=', person('id'))).as('records'),
     ]);
 }
 export type ScheduleRow = InferResult<ReturnType<typeof selectSchedules>>[number];

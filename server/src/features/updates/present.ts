@@ -4,7 +4,7 @@ import { blockerLinesOf } from '@standup/domain/lines';
 import { leads, ownsOrLeads, type Viewer } from '@standup/domain/permissions';
 import { isDelayShown } from '@standup/domain/submission';
 import { type Instant, isoOf } from '@standup/domain/time';
-import { type WorkDay, workDayOn } from '@standup/domain/work-day';
+import { type EffectiveDay, workDayOn } from '@standup/domain/work-day';
 import { localDateAt, localTimeAt } from '@standup/domain/zone';
 import type { UpdateDetail } from './detail-store.ts';
 
@@ -16,7 +16,7 @@ const NO_POSTING: Posting = {
   deviceTimeInDoubt: null,
 };
 
-export function presentPosting(record: DayRecord | undefined, day: WorkDay): Posting {
+export function presentPosting(record: DayRecord | undefined, day: EffectiveDay): Posting {
   if (!record || record.postedAt === null || record.receivedAt === null) return NO_POSTING;
   const { zone, timing, postedAt, receivedAt, deviceTimeInDoubt } = record;
   return {
