@@ -1,4 +1,5 @@
-import { type Compilable, type CompiledQuery, type RawBuilder, sql } from 'kysely';
+import { type Compilable, type CompiledQuery, type Expression, type RawBuilder, sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from './database.ts';
 import { statementNames } from './statement-names.ts';
 
@@ -32,4 +33,17 @@ export function prepared<Args, Row>(build: (db: Db, params: Params<Args>) => Com
     // promoted to the old generation, which adds over 100 MB to the heap during an export.
     return rows.splice(0);
   };
+}
+
+/**
+ * `prepared` for at most one row, of JSON-safe values. The row arrives as a single JSON column,
+ * because pg does work for each column of every result.
+ */
+export function prepareJsonRow<Args, Row>(
+  build: (db: Db, params: Params<Args>) => Expression<Row>,
+) {
+  const runStatement = prepared((db, params: Params<Args>) =>
+    db.selectNoFrom(jsonObjectFrom(build(db, params)).as('row')),
+  );
+  return async (db: Db, args: Args) => (await runStatement(db, args))[0]?.row ?? null;
 }

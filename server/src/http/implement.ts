@@ -8,3 +8,9 @@ export const anyone = implement(contract).$context<Scope & { caller: Caller }>()
 
 /** Implements any other route. The door has checked session, role and plan by then. */
 export const signedIn = implement(contract).$context<ActorScope & { caller: Caller }>();
+
+/**
+ * `signedIn` without output validation, for the busiest routes. Validation would strip unknown keys,
+ * so such a route needs a test that its response has none.
+ */
+export const signedInWithRawOutput = signedIn.$config({ initialOutputValidationIndex: Number.NaN });

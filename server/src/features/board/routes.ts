@@ -1,6 +1,8 @@
-import { signedIn } from '../../http/implement.ts';
+import { signedInWithRawOutput } from '../../http/implement.ts';
 import { getBoard } from './service.ts';
 
 export const board = {
-  get: signedIn.board.get.handler(({ context, input }) => getBoard(context, input.id, input.date)),
+  get: signedInWithRawOutput.board.get.handler(({ context, input }) =>
+    getBoard(context, input.id, input.date),
+  ),
 };

@@ -1,6 +1,6 @@
-import { signedIn } from '../../http/implement.ts';
+import { signedInWithRawOutput } from '../../http/implement.ts';
 import { getHome } from './service.ts';
 
 export const home = {
-  get: signedIn.home.get.handler(({ context }) => getHome(context)),
+  get: signedInWithRawOutput.home.get.handler(({ context }) => getHome(context)),
 };

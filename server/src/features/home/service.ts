@@ -19,11 +19,15 @@ const DAYS_AHEAD = 27;
 
 function presentDay(day: WorkDay, reminderTime: WallTime | null): ScheduledDay {
   const remindAt = reminderAt(day, reminderTime);
+  const { holidayName, leave, deadline, deadlineTime } = presentDuty(day);
   return {
     date: day.date,
     kind: day.plan.kind,
     shift: day.shift,
-    ...presentDuty(day),
+    holidayName,
+    leave,
+    deadline,
+    deadlineTime,
     remindAt: remindAt === null ? null : isoOf(remindAt),
     closesAt: isoOf(day.closesAt),
     midnight: isoOf(instantAt(day.plan.zone, day.date, MINUTES_PER_DAY)),
@@ -33,17 +37,15 @@ function presentDay(day: WorkDay, reminderTime: WallTime | null): ScheduledDay {
 export async function getHome({ db, actor, now }: ActorScope): Promise<Home> {
   const { from, to } = datesAround(now);
   const lastLoadedDate = addDays(to, DAYS_AHEAD);
-  const [row] = await findHome(db, {
+  const row = await findHome(db, {
     userId: actor.id,
     from: addDays(from, -DAYS_BACK),
     to: lastLoadedDate,
   });
   const person = scheduleOf(reachable(row));
   const today = workDayAt(person, now);
-  const daysFrom = (first: number, last: number) =>
-    datesIn({ from: addDays(today.date, first), to: addDays(today.date, last) }).map((date) =>
-      workDayOn(person, date),
-    );
+  const listDates = (firstOffset: number, lastOffset: number) =>
+    datesIn({ from: addDays(today.date, firstOffset), to: addDays(today.date, lastOffset) });
   const update = person.updates.find(({ workDate }) => workDate === today.date);
   // Edits to holidays, Saturdays and shifts can cover everyone, so they do not rewrite stored dates.
   const focus = person.focus.flatMap(({ settledOn, ...item }) => {
@@ -70,11 +72,14 @@ export async function getHome({ db, actor, now }: ActorScope): Promise<Home> {
           ...presentPosting(person.recorded[today.date], today),
         }
       : null,
-    lastPostedAt: person.lastPostedAt?.toISOString() ?? null,
-    recentDays: daysFrom(-DAYS_BACK, 0).map((day) => {
-      const { date, status, timing } = standingOf(person, day, now);
+    lastPostedAt: person.lastPostedAt === null ? null : isoOf(person.lastPostedAt),
+    recentDays: listDates(-DAYS_BACK, 0).map((date) => {
+      const { status, timing } =
+        person.recorded[date] ?? standingOf(person, workDayOn(person, date), now);
       return { date, status, timing };
     }),
-    schedule: daysFrom(0, DAYS_AHEAD).map((day) => presentDay(day, person.reminderTime)),
+    schedule: listDates(0, DAYS_AHEAD).map((date) =>
+      presentDay(workDayOn(person, date), person.reminderTime),
+    ),
   };
 }

@@ -1,11 +1,12 @@
 import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { type Params, prepared } from '../../db/prepared.ts';
+import { epochMs } from '../../db/expressions.ts';
+import { type Params, prepareJsonRow } from '../../db/prepared.ts';
 import { selectSchedules } from '../schedules/store.ts';
 
 /** The work date is not known until the schedule is read, so this covers every date that is still open. */
-export const findHome = prepared((db, p: Params<DateRange & { userId: string }>) => {
+export const findHome = prepareJsonRow((db, p: Params<DateRange & { userId: string }>) => {
   const lastClosed = sql.ref<CalendarDate>('standings.closed_through');
   return selectSchedules(db, p)
     .innerJoin('standings', 'standings.user_id', 'users.id')
@@ -22,7 +23,7 @@ export const findHome = prepared((db, p: Params<DateRange & { userId: string }>)
       ),
       db
         .selectFrom('submissions')
-        .select('posted_at')
+        .select((eb) => epochMs(eb.ref('posted_at')).as('postedAt'))
         .where('user_id', '=', p.userId)
         .orderBy('work_date', 'desc')
         .orderBy('posted_at')
