@@ -1,5 +1,6 @@
 import type { PostgresPoolClient } from 'kysely';
 import pg from 'pg';
+import { invalidatePlanMode, setPlanMode } from './plan-mode.ts';
 import { statementNames } from './statement-names.ts';
 
 /** PostgreSQL could not be reached, or the connection failed. The request can be retried. */
@@ -31,7 +32,11 @@ export async function acquireConnection(pool: pg.Pool): Promise<PostgresPoolClie
     // Otherwise the ROLLBACK after a timeout would wait for a second timeout.
     if (connectionError) throw connectionError;
     try {
-      return await client.query({ name: statementNames.get(text), text, values });
+      const name = statementNames.get(text);
+      if (values.length > 0) await setPlanMode(client, name ? 'force_generic_plan' : 'auto');
+      const result = await client.query({ name, text, values });
+      if (result.command === 'ROLLBACK') invalidatePlanMode(client);
+      return result;
     } catch (error) {
       if (!isConnectionError(error)) throw error;
       connectionError = new DatabaseUnavailableError(error);

@@ -6,17 +6,6 @@ import type { DB } from './tables.ts';
 export const anyOf = <Value>(values: Expression<Value[]> | Value[]) => sql<Value>`any(${values})`;
 
 /**
- * Wraps a `prepared` parameter in a subquery. When the planner can see that an array is short or a
- * date recent, it prefers to plan the statement again on every call, which costs more than it saves.
- */
-export function hideFromPlanner<Value>(parameter: Expression<Value>, type: 'uuid[]' | 'date') {
-  return sql<Value>`(select ${parameter}::${sql.raw(type)})::${sql.raw(type)}`;
-}
-
-/** `anyOf` for an id list in a `prepared` statement. */
-export const matchAnyId = (ids: Expression<string[]>) => anyOf(hideFromPlanner(ids, 'uuid[]'));
-
-/**
  * `anyOf` for a subquery of a few ids, which are then looked up by key. With `in`, the planner can
  * overestimate their number and scan the outer table.
  */

@@ -2,7 +2,7 @@ import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { type Expression, sql } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
-import { anyOf, matchAnyId, epochMs } from '../../db/expressions.ts';
+import { anyOf, epochMs } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { selectSchedules } from '../schedules/store.ts';
 
@@ -17,7 +17,7 @@ function getAllUsersLockKey(orgId: Expression<string>) {
 export const lockStandings = prepared((db, p: Params<{ userIds: string[] }>) => {
   const userIds = sql<string[]>`array(
     select id from users, pg_advisory_xact_lock_shared(${getAllUsersLockKey(sql.ref('org_id'))})
-    where id = ${matchAnyId(p.userIds)}
+    where id = ${anyOf(p.userIds)}
   )`;
   return db
     .selectFrom('standings')
@@ -73,7 +73,7 @@ export const findLedgers = prepared((db, p: Params<DateRange & { userIds: string
           .orderBy('arrival', 'desc'),
       ).as('corrections'),
     ])
-    .where('users.id', '=', matchAnyId(p.userIds));
+    .where('users.id', '=', anyOf(p.userIds));
 });
 
 export async function findPeopleDue(db: Db, now: Date): Promise<string[]> {

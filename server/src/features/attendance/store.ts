@@ -5,7 +5,7 @@ import type { Streak } from '@standup/domain/streak';
 import { type Instant, isoOf } from '@standup/domain/time';
 import { buildBulkInsert } from '../../db/bulk-insert.ts';
 import type { Db } from '../../db/database.ts';
-import { anyOf, fromExcluded, matchAnyId, packRows, unpackRows } from '../../db/expressions.ts';
+import { anyOf, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 
 export interface PersonLedger extends Ledger {
@@ -126,7 +126,7 @@ const writeSettlements = prepared(
       }))
       .whereRef('standings.user_id', '=', 'given.user_id')
       // Without this, the planner expects 100 given rows and scans the whole table.
-      .where('standings.user_id', '=', matchAnyId(p.userIds)),
+      .where('standings.user_id', '=', anyOf(p.userIds)),
 );
 
 export async function saveSettlements(db: Db, settled: Settled[]): Promise<void> {

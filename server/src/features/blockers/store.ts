@@ -2,7 +2,7 @@ import type { BlockerPlan } from '@standup/domain/blocker-plan';
 import { type Instant, isoOf } from '@standup/domain/time';
 import type { Expression, InferResult } from 'kysely';
 import type { Db } from '../../db/database.ts';
-import { matchAnyId, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
+import { anyOf, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 
 const COLUMNS = ['id', 'user_id', 'update_id', 'text', 'raised_at'] as const;
@@ -17,7 +17,7 @@ export function buildBlockerUpsert(db: Db, rows: Expression<string>) {
 }
 
 export function buildBlockerDelete(db: Db, ids: Expression<string[]>) {
-  return db.deleteFrom('blockers').where('id', '=', matchAnyId(ids));
+  return db.deleteFrom('blockers').where('id', '=', anyOf(ids));
 }
 
 export function packBlockers(

@@ -2,7 +2,7 @@ import type { CalendarDate } from '@standup/domain/calendar-date';
 import type { FocusRecord } from '@standup/domain/focus-plan';
 import type { Expression } from 'kysely';
 import type { Db } from '../../db/database.ts';
-import { matchAnyId, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
+import { anyOf, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
 
 const CHANGING = [
   'position',
@@ -24,7 +24,7 @@ export function buildFocusUpsert(db: Db, rows: Expression<string>) {
 }
 
 export function buildFocusDelete(db: Db, ids: Expression<string[]>) {
-  return db.deleteFrom('focus_items').where('id', '=', matchAnyId(ids));
+  return db.deleteFrom('focus_items').where('id', '=', anyOf(ids));
 }
 
 export function packFocusItems(userId: string, items: FocusRecord[]): string {

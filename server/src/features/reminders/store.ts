@@ -3,7 +3,7 @@ import { type Instant, isoOf } from '@standup/domain/time';
 import { sql } from 'kysely';
 import { buildBulkInsert } from '../../db/bulk-insert.ts';
 import type { Db } from '../../db/database.ts';
-import { anyOf, matchAnyId, packRows, unpackRows } from '../../db/expressions.ts';
+import { anyOf, packRows, unpackRows } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { selectSchedules } from '../schedules/store.ts';
 
@@ -52,7 +52,7 @@ export const findRecipients = prepared((db, params: Params<DateRange & { userIds
         'lastPostedDate',
       ),
     ])
-    .where('users.id', '=', matchAnyId(params.userIds)),
+    .where('users.id', '=', anyOf(params.userIds)),
 );
 
 export async function saveReminderStates(db: Db, states: ReminderState[]): Promise<void> {

@@ -3,7 +3,7 @@ import type { Shift } from '@standup/domain/shift';
 import { type Expression, type InferResult, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
-import { matchAnyId, epochMs, subquery } from '../../db/expressions.ts';
+import { anyOf, epochMs, subquery } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { packedShifts } from './packed-shifts.ts';
 
@@ -126,7 +126,5 @@ export function selectSchedules(db: Db, range: Range) {
 export type ScheduleRow = InferResult<ReturnType<typeof selectSchedules>>[number];
 
 export const findSchedules = prepared((db, p: Params<DateRange & { userIds: string[] }>) =>
-  selectSchedules(db, p)
-    .select('users.org_id as orgId')
-    .where('users.id', '=', matchAnyId(p.userIds)),
+  selectSchedules(db, p).select('users.org_id as orgId').where('users.id', '=', anyOf(p.userIds)),
 );

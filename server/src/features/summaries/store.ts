@@ -1,7 +1,7 @@
 import type { DateRange } from '@standup/domain/calendar-date';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { countAll, epochMs, matchAnyId } from '../../db/expressions.ts';
+import { anyOf, countAll, epochMs } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 
 /** An open blocker is with the user's team. A resolved one stays with the team they then had. */
@@ -54,7 +54,7 @@ export const findWeekActivity = prepared((db, params: Params<DateRange & { userI
           .orderBy('blockers.arrival'),
       ).as('blockers'),
     ])
-    .where('users.id', '=', matchAnyId(params.userIds)),
+    .where('users.id', '=', anyOf(params.userIds)),
 );
 export type WeekActivity = Awaited<ReturnType<typeof findWeekActivity>>[number];
 

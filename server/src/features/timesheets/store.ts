@@ -2,7 +2,7 @@ import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
-import { epochMs, matchAnyId, matchSelectedIds } from '../../db/expressions.ts';
+import { anyOf, epochMs, matchSelectedIds } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { selectSchedules } from '../schedules/store.ts';
 
@@ -54,7 +54,7 @@ export const findTimesheetUsers = prepared(
             .orderBy('arrival', 'desc'),
         ).as('corrections'),
       ])
-      .where('users.id', '=', matchAnyId(params.userIds))
+      .where('users.id', '=', anyOf(params.userIds))
       .orderBy('users.name')
       .orderBy('users.id'),
 );

@@ -7,13 +7,7 @@ import { type Instant, isoOf } from '@standup/domain/time';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
-import {
-  epochMs,
-  fromExcluded,
-  hideFromPlanner,
-  packRows,
-  unpackRows,
-} from '../../db/expressions.ts';
+import { epochMs, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { buildBlockerDelete, buildBlockerUpsert, packBlockers } from '../blockers/store.ts';
 import { buildFocusDelete, buildFocusUpsert, packFocusItems } from '../focus/store.ts';
@@ -91,9 +85,7 @@ export const findWritingState = prepared(
               'times_carried as timesCarried',
             ])
             .where('item.user_id', '=', p.userId)
-            .where((eb) =>
-              eb('settled_on', 'is', null).or('settled_on', '>=', hideFromPlanner(p.date, 'date')),
-            )
+            .where((eb) => eb('settled_on', 'is', null).or('settled_on', '>=', p.date))
             .where((eb) =>
               eb('settled_on', 'is', null)
                 .or('settled_on', '=', p.date)
