@@ -5,6 +5,10 @@ interface Employment {
   lastDay: CalendarDate | null;
 }
 
+export function isEmployedOn({ startDate, lastDay }: Employment, date: CalendarDate): boolean {
+  return date >= startDate && (lastDay === null || date <= lastDay);
+}
+
 /** The last day that a deactivation sets by default: `today`, or `lastDay` if that is earlier. */
 export function getDefaultLastDay(lastDay: CalendarDate | null, today: CalendarDate): CalendarDate {
   return lastDay !== null && lastDay < today ? lastDay : today;

@@ -6,6 +6,7 @@ import {
   SATURDAY,
   weekdayOf,
 } from './calendar-date.ts';
+import { isEmployedOn } from './employment.ts';
 import type { Shift, WeeklyShift } from './shift.ts';
 import type { Instant } from './time.ts';
 import type { DayKind, LeaveKind, LeavePart } from './vocabulary.ts';
@@ -71,9 +72,7 @@ function workingSaturdayShift({ shifts, workingSaturdays }: Schedule, date: Cale
 export function dutyOn(schedule: Schedule, date: CalendarDate): Duty {
   const recorded = schedule.recorded[date];
   if (recorded) return recorded;
-  if (date < schedule.startDate || date > (schedule.lastDay ?? date)) {
-    return duty('outside_employment');
-  }
+  if (!isEmployedOn(schedule, date)) return duty('outside_employment');
   const saturdayShift = workingSaturdayShift(schedule, date);
   if (saturdayShift) return duty('working_saturday', saturdayShift);
   const holiday = schedule.holidays.find((candidate) => candidate.date === date);

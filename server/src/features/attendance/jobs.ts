@@ -1,14 +1,12 @@
 import type { Sweep } from '../../jobs/job.ts';
 import type { Scope } from '../../services.ts';
-import { findPeopleDue } from './ledger-store.ts';
+import { findDueUserIds } from './ledger-store.ts';
 import { withPeopleLocked } from './service.ts';
-import { inBatches, loadLedgers, settleLedgers } from './settle.ts';
+import { inBatches, settleUsers } from './settle.ts';
 
 async function closeDaysOf(scope: Scope, userIds: string[]): Promise<void> {
   try {
-    await withPeopleLocked(scope, userIds, async (locked) =>
-      settleLedgers(locked, await loadLedgers(locked, userIds)),
-    );
+    await withPeopleLocked(scope, userIds, (locked) => settleUsers(locked, userIds));
   } catch (error) {
     if (userIds.length === 1) {
       scope.logger.error(
@@ -26,7 +24,7 @@ const closeDays: Sweep = {
   name: 'close-days',
   every: 'minute',
   async run(scope) {
-    for (const batch of inBatches(await findPeopleDue(scope.db, new Date(scope.now))))
+    for (const batch of inBatches(await findDueUserIds(scope.db, new Date(scope.now))))
       await closeDaysOf(scope, batch);
   },
 };

@@ -2,7 +2,7 @@ import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { type Expression, sql } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
-import { anyOf, epochMs } from '../../db/expressions.ts';
+import { anyOf, epochMs, matchSelectedIds } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
 import { selectSchedules } from '../schedules/store.ts';
 
@@ -15,14 +15,14 @@ function getAllUsersLockKey(orgId: Expression<string>) {
  * advisory lock of `lockAllUsers` in shared mode.
  */
 export const lockStandings = prepared((db, p: Params<{ userIds: string[] }>) => {
-  const userIds = sql<string[]>`array(
+  const userIds = sql`(
     select id from users, pg_advisory_xact_lock_shared(${getAllUsersLockKey(sql.ref('org_id'))})
     where id = ${anyOf(p.userIds)}
   )`;
   return db
     .selectFrom('standings')
     .select('user_id')
-    .where('user_id', '=', anyOf(userIds))
+    .where('user_id', '=', matchSelectedIds(userIds))
     .orderBy('user_id')
     .forUpdate();
 });
@@ -44,6 +44,8 @@ export const findLedgers = prepared((db, p: Params<DateRange & { userIds: string
       'users.location_id as locationId',
       'organisations.locked_through as lockedThrough',
       'organisations.offline_allowance_minutes as allowanceMinutes',
+      'organisations.schedule_revision as orgScheduleRevision',
+      'standings.schedule_key as scheduleKey',
       'standings.closed_through as closedThrough',
       epochMs(eb.ref('standings.next_close_at')).as('nextCloseAt'),
       jsonBuildObject({
@@ -76,27 +78,10 @@ export const findLedgers = prepared((db, p: Params<DateRange & { userIds: string
     .where('users.id', '=', anyOf(p.userIds));
 });
 
-export async function findPeopleDue(db: Db, now: Date): Promise<string[]> {
-  const rows = await db
-    .selectFrom('standings')
-    .select('user_id')
-    .where('next_close_at', '<=', now)
-    .execute();
-  return rows.map((row) => row.user_id);
-}
-
-/** Those of `userIds` with closed dates that have no record: due for the sweep, or past their last day. */
-export async function findUnsettledUserIds(
-  db: Db,
-  userIds: string[],
-  now: Date,
-): Promise<string[]> {
-  const rows = await db
-    .selectFrom('standings')
-    .select('user_id')
-    .where('user_id', '=', anyOf(userIds))
-    .where((eb) => eb('next_close_at', 'is', null).or('next_close_at', '<=', now))
-    .execute();
+/** The users with a work date to close, in `orgId` or by default in every organisation. */
+export async function findDueUserIds(db: Db, now: Date, orgId?: string): Promise<string[]> {
+  const query = db.selectFrom('standings').select('user_id').where('next_close_at', '<=', now);
+  const rows = await (orgId ? query.where('org_id', '=', orgId) : query).execute();
   return rows.map((row) => row.user_id);
 }
 

@@ -1,7 +1,6 @@
 import { addDays, type CalendarDate, type DateRange, datesIn } from '@standup/domain/calendar-date';
 import type { DayRecord } from '@standup/domain/day-record';
 import { type DayPlan, LOOKAHEAD_DAYS } from '@standup/domain/schedule';
-import { reachOfEdit } from '@standup/domain/schedule-edit';
 import type { DaysToSettle } from '@standup/domain/settlement';
 import type { Submission } from '@standup/domain/submission';
 import type { Instant } from '@standup/domain/time';
@@ -10,8 +9,8 @@ import { transact } from '../../db/transaction.ts';
 import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
 import { datesAround } from '../schedules/service.ts';
-import { findUnsettledUserIds, lockAllUsers, lockStandings } from './ledger-store.ts';
-import { inBatches, loadLedgers, settleLedgers } from './settle.ts';
+import { lockAllUsers, lockStandings } from './ledger-store.ts';
+import { loadLedgers, settleLedgers, settleUsers } from './settle.ts';
 import {
   incrementScheduleRevisions,
   insertGameXp,
@@ -45,28 +44,27 @@ export function withAllUsersLocked<Outer extends Scope, Result>(
   });
 }
 
-async function settleEach(
+/** Settles the users from the date `from`, and makes the reminder sweep check them again. */
+async function settleChangedDays(
   scope: Scope,
   userIds: string[],
-  from?: CalendarDate,
-  daysOf?: (ledger: PersonLedger) => DaysToSettle,
-) {
-  for (const batch of inBatches(userIds)) {
-    await settleLedgers(scope, await loadLedgers(scope, batch, { from }), daysOf);
-  }
+  from: CalendarDate,
+  getDays: (ledger: PersonLedger) => DaysToSettle,
+): Promise<void> {
+  await settleUsers(scope, userIds, getDays, from);
   await incrementScheduleRevisions(scope.db, userIds);
 }
 
-/** Starts keeping attendance for new people. */
-export async function enrol(scope: Scope, userIds: string[]): Promise<void> {
-  await insertStandings(scope.db, userIds, datesAround(scope.now).from);
-  await settleEach(scope, userIds);
+/** Starts keeping attendance for new users. */
+export async function enrolUsers(scope: Scope, orgId: string, userIds: string[]): Promise<void> {
+  await insertStandings(scope.db, orgId, userIds, datesAround(scope.now).from);
+  await settleUsers(scope, userIds);
 }
 
 /** Settles days after their leave, corrections or submissions changed. Call it with the people locked. */
 export function settleDays(scope: Scope, userIds: string[], range: DateRange): Promise<void> {
   const dates = datesIn(range);
-  return settleEach(scope, userIds, range.from, () => ({ dates }));
+  return settleChangedDays(scope, userIds, range.from, () => ({ dates }));
 }
 
 /**
@@ -93,46 +91,9 @@ export function excuseAbsences(
       : [];
   }
   const dates = datesIn(range);
-  return settleEach(scope, userIds, range.from, ({ recorded }) => ({
+  return settleChangedDays(scope, userIds, range.from, ({ recorded }) => ({
     plans: dates.flatMap((date) => listExcusedPlans(recorded[date])),
   }));
-}
-
-/**
- * Every edit to shifts, zones, cutoffs, holidays, Saturdays, teams or employment goes through here,
- * so that it cannot reach history. `appliesFrom` is the first date on which it holds for everybody.
- */
-export function changeSchedules<Outer extends Scope>(
-  outer: Outer,
-  userIds: string[],
-  edit: (scope: Outer) => Promise<unknown>,
-): Promise<{ appliesFrom: CalendarDate | null }> {
-  const nearFuture = { to: addDays(datesAround(outer.now).to, 4) };
-  return withPeopleLocked(outer, userIds, async (scope) => {
-    // Dates that the sweep has not reached yet must close as they were.
-    await settleEach(scope, await findUnsettledUserIds(scope.db, userIds, new Date(scope.now)));
-    const ledgersBefore = new Map<string, PersonLedger>();
-    for (const batch of inBatches(userIds)) {
-      for (const ledger of await loadLedgers(scope, batch, nearFuture))
-        ledgersBefore.set(ledger.userId, ledger);
-    }
-    await edit(scope);
-    await incrementScheduleRevisions(scope.db, userIds);
-
-    const firstDates = new Set<CalendarDate>();
-    for (const batch of inBatches(userIds)) {
-      await settleLedgers(scope, await loadLedgers(scope, batch, nearFuture), (ledger) => {
-        const { appliesFrom, plansToKeep } = reachOfEdit(
-          reachable(ledgersBefore.get(ledger.userId)),
-          ledger,
-          scope.now,
-        );
-        firstDates.add(appliesFrom);
-        return { plans: plansToKeep };
-      });
-    }
-    return { appliesFrom: [...firstDates].sort().at(-1) ?? null };
-  });
 }
 
 /** A locked person's ledger, from an instant in the past to their next working day. */

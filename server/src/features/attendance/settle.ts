@@ -1,43 +1,60 @@
-import type { DateRange } from '@standup/domain/calendar-date';
-import { type DaysToSettle, settle } from '@standup/domain/settlement';
+import { addDays, type CalendarDate, type DateRange } from '@standup/domain/calendar-date';
+import { EDIT_LOOKAHEAD_DAYS } from '@standup/domain/schedule-edit';
+import { type DaysToSettle, settle, type Settlement } from '@standup/domain/settlement';
 import { continueStreak, NO_STREAK } from '@standup/domain/streak';
+import type { Instant } from '@standup/domain/time';
 import type { Scope } from '../../services.ts';
 import { datesAround, scheduleOf } from '../schedules/service.ts';
 import { findLedgers, findStreakDays } from './ledger-store.ts';
+import { getScheduleKey } from './schedule-key.ts';
 import { type PersonLedger, saveSettlements, saveStreaks, type Settled } from './store.ts';
 
 const BATCH_SIZE = 250;
 
-/** Keeps the ledgers that are in memory at once to a fixed number. */
-export function* inBatches(userIds: string[]): Generator<string[]> {
-  for (let start = 0; start < userIds.length; start += BATCH_SIZE)
-    yield userIds.slice(start, start + BATCH_SIZE);
+/** Limits the number of users in one statement. */
+export function* inBatches<User>(users: User[]): Generator<User[]> {
+  for (let start = 0; start < users.length; start += BATCH_SIZE)
+    yield users.slice(start, start + BATCH_SIZE);
 }
 
-/** Ledgers that cover today and whatever else is asked for. */
+/** The dates that every ledger covers: the open ones, and those that a schedule edit reads. */
+export function getLedgerRange(now: Instant): DateRange {
+  const { from, to } = datesAround(now);
+  return { from, to: addDays(to, EDIT_LOOKAHEAD_DAYS) };
+}
+
+/** Ledgers that cover `getLedgerRange`, extended to the bounds in `extension`. */
 export async function loadLedgers(
   { db, now }: Scope,
   userIds: string[],
-  also: Partial<DateRange> = {},
+  extension: Partial<DateRange> = {},
 ): Promise<PersonLedger[]> {
-  const today = datesAround(now);
-  const from = also.from && also.from < today.from ? also.from : today.from;
-  const to = also.to && also.to > today.to ? also.to : today.to;
+  const range = getLedgerRange(now);
+  const from = extension.from && extension.from < range.from ? extension.from : range.from;
+  const to = extension.to && extension.to > range.to ? extension.to : range.to;
   return (await findLedgers(db, { userIds, from, to })).map(scheduleOf);
 }
 
 /** XP, the streak and `closedThrough` change only together with a record. */
-function hasChanges({ ledger, records, nextCloseAt }: Settled): boolean {
+export function hasDayChanges(ledger: PersonLedger, { records, nextCloseAt }: Settlement): boolean {
   return records.length > 0 || nextCloseAt !== ledger.nextCloseAt;
+}
+
+function hasChanges(settled: Settled): boolean {
+  const { ledger, scheduleKey } = settled;
+  return hasDayChanges(ledger, settled) || scheduleKey !== ledger.scheduleKey;
 }
 
 /** The one path by which day records, their XP and streaks change. The people must be locked. */
 export async function settleLedgers(
   { db, now }: Scope,
   ledgers: PersonLedger[],
-  daysOf: (ledger: PersonLedger) => DaysToSettle = () => ({}),
+  getDays: (ledger: PersonLedger) => DaysToSettle = () => ({}),
 ): Promise<Settled[]> {
-  const settled = ledgers.map((ledger) => ({ ledger, ...settle(ledger, daysOf(ledger), now) }));
+  const settled = ledgers.map((ledger) => {
+    const settlement = settle(ledger, getDays(ledger), now);
+    return { ledger, scheduleKey: getScheduleKey(ledger, settlement), ...settlement };
+  });
   await saveSettlements(db, settled.filter(hasChanges));
 
   const toReplay = settled.filter(({ streak }) => !streak).map(({ ledger }) => ledger.userId);
@@ -49,4 +66,16 @@ export async function settleLedgers(
     );
   }
   return settled;
+}
+
+/** Loads and settles any number of locked users. `from` extends their ledgers into the past. */
+export async function settleUsers(
+  scope: Scope,
+  userIds: string[],
+  getDays?: (ledger: PersonLedger) => DaysToSettle,
+  from?: CalendarDate,
+): Promise<void> {
+  for (const batch of inBatches(userIds)) {
+    await settleLedgers(scope, await loadLedgers(scope, batch, { from }), getDays);
+  }
 }

@@ -13,10 +13,13 @@ export interface PersonLedger extends Ledger {
   locationId: string | null;
   allowanceMinutes: number;
   nextCloseAt: Instant | null;
+  orgScheduleRevision: number;
+  scheduleKey: string;
 }
 
 export interface Settled extends Settlement {
   ledger: PersonLedger;
+  scheduleKey: string;
 }
 
 const WRITTEN_ONCE = ['user_id', 'date', 'team_id', 'location_id'] as const;
@@ -82,11 +85,12 @@ const streakRow = (userId: string, streak: Streak) => ({
   streak_last_date: streak.lastDate,
 });
 
-const createStandingRow = ({ ledger, streak, xpGained, closedThrough, nextCloseAt }: Settled) => ({
-  xp: xpGained,
-  closed_through: closedThrough,
-  next_close_at: timestamp(nextCloseAt),
-  ...streakRow(ledger.userId, streak ?? ledger.streak),
+const createStandingRow = (settled: Settled) => ({
+  xp: settled.xpGained,
+  closed_through: settled.closedThrough,
+  next_close_at: timestamp(settled.nextCloseAt),
+  schedule_key: settled.scheduleKey,
+  ...streakRow(settled.ledger.userId, settled.streak ?? settled.ledger.streak),
 });
 
 const writeSettlements = prepared(
@@ -123,6 +127,7 @@ const writeSettlements = prepared(
         xp: eb('standings.xp', '+', eb.ref('given.xp')),
         closed_through: eb.ref('given.closed_through'),
         next_close_at: eb.ref('given.next_close_at'),
+        schedule_key: eb.ref('given.schedule_key'),
       }))
       .whereRef('standings.user_id', '=', 'given.user_id')
       // Without this, the planner expects 100 given rows and scans the whole table.
@@ -172,11 +177,12 @@ export async function incrementScheduleRevisions(db: Db, userIds: string[]): Pro
 
 export async function insertStandings(
   db: Db,
+  orgId: string,
   userIds: string[],
   closedThrough: CalendarDate,
 ): Promise<void> {
-  const rows = userIds.map((id) => ({ user_id: id, closed_through: closedThrough }));
-  await buildBulkInsert(db, 'standings', ['user_id', 'closed_through'], rows).execute();
+  const rows = userIds.map((id) => ({ user_id: id, org_id: orgId, closed_through: closedThrough }));
+  await buildBulkInsert(db, 'standings', ['user_id', 'org_id', 'closed_through'], rows).execute();
 }
 
 /** False when the date already has its game XP. */

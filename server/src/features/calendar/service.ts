@@ -4,7 +4,12 @@ import type { DayStatus } from '@standup/domain/vocabulary';
 import { localDateAt } from '@standup/domain/zone';
 import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
-import { changeSchedules, excuseAbsences, withPeopleLocked } from '../attendance/service.ts';
+import {
+  changeOrganisationSchedules,
+  changeSchedules,
+} from '../attendance/schedule-edit-service.ts';
+import { excuseAbsences, withPeopleLocked } from '../attendance/service.ts';
+import { getLedgerRange } from '../attendance/settle.ts';
 import { datesAround } from '../schedules/service.ts';
 import {
   type Coverage,
@@ -52,21 +57,27 @@ export async function listCoveredSites(scope: Scope, coverage: Coverage): Promis
   return usedIds.length > 0 ? sites.filter(({ id }) => usedIds.includes(id)) : allowedSites;
 }
 
-/**
- * Runs a schedule edit that concerns only `dates`. Dates that are several days ahead cannot affect
- * an open work day, so an edit of only such dates locks no user.
- */
+async function runCalendarEdit(
+  scope: Scope,
+  coverage: Coverage,
+  dates: CalendarDate[],
+  edit: (scope: Scope) => Promise<unknown>,
+): Promise<CalendarChange> {
+  const lastLedgerDate = getLedgerRange(scope.now).to;
+  // Later dates cannot affect an open work day, so no user is locked.
+  if (dates.every((date) => date > lastLedgerDate)) return changeSchedules(scope, [], edit);
+  if (!coverage.teamId) return changeOrganisationSchedules(scope, coverage, edit);
+  return changeSchedules(scope, await findCoveredUserIds(scope.db, coverage), edit);
+}
+
+/** Runs a schedule edit that concerns only `dates`. `appliesFrom` is the first of them that it reaches. */
 export async function changeCalendarDates(
   scope: Scope,
   coverage: Coverage,
   dates: CalendarDate[],
   edit: (scope: Scope) => Promise<unknown>,
 ): Promise<CalendarChange> {
-  const lastAffectingDate = datesAround(scope.now).to;
-  const affectsOpenDays = dates.some((date) => date <= lastAffectingDate);
-  const userIds = affectsOpenDays ? await findCoveredUserIds(scope.db, coverage) : [];
-
-  const { appliesFrom } = await changeSchedules(scope, userIds, edit);
+  const { appliesFrom } = await runCalendarEdit(scope, coverage, dates, edit);
   const unrecordedDates = dates.filter((date) => appliesFrom === null || date >= appliesFrom);
   return { appliesFrom: unrecordedDates.sort()[0] ?? null };
 }

@@ -43,7 +43,7 @@ export function findCalendarSettings(db: Db, orgId: string) {
 function selectFromCoveredUsers(db: Db, coverage: Coverage) {
   const users = db
     .selectFrom('users')
-    .where('org_id', '=', coverage.orgId)
+    .where('users.org_id', '=', coverage.orgId)
     .where((eb) => isInLocations(eb.ref('location_id'), coverage));
   return coverage.teamId ? users.where('team_id', '=', coverage.teamId) : users;
 }
@@ -58,11 +58,20 @@ export async function findCoveredUserIds(db: Db, coverage: Coverage): Promise<st
   return rows.map(({ id }) => id);
 }
 
+/** Looks for one user at each location and one without a location, instead of reading every user. */
 export async function findUsedLocationIds(db: Db, coverage: Coverage) {
-  const rows = await selectFromCoveredUsers(db, coverage)
+  const firstUser = selectFromCoveredUsers(db, coverage)
     .select('location_id')
-    .distinct()
     .where('active', '=', true)
+    .limit(1);
+  const atLocation = firstUser.where('location_id', '=', sql.ref<string>('locations.id'));
+  const withoutLocation = firstUser.where('location_id', 'is', null);
+  const rows = await db
+    .selectFrom('locations')
+    .crossJoinLateral(atLocation.as('first_user'))
+    .select('first_user.location_id')
+    .where('locations.org_id', '=', coverage.orgId)
+    .unionAll(db.selectFrom(withoutLocation.as('first_user')).select('location_id'))
     .execute();
   return rows.map((row) => row.location_id);
 }

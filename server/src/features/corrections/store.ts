@@ -99,9 +99,8 @@ export async function insertAcceptances(
 export function findLock(db: Db, orgId: string) {
   const earliestClosedThrough = db
     .selectFrom('standings')
-    .innerJoin('users', 'users.id', 'standings.user_id')
     .select('closed_through')
-    .where('users.org_id', '=', orgId)
+    .where('org_id', '=', orgId)
     .where('next_close_at', 'is not', null)
     .orderBy('closed_through')
     .limit(1);

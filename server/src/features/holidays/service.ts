@@ -74,7 +74,7 @@ export async function listIncompleteCalendars({ db, now }: Scope, onlyOrgId?: st
   return incompleteCalendars;
 }
 
-/** Loads every calendar that `orgId` and its locations use. Call it inside `changeSchedules`. */
+/** Loads every calendar that `orgId` and its locations use. Call it inside a schedule edit. */
 export async function loadProviderHolidays(scope: Scope, orgId: string): Promise<void> {
   const calendars = await listIncompleteCalendars(scope, orgId);
   const holidays = calendars.flatMap(({ missingHolidays }) => missingHolidays);

@@ -4,7 +4,7 @@ import { getChangedFields } from '@standup/domain/changed-fields';
 import type { ActorScope } from '../../http/context.ts';
 import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
-import { changeSchedules } from '../attendance/service.ts';
+import { changeOrganisationSchedules } from '../attendance/schedule-edit-service.ts';
 import { describeFieldChanges } from '../audit/field-changes.ts';
 import { recordAuditEvents } from '../audit/service.ts';
 import { loadProviderHolidays } from '../holidays/service.ts';
@@ -15,7 +15,6 @@ import {
   hasRegionalChange,
   REGIONAL_LABELS,
 } from '../organisation/regional-settings.ts';
-import { listActivePeople } from '../people/directory-service.ts';
 import {
   deleteLocation,
   findLocation,
@@ -68,11 +67,16 @@ export function updateLocation(
     for (const summary of describeFieldChanges(location.name, AUDIT_LABELS, location, changes)) {
       await recordAuditEvents(scope, { action: 'location.updated', summary });
     }
-    const people = hasRegionalChange(changes) ? await listActivePeople(scope, { locationId }) : [];
-    const userIds = people.map(({ id }) => id);
-    return changeSchedules(scope, userIds, async () => {
-      await saveLocation(scope.db, locationId, updatedLocation).catch(rethrowDuplicateError);
-      if (hasRegionalChange(changes)) await loadProviderHolidays(scope, scope.actor.orgId);
+    const { orgId } = scope.actor;
+    const saveChanges = () =>
+      saveLocation(scope.db, locationId, updatedLocation).catch(rethrowDuplicateError);
+    if (!hasRegionalChange(changes)) {
+      await saveChanges();
+      return { appliesFrom: null };
+    }
+    return changeOrganisationSchedules(scope, { orgId, locationIds: [locationId] }, async () => {
+      await saveChanges();
+      await loadProviderHolidays(scope, orgId);
     });
   });
 }

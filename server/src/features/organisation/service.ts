@@ -8,11 +8,10 @@ import { transact } from '../../db/transaction.ts';
 import type { ActorScope } from '../../http/context.ts';
 import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
-import { changeSchedules } from '../attendance/service.ts';
+import { changeOrganisationSchedules } from '../attendance/schedule-edit-service.ts';
 import { describeFieldChanges } from '../audit/field-changes.ts';
 import { recordAuditEvents } from '../audit/service.ts';
 import { loadProviderHolidays } from '../holidays/service.ts';
-import { listActivePeople } from '../people/directory-service.ts';
 import { withOrganisationLock } from './lock.ts';
 import { assertRegionalSettings, hasRegionalChange, REGIONAL_LABELS } from './regional-settings.ts';
 import {
@@ -43,13 +42,6 @@ export function createOrganisation(
   });
 }
 
-async function listAffectedPeople(scope: ActorScope, changes: Partial<OrganisationSettings>) {
-  if ('cutoffMinutes' in changes) return listActivePeople(scope, {});
-  // People with a location use its time zone and holiday calendar.
-  if (hasRegionalChange(changes)) return listActivePeople(scope, { locationId: null });
-  return [];
-}
-
 export function updateOrganisation(
   outerScope: ActorScope,
   input: Partial<OrganisationSettings>,
@@ -63,8 +55,14 @@ export function updateOrganisation(
     for (const summary of describeFieldChanges(settings.name, AUDIT_LABELS, settings, changes)) {
       await recordAuditEvents(scope, { action: 'organisation.updated', summary });
     }
-    const userIds = (await listAffectedPeople(scope, changes)).map(({ id }) => id);
-    return changeSchedules(scope, userIds, async () => {
+    const hasCutoffChange = 'cutoffMinutes' in changes;
+    if (!hasCutoffChange && !hasRegionalChange(changes)) {
+      await saveSettings(scope.db, orgId, changes);
+      return { appliesFrom: null };
+    }
+    // People with a location use its time zone and holiday calendar.
+    const locationIds = hasCutoffChange ? undefined : [null];
+    return changeOrganisationSchedules(scope, { orgId, locationIds }, async () => {
       await saveSettings(scope.db, orgId, changes);
       if (hasRegionalChange(changes)) await loadProviderHolidays(scope, orgId);
     });

@@ -8,7 +8,7 @@ import {
 import { getChangedFields, hasAnyField } from '@standup/domain/changed-fields';
 import type { ActorScope } from '../../http/context.ts';
 import { reachable } from '../../refusal.ts';
-import { changeSchedules } from '../attendance/service.ts';
+import { changeSchedules } from '../attendance/schedule-edit-service.ts';
 import { recordAuditEvents } from '../audit/service.ts';
 import { sendInvitations } from '../invitations/service.ts';
 import { rethrowDuplicateError } from '../organisation/constraint-errors.ts';

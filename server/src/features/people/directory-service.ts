@@ -5,6 +5,7 @@ import type { ActorScope } from '../../http/context.ts';
 import { notFound, reachable } from '../../refusal.ts';
 import { datesAround, loadSchedules } from '../schedules/service.ts';
 import {
+  findActiveCount,
   findActivePeople,
   findPeople,
   findPerson,
@@ -38,4 +39,8 @@ export async function listActivePeople({ db, actor }: ActorScope, selector: Peop
   const people = await findActivePeople(db, actor.orgId, selector);
   if (selector.userIds && people.length < new Set(selector.userIds).size) throw notFound();
   return people;
+}
+
+export function countActivePeople({ db, actor }: ActorScope): Promise<number> {
+  return findActiveCount(db, actor.orgId);
 }

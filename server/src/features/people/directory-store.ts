@@ -3,7 +3,7 @@ import type { Viewer } from '@standup/domain/permissions';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
-import { anyOf } from '../../db/expressions.ts';
+import { anyOf, countAll } from '../../db/expressions.ts';
 import { containsWords } from './text-search.ts';
 
 /** A condition on `users`: the last day has closed in the person's own time zone. */
@@ -87,8 +87,7 @@ export function findPerson(db: Db, orgId: string, userId: string) {
 export interface PeopleSelector {
   userIds?: string[];
   teamId?: string;
-  /** Null matches the people without a location. */
-  locationId?: string | null;
+  locationId?: string;
 }
 
 export function findActivePeople(db: Db, orgId: string, selector: PeopleSelector) {
@@ -101,6 +100,15 @@ export function findActivePeople(db: Db, orgId: string, selector: PeopleSelector
   if (userIds) query = query.where('id', '=', anyOf(userIds));
   if (teamId) query = query.where('team_id', '=', teamId);
   if (locationId) query = query.where('location_id', '=', locationId);
-  if (locationId === null) query = query.where('location_id', 'is', null);
   return query.execute();
+}
+
+export async function findActiveCount(db: Db, orgId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('users')
+    .select(countAll.as('count'))
+    .where('org_id', '=', orgId)
+    .where('active', '=', true)
+    .executeTakeFirstOrThrow();
+  return count;
 }

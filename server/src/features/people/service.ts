@@ -3,8 +3,8 @@ import type { WeeklyShift } from '@standup/domain/shift';
 import { localDateAt } from '@standup/domain/zone';
 import { transact } from '../../db/transaction.ts';
 import type { Scope } from '../../services.ts';
-import { enrol } from '../attendance/service.ts';
-import { saveShifts } from '../shifts/service.ts';
+import { enrolUsers } from '../attendance/service.ts';
+import { createShiftPattern, type ShiftPattern } from '../shifts/service.ts';
 import { findZones, insertPeople, type NewPerson } from './store.ts';
 
 /** Creates accounts, and returns the people with their new ids. */
@@ -15,16 +15,20 @@ export function addPeople<Person extends NewPerson & { shifts: WeeklyShift[] }>(
 ): Promise<(Person & { id: string })[]> {
   return transact(outer, async (scope) => {
     const { timezone, locations } = await findZones(scope.db, orgId);
-    const added = people.map((person) => {
+    const patternsByShifts = new Map<string, ShiftPattern>();
+    const added = [];
+    for (const person of people) {
+      const shiftsJson = JSON.stringify(person.shifts);
+      const shiftPattern =
+        patternsByShifts.get(shiftsJson) ?? (await createShiftPattern(scope, orgId, person.shifts));
+      patternsByShifts.set(shiftsJson, shiftPattern);
       const zone = locations.find(({ id }) => id === person.locationId)?.timezone ?? timezone;
-      return { ...person, id: randomUUID(), createdOn: localDateAt(zone, scope.now) };
-    });
+      const createdOn = localDateAt(zone, scope.now);
+      added.push({ ...person, id: randomUUID(), createdOn, shiftPattern });
+    }
     await insertPeople(scope.db, orgId, added);
-    await saveShifts(scope, added);
-    await enrol(
-      scope,
-      added.map(({ id }) => id),
-    );
+    const userIds = added.map(({ id }) => id);
+    await enrolUsers(scope, orgId, userIds);
     return added;
   });
 }

@@ -6,6 +6,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { buildBulkInsert } from '../../db/bulk-insert.ts';
 import type { Db } from '../../db/database.ts';
 import { anyOf } from '../../db/expressions.ts';
+import type { ShiftPattern } from '../shifts/store.ts';
 
 export interface NewPerson {
   name: string;
@@ -31,6 +32,8 @@ const COLUMNS = [
   'role',
   'start_date',
   'created_on',
+  'shift_pattern_id',
+  'has_shift',
 ] as const;
 
 export function findZones(db: Db, orgId: string) {
@@ -49,7 +52,7 @@ export function findZones(db: Db, orgId: string) {
 export async function insertPeople(
   db: Db,
   orgId: string,
-  people: (NewPerson & { id: string; createdOn: CalendarDate })[],
+  people: (NewPerson & { id: string; createdOn: CalendarDate; shiftPattern: ShiftPattern })[],
 ): Promise<void> {
   const rows = people.map((person) => ({
     id: person.id,
@@ -63,6 +66,8 @@ export async function insertPeople(
     role: person.role,
     start_date: person.startDate ?? person.createdOn,
     created_on: person.createdOn,
+    shift_pattern_id: person.shiftPattern.id,
+    has_shift: person.shiftPattern.hasShift,
   }));
   await buildBulkInsert(db, 'users', COLUMNS, rows).execute();
 }
@@ -76,17 +81,6 @@ export async function updateRolesFromLeadership(db: Db, userIds: string[]): Prom
     })
     .where('id', '=', anyOf(userIds))
     .where('role', '<>', 'admin')
-    .execute();
-}
-
-export async function updateShiftFlags(db: Db, userIds: string[]): Promise<void> {
-  // With `exists`, PostgreSQL may hash the whole `shifts` table to answer for a few users.
-  const hasShift = sql<boolean>`(select count(*) > 0 from shifts where user_id = users.id)`;
-  await db
-    .updateTable('users')
-    .set({ has_shift: hasShift })
-    .where('id', '=', anyOf(userIds))
-    .where('has_shift', '<>', hasShift)
     .execute();
 }
 

@@ -14,35 +14,41 @@ export interface Reminder {
 
 interface ReminderState {
   userId: string;
+  orgId: string;
+  orgScheduleRevision: number;
   nextCheckAt: Instant;
   lastRemindedDate: CalendarDate | null;
 }
 
-function selectDueStates(db: Db, now: Instant) {
-  return db
-    .selectFrom('reminder_states')
-    .select('user_id')
-    .where('next_check_at', '<=', new Date(now));
-}
-
+/** The users whose next check has come, or whose organisation's schedules changed since their last. */
 export async function listDueUserIds(db: Db, now: Instant): Promise<string[]> {
-  const rows = await selectDueStates(db, now).execute();
+  const states = db.selectFrom('reminder_states').select('user_id');
+  const outdatedStates = states
+    .innerJoin('organisations', 'organisations.id', 'org_id')
+    .whereRef('checked_revision', '<', 'schedule_revision');
+  const rows = await states
+    .where('next_check_at', '<=', new Date(now))
+    .union(outdatedStates)
+    .execute();
   return rows.map((row) => row.user_id);
 }
 
-/** Locks and returns those of `userIds` that another server has not checked in the meantime. */
-export async function lockDueUserIds(db: Db, userIds: string[], now: Instant): Promise<string[]> {
-  const rows = await selectDueStates(db, now)
+/** Makes a concurrent change of a reminder time wait, so that its invalidation is not overwritten. */
+export async function lockReminderStates(db: Db, userIds: string[]): Promise<void> {
+  await db
+    .selectFrom('reminder_states')
+    .select('user_id')
     .where('user_id', '=', anyOf(userIds))
     .forUpdate()
     .execute();
-  return rows.map((row) => row.user_id);
 }
 
 export const findRecipients = prepared((db, params: Params<DateRange & { userIds: string[] }>) =>
   selectSchedules(db, params)
     .innerJoin('reminder_states', 'reminder_states.user_id', 'users.id')
     .select([
+      'users.org_id as orgId',
+      'organisations.schedule_revision as orgScheduleRevision',
       'users.email',
       'users.active as isActive',
       'users.reminder_time as reminderTime',
@@ -56,15 +62,19 @@ export const findRecipients = prepared((db, params: Params<DateRange & { userIds
 );
 
 export async function saveReminderStates(db: Db, states: ReminderState[]): Promise<void> {
-  const rows = states.map(({ userId, nextCheckAt, lastRemindedDate }) => ({
-    user_id: userId,
-    next_check_at: isoOf(nextCheckAt),
-    last_reminded_date: lastRemindedDate,
+  const rows = states.map((state) => ({
+    user_id: state.userId,
+    org_id: state.orgId,
+    checked_revision: state.orgScheduleRevision,
+    next_check_at: isoOf(state.nextCheckAt),
+    last_reminded_date: state.lastRemindedDate,
   }));
   await db
     .updateTable('reminder_states')
     .from(unpackRows('reminder_states', packRows('reminder_states', rows)))
     .set((eb) => ({
+      org_id: eb.ref('given.org_id'),
+      checked_revision: eb.ref('given.checked_revision'),
       next_check_at: eb.ref('given.next_check_at'),
       last_reminded_date: eb.ref('given.last_reminded_date'),
     }))

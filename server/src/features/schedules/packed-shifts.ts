@@ -4,10 +4,11 @@ import { memoize } from '@standup/domain/memoize';
 import type { WeeklyShift } from '@standup/domain/shift';
 import { sql } from 'kysely';
 
-/** A subquery on the outer query's `users` row. */
+/** A subquery on the outer `users` and `organisations` rows. The later of their patterns applies. */
 export const packedShifts = sql<string>`(
   select coalesce(string_agg(weekday || ' ' || start_time || ' ' || end_time, ','), '')
-  from shifts where shifts.user_id = users.id)`;
+  from pattern_shifts
+  where pattern_id = greatest(users.shift_pattern_id, organisations.shift_pattern_id))`;
 
 /** Callers share the result, and must not modify it. */
 export const unpackShifts = memoize((packed: string): WeeklyShift[] => {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { findDayRecord } from '../../../test/day-records.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
-import { changeSchedules } from '../attendance/service.ts';
+import { changeSchedules } from '../attendance/schedule-edit-service.ts';
 
 const server = await startSuiteServer();
 

@@ -5,9 +5,11 @@ import type { ActorScope } from '../../http/context.ts';
 import { recordAuditEvents, type AuditEvent } from '../audit/service.ts';
 import { getLocation } from '../locations/service.ts';
 import { withOrganisationLock } from '../organisation/lock.ts';
-import { listActivePeople } from '../people/directory-service.ts';
+import { countActivePeople, listActivePeople } from '../people/directory-service.ts';
 import { getTeam } from '../teams/service.ts';
-import { setShifts } from './service.ts';
+import { setOrganisationShifts, setUserShifts } from './service.ts';
+
+type PartialTarget = Exclude<ShiftTarget, { kind: 'organisation' }>;
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
@@ -24,10 +26,33 @@ function createShiftEvent(name: string, shifts: WeeklyShift[], subjectId?: strin
   return { action: 'shift.set', summary, subjectId };
 }
 
-async function getGroupName(scope: ActorScope, target: ShiftTarget): Promise<string> {
-  if (target.kind === 'team') return (await getTeam(scope, target.teamId)).name;
-  if (target.kind === 'location') return (await getLocation(scope, target.locationId)).name;
-  return 'the organisation';
+async function setEveryonesShifts(scope: ActorScope, shifts: WeeklyShift[]) {
+  await recordAuditEvents(scope, createShiftEvent('everyone in the organisation', shifts));
+  const peopleCount = await countActivePeople(scope);
+  return { ...(await setOrganisationShifts(scope, scope.actor.orgId, shifts)), peopleCount };
+}
+
+async function listShiftEvents(
+  scope: ActorScope,
+  target: PartialTarget,
+  people: { id: string; name: string }[],
+  shifts: WeeklyShift[],
+): Promise<AuditEvent[]> {
+  if (target.kind === 'people')
+    return people.map(({ id, name }) => createShiftEvent(name, shifts, id));
+  const group =
+    target.kind === 'team'
+      ? await getTeam(scope, target.teamId)
+      : await getLocation(scope, target.locationId);
+  return [createShiftEvent(`everyone in ${group.name}`, shifts)];
+}
+
+async function setSelectedShifts(scope: ActorScope, target: PartialTarget, shifts: WeeklyShift[]) {
+  const people = await listActivePeople(scope, target);
+  await recordAuditEvents(scope, ...(await listShiftEvents(scope, target, people, shifts)));
+  const userIds = people.map(({ id }) => id);
+  const change = await setUserShifts(scope, scope.actor.orgId, userIds, shifts);
+  return { ...change, peopleCount: people.length };
 }
 
 export function setShiftsAsAdmin(
@@ -35,16 +60,9 @@ export function setShiftsAsAdmin(
   target: ShiftTarget,
   shifts: WeeklyShift[],
 ) {
-  return withOrganisationLock(outerScope, async (scope) => {
-    const { kind, ...selector } = target;
-    const people = await listActivePeople(scope, selector);
-    const events =
-      kind === 'people'
-        ? people.map(({ id, name }) => createShiftEvent(name, shifts, id))
-        : [createShiftEvent(`everyone in ${await getGroupName(scope, target)}`, shifts)];
-    await recordAuditEvents(scope, ...events);
-
-    const assignments = people.map(({ id }) => ({ id, shifts }));
-    return { ...(await setShifts(scope, assignments)), peopleCount: people.length };
-  });
+  return withOrganisationLock(outerScope, (scope) =>
+    target.kind === 'organisation'
+      ? setEveryonesShifts(scope, shifts)
+      : setSelectedShifts(scope, target, shifts),
+  );
 }

@@ -1,22 +1,42 @@
 import { OVERNIGHT_END_MESSAGE } from '@standup/contract/shifts';
-import { isAllowedShift } from '@standup/domain/shift';
+import { isAllowedShift, type WeeklyShift } from '@standup/domain/shift';
 import { invalidField } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
-import { changeSchedules } from '../attendance/service.ts';
-import { syncShiftFlags } from '../people/derived-fields.ts';
-import { type PersonShifts, replaceShifts } from './store.ts';
+import {
+  changeOrganisationSchedules,
+  changeSchedules,
+} from '../attendance/schedule-edit-service.ts';
+import {
+  insertPattern,
+  saveOrganisationPattern,
+  saveUserPattern,
+  type ShiftPattern,
+} from './store.ts';
 
-/** Bypasses `changeSchedules`, so use it directly only for people without day records. */
-export async function saveShifts(scope: Scope, people: PersonShifts[]): Promise<void> {
-  if (!people.every(({ shifts }) => shifts.every(isAllowedShift))) {
-    throw invalidField('shifts', OVERNIGHT_END_MESSAGE);
-  }
-  const userIds = people.map(({ id }) => id);
-  await replaceShifts(scope.db, people);
-  await syncShiftFlags(scope, userIds);
+export type { ShiftPattern };
+
+export async function createShiftPattern(
+  { db }: Scope,
+  orgId: string,
+  shifts: WeeklyShift[],
+): Promise<ShiftPattern> {
+  if (!shifts.every(isAllowedShift)) throw invalidField('shifts', OVERNIGHT_END_MESSAGE);
+  return insertPattern(db, orgId, shifts);
 }
 
-export function setShifts(outer: Scope, people: PersonShifts[]) {
-  const userIds = people.map(({ id }) => id);
-  return changeSchedules(outer, userIds, (scope) => saveShifts(scope, people));
+export function setUserShifts(
+  outer: Scope,
+  orgId: string,
+  userIds: string[],
+  shifts: WeeklyShift[],
+) {
+  return changeSchedules(outer, userIds, async (scope) =>
+    saveUserPattern(scope.db, userIds, await createShiftPattern(scope, orgId, shifts)),
+  );
+}
+
+export function setOrganisationShifts(outer: Scope, orgId: string, shifts: WeeklyShift[]) {
+  return changeOrganisationSchedules(outer, { orgId }, async (scope) =>
+    saveOrganisationPattern(scope.db, orgId, await createShiftPattern(scope, orgId, shifts)),
+  );
 }

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { ADMIN, createWeekdayShifts, getFieldErrors } from '../../../test/administration.ts';
+import {
+  ADMIN,
+  createEmail,
+  createWeekdayShifts,
+  getFieldErrors,
+} from '../../../test/administration.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
 
 const server = await startSuiteServer();
@@ -34,6 +39,44 @@ test.each([
 
   const { items } = await admin.api.people.list({ missing: 'shift' });
   expect(items.map(({ name }) => name)).toEqual(expectedNames);
+});
+
+test.each([
+  [['people', 'organisation'], '11:00'],
+  [['organisation', 'people'], '10:00'],
+])('of the targets %j, the later one decides the shift', async (kinds, expectedStart) => {
+  const { admin } = await server.createOrganisation({ admin: ADMIN });
+  const startsByKind = { people: '10:00', organisation: '11:00' };
+
+  for (const kind of kinds) {
+    const shifts = createWeekdayShifts(startsByKind[kind], '18:00');
+    await admin.api.shifts.set({ target: { kind, userIds: [admin.id] }, shifts });
+  }
+
+  const { shifts } = await admin.api.people.get({ id: admin.id });
+  expect(shifts).toEqual(createWeekdayShifts(expectedStart, '18:00'));
+});
+
+test("an invitee keeps their own shift after everyone's was set", async () => {
+  const { admin } = await server.createOrganisation({ admin: ADMIN });
+  await admin.api.shifts.set({ target: { kind: 'organisation' }, shifts: [] });
+  const shifts = createWeekdayShifts('10:00', '18:00');
+
+  const invitee = await admin.api.people.invite({ name: 'Asha', email: createEmail(), shifts });
+
+  expect(invitee).toMatchObject({ shifts, hasShift: true });
+});
+
+test("setting everyone's shift leaves another organisation's unchanged", async () => {
+  const { admin } = await server.createOrganisation({ admin: ADMIN });
+  const { outsider } = await server.createOrganisation({ outsider: ADMIN });
+
+  await admin.api.shifts.set({ target: { kind: 'organisation' }, shifts: [] });
+
+  expect(await outsider.api.people.get({ id: outsider.id })).toMatchObject({
+    shifts: createWeekdayShifts('09:00', '17:00'),
+    hasShift: true,
+  });
 });
 
 test('setting a shift clears the no-shift flag', async () => {

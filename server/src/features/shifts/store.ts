@@ -3,25 +3,60 @@ import { buildBulkInsert } from '../../db/bulk-insert.ts';
 import type { Db } from '../../db/database.ts';
 import { anyOf } from '../../db/expressions.ts';
 
-export interface PersonShifts {
-  id: string;
-  shifts: WeeklyShift[];
+export interface ShiftPattern {
+  id: number;
+  hasShift: boolean;
 }
 
-const COLUMNS = ['user_id', 'weekday', 'start_time', 'end_time'] as const;
+const COLUMNS = ['pattern_id', 'weekday', 'start_time', 'end_time'] as const;
 
-export async function replaceShifts(db: Db, people: PersonShifts[]): Promise<void> {
-  const rows = people.flatMap(({ id, shifts }) =>
-    shifts.map(({ weekday, start, end }) => ({
-      user_id: id,
-      weekday,
-      start_time: start,
-      end_time: end,
-    })),
-  );
+export async function insertPattern(
+  db: Db,
+  orgId: string,
+  shifts: WeeklyShift[],
+): Promise<ShiftPattern> {
+  const { id } = await db
+    .insertInto('shift_patterns')
+    .values({ org_id: orgId })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const rows = shifts.map(({ weekday, start, end }) => ({
+    pattern_id: id,
+    weekday,
+    start_time: start,
+    end_time: end,
+  }));
+  await buildBulkInsert(db, 'pattern_shifts', COLUMNS, rows).execute();
+  return { id, hasShift: shifts.length > 0 };
+}
+
+export async function saveUserPattern(
+  db: Db,
+  userIds: string[],
+  { id, hasShift }: ShiftPattern,
+): Promise<void> {
   await db
-    .deleteFrom('shifts')
-    .where('user_id', '=', anyOf(people.map(({ id }) => id)))
+    .updateTable('users')
+    .set({ shift_pattern_id: id, has_shift: hasShift })
+    .where('id', '=', anyOf(userIds))
     .execute();
-  await buildBulkInsert(db, 'shifts', COLUMNS, rows).execute();
+}
+
+/** The pattern is the newest, so it replaces each user's own without a write to their row. */
+export async function saveOrganisationPattern(
+  db: Db,
+  orgId: string,
+  { id, hasShift }: ShiftPattern,
+): Promise<void> {
+  await db
+    .updateTable('organisations')
+    .set({ shift_pattern_id: id })
+    .where('id', '=', orgId)
+    .execute();
+  await db
+    .updateTable('users')
+    .set({ has_shift: hasShift })
+    .where('org_id', '=', orgId)
+    .where('has_shift', '=', !hasShift)
+    .execute();
 }

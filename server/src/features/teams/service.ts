@@ -2,7 +2,7 @@ import type { Team, TeamFilter, TeamPage } from '@standup/contract/teams';
 import type { ActorScope } from '../../http/context.ts';
 import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
-import { syncRoles } from '../people/derived-fields.ts';
+import { syncRoles } from '../people/roles.ts';
 import {
   findTeam,
   findTeams,

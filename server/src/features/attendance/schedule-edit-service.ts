@@ -1,0 +1,100 @@
+// Every edit to shifts, zones, cutoffs, holidays, Saturdays, teams or employment goes through this
+// file, so that it cannot reach history.
+import type { ScheduleChange } from '@standup/contract/organisation';
+import type { DayPlan } from '@standup/domain/schedule';
+import { reachOfEdit } from '@standup/domain/schedule-edit';
+import { settle } from '@standup/domain/settlement';
+import { reachable } from '../../refusal.ts';
+import type { Scope } from '../../services.ts';
+import { findDueUserIds } from './ledger-store.ts';
+import {
+  findRepresentatives,
+  findUnsettledUserIds,
+  findUserIdsByScheduleKey,
+  incrementOrganisationRevision,
+} from './schedule-edit-store.ts';
+import { withAllUsersLocked, withPeopleLocked } from './service.ts';
+import { hasDayChanges, inBatches, loadLedgers, settleLedgers, settleUsers } from './settle.ts';
+import { incrementScheduleRevisions, type PersonLedger } from './store.ts';
+
+/** Everyone in an organisation, or at some of its locations. */
+export interface LocationCoverage {
+  orgId: string;
+  /** By default every location. A null element matches the users without one. */
+  locationIds?: (string | null)[];
+}
+
+async function loadLedgersById(scope: Scope, userIds: string[]) {
+  const ledgersById = new Map<string, PersonLedger>();
+  for (const batch of inBatches(userIds)) {
+    for (const ledger of await loadLedgers(scope, batch)) ledgersById.set(ledger.userId, ledger);
+  }
+  return ledgersById;
+}
+
+/** Runs `edit`, and returns each user's ledger after it with the edit's reach. It settles nobody. */
+async function runEdit(scope: Scope, userIds: string[], edit: () => Promise<unknown>) {
+  const ledgersBefore = await loadLedgersById(scope, userIds);
+  await edit();
+  const ledgersAfter = await loadLedgersById(scope, userIds);
+  const effects = [...ledgersAfter].map(([userId, ledger]) => ({
+    ledger,
+    ...reachOfEdit(reachable(ledgersBefore.get(userId)), ledger, scope.now),
+  }));
+  const firstDates = effects.map(({ appliesFrom }) => appliesFrom);
+  return { effects, appliesFrom: firstDates.sort().at(-1) ?? null };
+}
+
+/** Runs an edit that affects only `userIds`. It holds for all of them from `appliesFrom`. */
+export function changeSchedules<Outer extends Scope>(
+  outer: Outer,
+  userIds: string[],
+  edit: (scope: Outer) => Promise<unknown>,
+): Promise<ScheduleChange> {
+  return withPeopleLocked(outer, userIds, async (scope) => {
+    const { db, now } = scope;
+    // Dates that the sweep has not reached yet must close as they were.
+    await settleUsers(scope, await findUnsettledUserIds(db, userIds, new Date(now)));
+    const { effects, appliesFrom } = await runEdit(scope, userIds, () => edit(scope));
+    await incrementScheduleRevisions(db, userIds);
+
+    const plansByUserId = new Map(
+      effects.map((effect) => [effect.ledger.userId, effect.plansToKeep]),
+    );
+    for (const ledgers of inBatches(effects.map(({ ledger }) => ledger))) {
+      await settleLedgers(scope, ledgers, ({ userId }) => ({ plans: plansByUserId.get(userId) }));
+    }
+    return { appliesFrom };
+  });
+}
+
+/**
+ * `changeSchedules` for an edit that treats all users of a location alike. It loads one user for each
+ * schedule key, and settles the users of a key only if the edit changes that one's records or close.
+ */
+export function changeOrganisationSchedules<Outer extends Scope>(
+  outer: Outer,
+  { orgId, locationIds }: LocationCoverage,
+  edit: (scope: Outer) => Promise<unknown>,
+): Promise<ScheduleChange> {
+  return withAllUsersLocked(outer, orgId, async (scope) => {
+    const { db, now } = scope;
+    await settleUsers(scope, await findDueUserIds(db, new Date(now), orgId));
+    const representativeIds = (await findRepresentatives(db, orgId))
+      .filter(({ locationId }) => locationIds?.includes(locationId) ?? true)
+      .map(({ id }) => id);
+    const { effects, appliesFrom } = await runEdit(scope, representativeIds, () => edit(scope));
+    await incrementOrganisationRevision(db, orgId);
+
+    const plansByKey = new Map<string, DayPlan[]>();
+    for (const { ledger, plansToKeep: plans } of effects) {
+      const settlement = settle(ledger, { plans }, now);
+      if (hasDayChanges(ledger, settlement)) plansByKey.set(ledger.scheduleKey, plans);
+    }
+    const userIds = await findUserIdsByScheduleKey(db, orgId, [...plansByKey.keys()]);
+    await settleUsers(scope, userIds, ({ scheduleKey }) => ({
+      plans: plansByKey.get(scheduleKey),
+    }));
+    return { appliesFrom };
+  });
+}

@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import type { Db } from '../../db/database.ts';
+import { anyOf, matchSelectedIds } from '../../db/expressions.ts';
+
+/** Excludes users whose last day has closed, because no edit to the organisation affects them. */
+function selectOpenStandings(db: Db, orgId: string) {
+  return db
+    .selectFrom('standings')
+    .where('org_id', '=', orgId)
+    .where('next_close_at', 'is not', null);
+}
+
+/** Any one user of each schedule key. */
+export function findRepresentatives(db: Db, orgId: string) {
+  const representativeIds = selectOpenStandings(db, orgId)
+    .select(sql<string>`(array_agg(user_id))[1]`.as('id'))
+    .groupBy('schedule_key');
+  return db
+    .selectFrom('users')
+    .select(['id', 'location_id as locationId'])
+    .where('id', '=', matchSelectedIds(representativeIds))
+    .execute();
+}
+
+export async function findUserIdsByScheduleKey(
+  db: Db,
+  orgId: string,
+  scheduleKeys: string[],
+): Promise<string[]> {
+  if (scheduleKeys.length === 0) return [];
+  const rows = await selectOpenStandings(db, orgId)
+    .select('user_id')
+    .where('schedule_key', '=', anyOf(scheduleKeys))
+    .execute();
+  return rows.map((row) => row.user_id);
+}
+
+/** Those of `userIds` with closed dates that have no record: due for the sweep, or past their last day. */
+export async function findUnsettledUserIds(
+  db: Db,
+  userIds: string[],
+  now: Date,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('standings')
+    .select('user_id')
+    .where('user_id', '=', anyOf(userIds))
+    .where((eb) => eb('next_close_at', 'is', null).or('next_close_at', '<=', now))
+    .execute();
+  return rows.map((row) => row.user_id);
+}
+
+/** Makes the reminder sweep check every user again, and gives later settlements new schedule keys. */
+export async function incrementOrganisationRevision(db: Db, orgId: string): Promise<void> {
+  await db
+    .updateTable('organisations')
+    .set((eb) => ({ schedule_revision: eb('schedule_revision', '+', 1) }))
+    .where('id', '=', orgId)
+    .execute();
+}
