@@ -2,7 +2,7 @@ import type { CalendarDate } from './calendar-date.ts';
 import { type DayFacts, type DayOutcome, outcomeOf } from './day-outcome.ts';
 import type { DayPlan, Schedule } from './schedule.ts';
 import type { Instant } from './time.ts';
-import type { WorkDay } from './work-day.ts';
+import { workDayOn } from './work-day.ts';
 
 /** A snapshot of what a date asked of a person, with what came of it. */
 export interface DayRecord extends DayPlan, DayOutcome {
@@ -32,10 +32,10 @@ export function recordOf(history: History, facts: Omit<DayFacts, 'excused'>): Da
   });
 }
 
-/** How a day stands: its record, or without one what the schedule makes of a day with no post. */
-export function standingOf(history: History, day: WorkDay, now: Instant): DayRecord {
-  return (
-    history.recorded[day.date] ??
-    recordOf(history, { day, submissions: [], correction: null, closed: day.closesAt <= now })
-  );
+/** The record of `date`, or without one what the schedule makes of a day with no post. */
+export function getDayRecord(history: History, date: CalendarDate, now: Instant): DayRecord {
+  const record = history.recorded[date];
+  if (record) return record;
+  const day = workDayOn(history, date);
+  return recordOf(history, { day, submissions: [], correction: null, closed: day.closesAt <= now });
 }

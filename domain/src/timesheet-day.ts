@@ -1,10 +1,9 @@
 import type { AttendanceDay } from './attendance-totals.ts';
 import type { CalendarDate } from './calendar-date.ts';
-import { type DayRecord, type History, standingOf } from './day-record.ts';
+import { type DayRecord, getDayRecord, type History } from './day-record.ts';
 import { getLeaveOn } from './schedule.ts';
 import { isLocked } from './settlement.ts';
 import type { Instant } from './time.ts';
-import { workDayOn } from './work-day.ts';
 
 export interface TimesheetHistory extends History {
   lockedThrough: CalendarDate | null;
@@ -34,8 +33,7 @@ export function getTimesheetEntry(
   date: CalendarDate,
   now: Instant,
 ): TimesheetEntry {
-  // `workDayOn` converts time zones, which a recorded date does not need.
-  const record = history.recorded[date] ?? standingOf(history, workDayOn(history, date), now);
+  const record = getDayRecord(history, date, now);
   const tracked = isTracked(history, record);
   return {
     date,

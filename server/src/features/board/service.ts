@@ -1,7 +1,7 @@
 import type { Board, BoardRow } from '@standup/contract/board';
 import { boardGroupOf } from '@standup/domain/board-group';
 import { addDays, type CalendarDate } from '@standup/domain/calendar-date';
-import { standingOf } from '@standup/domain/day-record';
+import { getDayRecord } from '@standup/domain/day-record';
 import { getFirstLine } from '@standup/domain/lines';
 import { leads, mayOverseeTeam, mayReadUpdate, type Viewer } from '@standup/domain/permissions';
 import { applyLeave, findOpenWorkDay, workDayOn } from '@standup/domain/work-day';
@@ -32,14 +32,15 @@ export async function getBoard(
   const records = new Map(team.records.map((row) => [getDayKey(row.userId, row.date), row]));
   const updates = new Map(team.updates.map((row) => [getDayKey(row.userId, row.workDate), row]));
 
-  function getMemberDay({ userId, firstDate, leave, schedule }: (typeof team.members)[number]) {
+  function getMemberDay({ userId, firstDate, schedule }: (typeof team.members)[number]) {
     if (!schedule) {
       const record = reachable(records.get(getDayKey(userId, firstDate)));
-      return { record, day: applyLeave(record, leave) };
+      return { record, day: applyLeave(record, record.leave), isInTeam: true };
     }
     const history = scheduleOf(schedule);
     const day = date ? workDayOn(history, date) : findOpenWorkDay(history, firstDate, now);
-    return { record: standingOf(history, day, now), day };
+    const record = getDayRecord(history, day.date, now);
+    return { record, day, isInTeam: record.teamId === teamId };
   }
 
   const board: Board = {
@@ -54,13 +55,10 @@ export async function getBoard(
     openBlockers: leads(actor, teamId) ? team.openBlockers : null,
   };
   for (const member of team.members) {
-    const { record, day } = getMemberDay(member);
+    const { record, day, isInTeam } = getMemberDay(member);
     const update = updates.get(getDayKey(member.userId, day.date));
     const isBeforeAccount = day.date < member.createdOn && record.status !== 'pending';
-    if (
-      record.teamId !== teamId ||
-      (!update && (record.kind === 'outside_employment' || isBeforeAccount))
-    )
+    if (!isInTeam || (!update && (record.kind === 'outside_employment' || isBeforeAccount)))
       continue;
 
     const memberFields = {

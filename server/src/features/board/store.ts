@@ -4,7 +4,7 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
 import { matchSelectedIds } from '../../db/expressions.ts';
 import { type Params, prepared } from '../../db/prepared.ts';
-import { selectDayRecords, selectLeave, selectSchedules } from '../schedules/store.ts';
+import { selectDaySummaries, selectLeave, selectSchedules } from '../schedules/store.ts';
 
 type BoardArgs = DateRange & { teamId: string; viewerId: string };
 type BoardParams = Params<BoardArgs>;
@@ -50,8 +50,10 @@ function selectMembers(db: Db, { teamId, from, to }: BoardParams, dates: MemberD
 }
 
 function selectTeamRecords({ teamId, to }: BoardParams) {
-  return selectDayRecords({ from: teamFirstDate, to })
-    .select('day.user_id as userId')
+  const date = sql.ref<CalendarDate>('day.date');
+  const leave = selectLeave(sql.ref('day.user_id'), { from: date, to: date });
+  return selectDaySummaries({ from: teamFirstDate, to })
+    .select(['day.user_id as userId', jsonArrayFrom(leave).as('leave')])
     .where('day.team_id', '=', teamId);
 }
 
@@ -77,11 +79,10 @@ function selectTeamUpdates(db: Db, { teamId, to }: BoardParams) {
 
 /** Reads records and updates by team, which takes one index lookup instead of one per member. */
 function selectBoard(db: Db, params: BoardParams, dates: MemberDates) {
-  const memberRange = { from: memberFirstDate, to: params.to };
   // A day record is a snapshot of the schedule, so a member who has one needs no schedule.
   const hasRecord = sql`is_first_date_shown
     and (members.id, first_date) in (select "userId", date from records)`;
-  const schedule = selectSchedules(db, memberRange)
+  const schedule = selectSchedules(db, { from: memberFirstDate, to: params.to })
     .where('users.id', '=', memberId)
     .where(sql<boolean>`not (${hasRecord})`);
 
@@ -111,7 +112,6 @@ function selectBoard(db: Db, params: BoardParams, dates: MemberDates) {
             'members.name',
             'created_on as createdOn',
             'first_date as firstDate',
-            jsonArrayFrom(selectLeave(memberId, memberRange)).as('leave'),
             jsonObjectFrom(schedule).as('schedule'),
           ])
           .orderBy('members.name')

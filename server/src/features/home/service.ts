@@ -1,6 +1,6 @@
 import type { Home, ScheduledDay } from '@standup/contract/home';
 import { addDays, datesIn } from '@standup/domain/calendar-date';
-import { standingOf } from '@standup/domain/day-record';
+import { getDayRecord } from '@standup/domain/day-record';
 import { getFocusDate } from '@standup/domain/focus-date';
 import { reminderAt } from '@standup/domain/reminder';
 import { isoOf, MINUTES_PER_DAY, type WallTime } from '@standup/domain/time';
@@ -74,8 +74,7 @@ export async function getHome({ db, actor, now }: ActorScope): Promise<Home> {
       : null,
     lastPostedAt: person.lastPostedAt === null ? null : isoOf(person.lastPostedAt),
     recentDays: listDates(-DAYS_BACK, 0).map((date) => {
-      const { status, timing } =
-        person.recorded[date] ?? standingOf(person, workDayOn(person, date), now);
+      const { status, timing } = getDayRecord(person, date, now);
       return { date, status, timing };
     }),
     schedule: listDates(0, DAYS_AHEAD).map((date) =>

@@ -44,12 +44,19 @@ export const findCurrentMemberXp = prepared((db, params: TeamWeek) => {
 
 /** The week's XP of the users whose day records put them in the team during that week. */
 export const findRecordedMemberXp = prepared((db, params: TeamWeek) => {
-  const memberIds = db
+  const teamRecords = db
     .selectFrom('day_records')
     .select('user_id as id')
-    .distinct()
     .where('team_id', '=', params.teamId)
-    .where((eb) => eb.between('date', params.from, params.to))
-    .where('kind', '<>', 'outside_employment');
+    .where((eb) => eb.between('date', params.from, params.to));
+  // The team's index lacks `kind`, so it is checked once for each user instead of for each record.
+  const firstEmployedDay = teamRecords
+    .where('user_id', '=', sql.ref<string>('member.id'))
+    .where('kind', '<>', 'outside_employment')
+    .limit(sql.lit(1));
+  const memberIds = db
+    .selectFrom(teamRecords.distinct().as('member'))
+    .crossJoinLateral(firstEmployedDay.as('employed'))
+    .select('member.id');
   return selectTeamXp(db, params, memberIds);
 });

@@ -74,12 +74,12 @@ export const selectLeave = (userId: Expression<string>, { from, to }: Range) =>
     .where('from_date', '<=', to)
     .where('cancelled_at', 'is', null);
 
-export const selectDayRecords = ({ from, to }: Range) =>
+/** The plan, status and posting of day records, which is all that the board shows. */
+export const selectDaySummaries = ({ from, to }: Range) =>
   subquery
     .selectFrom('day_records as day')
     .select((eb) => [
       'day.date',
-      'day.team_id as teamId',
       'kind',
       'holiday_name as holidayName',
       'zone',
@@ -88,15 +88,17 @@ export const selectDayRecords = ({ from, to }: Range) =>
       epochMs(eb.ref('deadline_after_morning_off')).as('deadlineAfterMorningOff'),
       epochMs(eb.ref('closed_at')).as('closedAt'),
       'status',
-      'hours',
       'timing',
-      'day.xp',
-      'streak_effect as streakEffect',
       epochMs(eb.ref('posted_at')).as('postedAt'),
       epochMs(eb.ref('received_at')).as('receivedAt'),
       'device_time_in_doubt as deviceTimeInDoubt',
     ])
     .where((eb) => eb.between('day.date', from, to));
+
+const selectDayRecords = (range: Range) =>
+  selectDaySummaries(range)
+    .select(['day.team_id as teamId', 'hours', 'day.xp', 'streak_effect as streakEffect'])
+    .where('day.user_id', '=', person('id'));
 
 /**
  * People with all that decides their days within a range. Other stores add their own columns and
@@ -120,7 +122,7 @@ export function selectSchedules(db: Db, range: Range) {
       jsonArrayFrom(holidaysIn(range)).as('holidays'),
       jsonArrayFrom(workingSaturdaysIn(range)).as('workingSaturdays'),
       jsonArrayFrom(selectLeave(person('id'), range)).as('leave'),
-      jsonArrayFrom(selectDayRecords(range).where('day.user_id', '=', person('id'))).as('records'),
+      jsonArrayFrom(selectDayRecords(range)).as('records'),
     ]);
 }
 export type ScheduleRow = InferResult<ReturnType<typeof selectSchedules>>[number];

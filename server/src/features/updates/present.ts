@@ -16,7 +16,12 @@ const NO_POSTING: Posting = {
   deviceTimeInDoubt: null,
 };
 
-export function presentPosting(record: DayRecord | undefined, day: EffectiveDay): Posting {
+type PostingRecord = Pick<
+  DayRecord,
+  'zone' | 'timing' | 'postedAt' | 'receivedAt' | 'deviceTimeInDoubt'
+>;
+
+export function presentPosting(record: PostingRecord | undefined, day: EffectiveDay): Posting {
   if (!record || record.postedAt === null || record.receivedAt === null) return NO_POSTING;
   const { zone, timing, postedAt, receivedAt, deviceTimeInDoubt } = record;
   return {
