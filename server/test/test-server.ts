@@ -19,11 +19,13 @@ const SETUP_TIME = '2027-01-08T12:00:00Z';
 export interface TestServerOptions extends Partial<ServerParts> {
   /** Runs before the server listens, to register more routes. */
   configure?: (server: Server) => void;
+  /** A migrated database, which `stop` drops. By default it is an empty one. */
+  scratchDatabase?: Awaited<ReturnType<typeof createScratchDatabase>>;
 }
 
 /** Starts the real server on loopback with its own database, a stopped clock and an inbox. */
-export async function startTestServer({ configure, ...overrides }: TestServerOptions = {}) {
-  const scratchDatabase = await createScratchDatabase();
+export async function startTestServer(options: TestServerOptions = {}) {
+  const { configure, scratchDatabase = await createScratchDatabase(), ...overrides } = options;
   const logger = pino({ level: 'error' });
   const database = openDatabase(scratchDatabase.url, logger);
   const clock = new MovableClock();
