@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { countStatements } from '../../../test/count-statements.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
 import { reminderSweep } from './jobs.ts';
+import { deliverDueReminders } from './service.ts';
 
 const server = await startSuiteServer();
 const MONDAY = '2027-01-11';
@@ -64,6 +65,18 @@ describe('the in-app reminder', () => {
     server.clock.stoppedAt = Date.parse(`${MONDAY}T09:00Z`);
     await Promise.all(Array.from({ length: 4 }, () => reminderSweep.run(server.createScope())));
     expect(await listReminders(member)).toHaveLength(1);
+  });
+
+  test('is not repeated by a slow sweep that started on the previous work date', async () => {
+    const { member } = await createMember();
+    await member.api.settings.update({ reminderTime: '00:00' });
+    await setMondayTime('23:59');
+    const slowSweepScope = server.createScope();
+    await server.setTime('2027-01-12T00:00Z');
+
+    await deliverDueReminders(slowSweepScope, [member.id]);
+
+    expect(await listReminders(member)).toMatchObject([{ date: '2027-01-12' }, { date: MONDAY }]);
   });
 
   test('is delivered only for the current work date after an outage', async () => {

@@ -8,7 +8,7 @@ import {
   findRecipients,
   insertPendingEmails,
   isReminderUnread,
-  lockReminderStates,
+  lockDueUserIds,
   type Reminder,
   saveReminderStates,
 } from './store.ts';
@@ -27,8 +27,7 @@ async function loadReminderChecks({ db, now }: Scope, userIds: string[]) {
 export function deliverDueReminders(outerScope: Scope, userIds: string[]): Promise<void> {
   return withPeopleLocked(outerScope, userIds, async (scope) => {
     const { db, now } = scope;
-    await lockReminderStates(db, userIds);
-    const checks = await loadReminderChecks(scope, userIds);
+    const checks = await loadReminderChecks(scope, await lockDueUserIds(db, userIds, now));
     const dueReminders = checks.filter(({ isReminderDue }) => isReminderDue);
 
     await deliverNotices(

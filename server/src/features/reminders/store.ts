@@ -20,27 +20,32 @@ interface ReminderState {
   lastRemindedDate: CalendarDate | null;
 }
 
+const selectStates = (db: Db) => db.selectFrom('reminder_states').select('user_id');
+const isCheckDue = (now: Instant) => sql<boolean>`next_check_at <= ${new Date(now)}`;
+const isRevisionOutdated = sql<boolean>`checked_revision < organisations.schedule_revision`;
+
 /** The users whose next check has come, or whose organisation's schedules changed since their last. */
 export async function listDueUserIds(db: Db, now: Instant): Promise<string[]> {
-  const states = db.selectFrom('reminder_states').select('user_id');
-  const outdatedStates = states
+  const outdatedStates = selectStates(db)
     .innerJoin('organisations', 'organisations.id', 'org_id')
-    .whereRef('checked_revision', '<', 'schedule_revision');
-  const rows = await states
-    .where('next_check_at', '<=', new Date(now))
-    .union(outdatedStates)
-    .execute();
+    .where(isRevisionOutdated);
+  // With a union, each condition uses its own index.
+  const rows = await selectStates(db).where(isCheckDue(now)).union(outdatedStates).execute();
   return rows.map((row) => row.user_id);
 }
 
-/** Makes a concurrent change of a reminder time wait, so that its invalidation is not overwritten. */
-export async function lockReminderStates(db: Db, userIds: string[]): Promise<void> {
-  await db
-    .selectFrom('reminder_states')
-    .select('user_id')
+/**
+ * Returns those of `userIds` that another sweep has not checked in the meantime. The lock makes a
+ * concurrent change of a reminder time wait, so that its invalidation is not overwritten.
+ */
+export async function lockDueUserIds(db: Db, userIds: string[], now: Instant): Promise<string[]> {
+  const rows = await selectStates(db)
+    .leftJoin('organisations', 'organisations.id', 'org_id')
     .where('user_id', '=', anyOf(userIds))
-    .forUpdate()
+    .where((eb) => eb.or([isCheckDue(now), isRevisionOutdated]))
+    .forUpdate('reminder_states')
     .execute();
+  return rows.map((row) => row.user_id);
 }
 
 export const findRecipients = prepared((db, params: Params<DateRange & { userIds: string[] }>) =>
