@@ -54,11 +54,12 @@ export function createHttp(services: Services): FastifyInstance {
 
   let description: Promise<object> | undefined;
   http.get('/api/openapi.json', () => (description ??= describeApi()));
-  http.get('/health', async () => {
+  // Many uptime monitors send HEAD.
+  http.get('/health', { exposeHeadRoute: true }, async () => {
     await sql`select 1`.execute(db);
     return { ok: true };
   });
-  http.get('/health/live', () => ({ ok: true }));
+  http.get('/health/live', { exposeHeadRoute: true }, () => ({ ok: true }));
   void http.register(async (api) => {
     await api.register(compress, COMPRESSION_OPTIONS);
     mountRoutes(api, services);

@@ -14,6 +14,10 @@ test('the OpenAPI document describes every route', async () => {
   expect(missingRoutes.map(({ name }) => name)).toEqual([]);
 });
 
+test.each(['/health', '/health/live'])('HEAD %s gets 200', async (path) => {
+  expect((await fetch(server.url + path, { method: 'HEAD' })).status).toBe(200);
+});
+
 test('an unchanged poll gets 304', async () => {
   const { headers } = await member.fetch('/api/home');
 
