@@ -1,10 +1,11 @@
+import { sql } from 'kysely';
 import { type Logger, pino } from 'pino';
 import { createServer, type Server } from '../src/create-server.ts';
 import { DatabaseUnavailableError } from '../src/db/connection.ts';
-import { type Database, openDatabase } from '../src/db/database.ts';
+import { type Database, type Db, openDatabase } from '../src/db/database.ts';
 import { hasDevelopmentMark } from '../src/db/development-mark.ts';
 import { migrate } from '../src/db/migrate.ts';
-import { runCommand } from './commands/run-command.ts';
+import { runCommand, USAGE } from './commands/run-command.ts';
 import { createCodeSender } from './messaging/code-sender.ts';
 import { parseSettings, type Environment, StartupError } from './settings.ts';
 import { createTranscriber } from './speech/settings.ts';
@@ -13,6 +14,18 @@ import { serveWebApp } from './web-app.ts';
 // Relative to the release's bundle directory.
 const MIGRATIONS_DIRECTORY = new URL('../migrations/', import.meta.url);
 const WEB_DIRECTORY = new URL('../web/', import.meta.url);
+
+/** With another encoding the migrations succeed, but no user can be inserted. */
+async function assertUtf8Encoding(db: Db): Promise<void> {
+  const { encoding } = await db
+    .selectNoFrom(sql<string>`current_setting('server_encoding')`.as('encoding'))
+    .executeTakeFirstOrThrow();
+  if (encoding !== 'UTF8') {
+    throw new StartupError(
+      `DATABASE_URL names a database with the encoding ${encoding}. Create one with UTF8.`,
+    );
+  }
+}
 
 /** Uses its own connections, without a timeout, because a migration can take minutes. */
 async function prepareDatabase(env: Environment, logger: Logger): Promise<void> {
@@ -23,6 +36,7 @@ async function prepareDatabase(env: Environment, logger: Logger): Promise<void> 
         'DATABASE_URL names a development database, whose demo passwords are public. Use another one.',
       );
     }
+    await assertUtf8Encoding(database.db);
     await migrate(database, MIGRATIONS_DIRECTORY);
   } finally {
     await database.close();
@@ -62,7 +76,8 @@ async function serveUntilShutdown(server: Server, env: Environment): Promise<voi
   await server.stop();
 }
 
-try {
+/** Runs the command in `args`, or without one the server. */
+async function runProcess(args: string[]): Promise<void> {
   const env = parseSettings(process.env);
   const logger = pino({ level: env.LOG_LEVEL });
   await prepareDatabase(env, logger);
@@ -71,10 +86,15 @@ try {
     timeoutMs: env.DATABASE_TIMEOUT_MS,
   });
   const server = createProductionServer(env, database, logger);
-  const args = process.argv.slice(2);
   if (args.length > 0) process.exitCode = await runCommand(server.services, args);
   else await serveUntilShutdown(server, env);
   await database.close();
+}
+
+try {
+  const args = process.argv.slice(2);
+  if (args.includes('--help')) console.log(USAGE);
+  else await runProcess(args);
 } catch (error) {
   if (!(error instanceof StartupError || error instanceof DatabaseUnavailableError)) throw error;
   console.error(error.message);

@@ -1,3 +1,4 @@
+import { isIP, isIPv6 } from 'node:net';
 import { SECOND } from '@standup/domain/time';
 import * as v from 'valibot';
 import { createIntegerSchema } from './integer-schema.ts';
@@ -26,15 +27,30 @@ function isOrigin(url: string): boolean {
   return /^https?:\/\/[^/]+\/?$/.test(url) && URL.canParse(url);
 }
 
+/** pg also accepts credentials without a host, for a Unix socket. */
+function isConnectionUrl(url: string): boolean {
+  return URL.canParse(url.replace('@/', '@localhost/'));
+}
+
 function isAddressRange(range: string): boolean {
-  return v.is(v.pipe(v.string(), v.ip()), range.replace(/\/\d{1,3}$/, ''));
+  const [, address = range, prefixLength] = /^(.+)\/(\d+)$/.exec(range) ?? [];
+  if (!isIP(address)) return false;
+  if (prefixLength === undefined) return true;
+  return Number(prefixLength) > 0 && Number(prefixLength) <= (isIPv6(address) ? 128 : 32);
 }
 
 const portSchema = createIntegerSchema(0, 65_535);
 
 const settingsSchema = v.object(
   {
-    DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://')),
+    DATABASE_URL: v.pipe(
+      v.string(),
+      v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+      v.check(
+        isConnectionUrl,
+        'must be a valid URL, with any / ? or # in the password percent-encoded',
+      ),
+    ),
     DATABASE_CONNECTIONS: v.optional(createIntegerSchema(2, 1000), '10'),
     DATABASE_TIMEOUT_MS: v.optional(createIntegerSchema(100, 3600 * SECOND), '10000'),
     PUBLIC_URL: v.pipe(
@@ -59,7 +75,10 @@ const settingsSchema = v.object(
     ),
     TRUSTED_PROXIES: v.optional(
       createListSchema(
-        v.pipe(v.string(), v.check(isAddressRange, 'must be an IP address or a CIDR range')),
+        v.pipe(
+          v.string(),
+          v.check(isAddressRange, 'must be an IP address, or a CIDR range other than /0'),
+        ),
       ),
       '',
     ),

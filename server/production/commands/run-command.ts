@@ -10,7 +10,7 @@ const COMMANDS = new Map([
   ['rescue-admin', runRescueAdmin],
 ]);
 
-const USAGE = `Usage:
+export const USAGE = `Usage:
   node dist/server.js create-organisation --name NAME --timezone ZONE
       --admin-name NAME --admin-email EMAIL [--plan basic|pro]
   node dist/server.js rescue-admin --admin EMAIL_OR_PHONE [--reset-two-step]`;
@@ -26,10 +26,6 @@ export async function runCommand(
   argv: string[],
   output: Pick<Console, 'log' | 'error'> = console,
 ): Promise<number> {
-  if (argv.includes('--help')) {
-    output.log(USAGE);
-    return 0;
-  }
   try {
     const [commandName = '', ...args] = argv;
     const command = COMMANDS.get(commandName);

@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { dropDatabase, onPostgres, urlOfDatabase } from '../../dev/postgres-server.ts';
 import { createScratchDatabase } from '../../dev/scratch-database.ts';
 import { DEVELOPMENT_MARK } from '../../src/db/development-mark.ts';
 import { startTestServer } from '../test-server.ts';
@@ -33,6 +35,12 @@ test('invalid settings stop the process with one line for each', async () => {
   expect(error.stderr.match(/^\w+/gm)).toEqual(['DATABASE_URL', 'PUBLIC_URL', 'SECRET', 'PORT']);
 });
 
+test('--help needs no database', async () => {
+  const { stdout } = await runReleaseCommand(release.directory, {}, ['--help']);
+
+  expect(stdout).toContain('Usage:');
+});
+
 test('a development database is rejected', async () => {
   const server = await startTestServer();
   onTestFinished(server.stop);
@@ -41,6 +49,18 @@ test('a development database is rejected', async () => {
   const error = await getStartupError({ DATABASE_URL: server.databaseUrl });
 
   expect(error.stderr).toContain('development database');
+});
+
+test('a database that is not UTF-8 is rejected', async () => {
+  const name = `standup_scratch_${randomUUID().replaceAll('-', '')}`;
+  await onPostgres((client) =>
+    client.query(`create database ${name} encoding 'LATIN1' locale 'C' template template0`),
+  );
+  onTestFinished(() => onPostgres((client) => dropDatabase(client, name)));
+
+  const error = await getStartupError({ DATABASE_URL: urlOfDatabase(name) });
+
+  expect(error.stderr).toContain('encoding LATIN1');
 });
 
 test('two processes that migrate an empty database at once both become ready', async () => {
