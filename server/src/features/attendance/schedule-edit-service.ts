@@ -1,13 +1,16 @@
 // Every edit to shifts, zones, cutoffs, holidays, Saturdays, teams or employment goes through this
 // file, so that it cannot reach history.
 import type { ScheduleChange } from '@standup/contract/organisation';
+import { isEmployedOn } from '@standup/domain/employment';
 import type { DayPlan } from '@standup/domain/schedule';
 import { reachOfEdit } from '@standup/domain/schedule-edit';
 import { settle } from '@standup/domain/settlement';
+import { workDayAt } from '@standup/domain/work-day';
 import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
 import { findDueUserIds } from './ledger-store.ts';
 import {
+  findDeactivatedUserIds,
   findRepresentatives,
   findUnsettledUserIds,
   findUserIdsByScheduleKey,
@@ -96,5 +99,13 @@ export function changeOrganisationSchedules<Outer extends Scope>(
       plans: plansByKey.get(scheduleKey),
     }));
     return { appliesFrom };
+  });
+}
+
+/** Records the open last day of each deactivated user, so that no edit reaches it. Lock all users first. */
+export async function recordOpenLastDays(scope: Scope, orgId: string): Promise<void> {
+  await settleUsers(scope, await findDeactivatedUserIds(scope.db, orgId), (ledger) => {
+    const { plan } = workDayAt(ledger, scope.now);
+    return { plans: isEmployedOn(ledger, plan.date) ? [plan] : [] };
   });
 }

@@ -35,6 +35,20 @@ export async function findUserIdsByScheduleKey(
   return rows.map((row) => row.user_id);
 }
 
+/** The deactivated users who still have an open work date. */
+export async function findDeactivatedUserIds(db: Db, orgId: string): Promise<string[]> {
+  const deactivatedIds = db
+    .selectFrom('users')
+    .select('id')
+    .where('org_id', '=', orgId)
+    .where('active', '=', false);
+  const rows = await selectOpenStandings(db, orgId)
+    .select('user_id')
+    .where('user_id', '=', matchSelectedIds(deactivatedIds))
+    .execute();
+  return rows.map((row) => row.user_id);
+}
+
 /** Those of `userIds` with closed dates that have no record: due for the sweep, or past their last day. */
 export async function findUnsettledUserIds(
   db: Db,

@@ -5,7 +5,9 @@ import type { Scope } from '../../services.ts';
 import {
   changeOrganisationSchedules,
   changeSchedules,
+  recordOpenLastDays,
 } from '../attendance/schedule-edit-service.ts';
+import { withAllUsersLocked } from '../attendance/service.ts';
 import {
   insertPattern,
   saveOrganisationPattern,
@@ -36,7 +38,11 @@ export function setUserShifts(
 }
 
 export function setOrganisationShifts(outer: Scope, orgId: string, shifts: WeeklyShift[]) {
-  return changeOrganisationSchedules(outer, { orgId }, async (scope) =>
-    saveOrganisationPattern(scope.db, orgId, await createShiftPattern(scope, orgId, shifts)),
-  );
+  return withAllUsersLocked(outer, orgId, async (scope) => {
+    // A deactivated user cannot post, so a new shift on their last day would become an absence.
+    await recordOpenLastDays(scope, orgId);
+    return changeOrganisationSchedules(scope, { orgId }, async () =>
+      saveOrganisationPattern(scope.db, orgId, await createShiftPattern(scope, orgId, shifts)),
+    );
+  });
 }

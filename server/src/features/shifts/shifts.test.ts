@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   ADMIN,
   createEmail,
   createWeekdayShifts,
   getFieldErrors,
 } from '../../../test/administration.ts';
+import { findDayRecord } from '../../../test/day-records.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
 
 const server = await startSuiteServer();
@@ -76,6 +77,35 @@ test("setting everyone's shift leaves another organisation's unchanged", async (
   expect(await outsider.api.people.get({ id: outsider.id })).toMatchObject({
     shifts: createWeekdayShifts('09:00', '17:00'),
     hasShift: true,
+  });
+});
+
+describe("setting everyone's shift after a deactivation on a day off", () => {
+  const shifts = createWeekdayShifts('09:00', '17:00');
+
+  async function createLeaver() {
+    const people = { admin: ADMIN, leaver: { weekdays: [2] } };
+    const { admin, leaver } = await server.createOrganisation(people);
+    await server.setTime('2027-01-11T08:00:00Z');
+    await admin.api.people.deactivate({ id: leaver.id });
+    await admin.api.shifts.set({ target: { kind: 'organisation' }, shifts });
+    return { admin, leaver };
+  }
+
+  test('does not make the last day an absence', async () => {
+    const { leaver } = await createLeaver();
+
+    await server.setTime('2027-01-12T00:00:00Z');
+
+    expect((await findDayRecord(server, leaver, '2027-01-11')).status).toBe('off');
+  });
+
+  test('applies after a reactivation', async () => {
+    const { admin, leaver } = await createLeaver();
+
+    await admin.api.people.reactivate({ id: leaver.id });
+
+    expect((await admin.api.people.get({ id: leaver.id })).shifts).toEqual(shifts);
   });
 });
 
