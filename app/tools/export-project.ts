@@ -8,8 +8,11 @@ const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const BYTECODE_ARGS =
   process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 
-/** Bundles the Expo project in `projectDirectory` for `platform`. Returns the output directory. */
-export function exportProject(projectDirectory: URL, platform: string): string {
+/**
+ * Bundles the Expo project in `projectDirectory` for `platform`, and returns the output directory.
+ * `environment` adds Expo CLI settings.
+ */
+export function exportProject(projectDirectory: URL, platform: string, environment = {}): string {
   const outputDirectory = fileURLToPath(new URL(`dist/${platform}`, projectDirectory));
   execFileSync(
     process.execPath,
@@ -24,7 +27,7 @@ export function exportProject(projectDirectory: URL, platform: string): string {
     ],
     {
       cwd: projectDirectory,
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );
