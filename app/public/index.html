@@ -13,8 +13,9 @@
     <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
     <link rel="preload" href="/fonts/inter-latin.woff2" as="font" type="font/woff2" crossorigin />
     <style>
+      /* A family of its own: an unloaded face makes Chromium look up a system font per text size. */
       @font-face {
-        font-family: Inter;
+        font-family: InterExtended;
         font-weight: 100 900;
         font-display: swap;
         src: url(/fonts/inter-latin-ext.woff2) format('woff2');

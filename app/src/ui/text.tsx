@@ -12,8 +12,13 @@ import { type ColorName, type TextPreset, typeScale } from './tokens.ts';
 const scalable = (pixels: number) =>
   (Platform.OS === 'web' ? `${pixels / 16}rem` : pixels) as number;
 
-const styleOf = ({ size, line, weight, tracking }: (typeof typeScale)[TextPreset]): TextStyle => ({
-  fontFamily: Platform.select({ web: 'Inter, system-ui, sans-serif' }),
+const getPresetStyle = ({
+  size,
+  line,
+  weight,
+  tracking,
+}: (typeof typeScale)[TextPreset]): TextStyle => ({
+  fontFamily: Platform.select({ web: 'Inter, InterExtended, system-ui, sans-serif' }),
   fontSize: scalable(size),
   lineHeight: scalable(line),
   fontWeight: weight,
@@ -22,7 +27,7 @@ const styleOf = ({ size, line, weight, tracking }: (typeof typeScale)[TextPreset
 
 export const textStyles = StyleSheet.create(
   Object.fromEntries(
-    Object.entries(typeScale).map(([preset, scale]) => [preset, styleOf(scale)]),
+    Object.entries(typeScale).map(([preset, scale]) => [preset, getPresetStyle(scale)]),
   ) as Record<TextPreset, TextStyle>,
 );
 
