@@ -16,11 +16,7 @@ export const Icon = memo(function Icon({
   size?: number;
   color?: ColorName;
 }) {
-  return (
-    <View aria-hidden>
-      <GlyphComponent size={size} color={useColors()[color]} />
-    </View>
-  );
+  return <GlyphComponent size={size} color={useColors()[color]} style={styles.icon} />;
 });
 
 /** An icon on its tone's tint, to lead a row or an empty state. */
@@ -42,5 +38,7 @@ export function IconTile({
 }
 
 const styles = StyleSheet.create({
+  // A `View`'s defaults, which an SVG lacks in a browser.
+  icon: { position: 'relative', flexShrink: 0 },
   tile: { borderRadius: radius.control, alignItems: 'center', justifyContent: 'center' },
 });
