@@ -11,6 +11,8 @@ import { radius } from './tokens.ts';
 const DRAW_DISTANCE = 250;
 /** FlashList lays out every item on mount, so the others are added after the first paint. */
 const INITIAL_ITEM_LIMIT = 50;
+/** By default, FlashList fills its viewport two rows at a time, with a layout after each pair. */
+const FIRST_LAYOUT_OPTIONS = { initialDrawBatchSize: 12 };
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem' | 'onRefresh'> {
   ref?: Ref<FlashListRef<Item>>;
@@ -42,6 +44,7 @@ export function LongList<Item>({
           refreshControl={useRefreshControl(onRefresh)}
           contentContainerStyle={styles.content}
           drawDistance={DRAW_DISTANCE}
+          overrideProps={FIRST_LAYOUT_OPTIONS}
           {...props}
           data={isTruncated ? items.slice(0, INITIAL_ITEM_LIMIT) : items}
           renderItem={({ item, index }) => (

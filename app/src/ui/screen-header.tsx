@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactNode, use, useEffect } from 'react';
+import { createContext, type ReactNode, startTransition, use, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from './button.tsx';
 import { Column, Row } from './stack.tsx';
@@ -63,13 +63,14 @@ export function ScreenHeader({
   const detail = use(DetailContext);
   const stackBack = useBack();
   const back = onClose ?? (detail ? detail.back : stackBack);
-  const besideList = detail?.back === null;
+  const isBesideList = detail?.back === null;
   const titleMinWidth = MIN_TITLE_WIDTH * useTextScale();
   useAndroidBackButton(onClose ?? detail?.back);
 
   useEffect(() => {
-    if (!besideList) navigation.setOptions({ title: documentTitle });
-  }, [navigation, documentTitle, besideList]);
+    // A transition, because the navigator renders again, which would delay the screen's paint.
+    if (!isBesideList) startTransition(() => navigation.setOptions({ title: documentTitle }));
+  }, [navigation, documentTitle, isBesideList]);
 
   return (
     <Row wrap gap={4} style={[styles.header, back && styles.withBack]}>
@@ -95,7 +96,7 @@ export function ScreenHeader({
         )}
         <Text
           preset={back || detail ? 'heading' : 'title'}
-          headingLevel={besideList ? 2 : 1}
+          headingLevel={isBesideList ? 2 : 1}
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
         >
