@@ -34,13 +34,15 @@ function getPathConfig(me: Me | null) {
 }
 
 /** A screen has one address, whichever tab it is open in. */
-export function linkingFor(me: Me | null): LinkingOptions<ParamListBase> {
+export function createLinkingOptions(me: Me | null): LinkingOptions<ParamListBase> {
   const config = getPathConfig(me);
   return {
     prefixes: [createURL('/')],
     // The default drops the link if a slow cold start takes over 150 ms to read it.
     getInitialURL: getLinkingURL,
     getStateFromPath(path) {
+      // Most launches have this path, and it needs none of the patterns that the parser compiles.
+      if (me && path === '/') return stateShowing(me, { name: 'Home', path });
       const signedOutState = getStateFromPath(path, getPathConfig(null));
       if (!me) return signedOutState;
       // After a sign-in the address is still that of a signed-out screen.
@@ -53,10 +55,10 @@ export function linkingFor(me: Me | null): LinkingOptions<ParamListBase> {
       // A tab that has not drawn yet has no stack, and stands for its first screen.
       const screen = (me && tabsFor(me).find(({ tab }) => tab === name)?.screen) ?? name;
       if (!(screen in config.screens)) return '/';
-      const given = Object.fromEntries(
+      const definedParams = Object.fromEntries(
         Object.entries(screen === name ? params : {}).filter(([, value]) => value !== undefined),
       );
-      return getPathFromState({ routes: [{ name: screen, params: given }] }, config);
+      return getPathFromState({ routes: [{ name: screen, params: definedParams }] }, config);
     },
   };
 }

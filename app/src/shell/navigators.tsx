@@ -14,7 +14,7 @@ import { useLayout } from '../ui/use-layout.ts';
 import { CrashBoundary } from './crash-boundary.tsx';
 import { tabsFor } from './destinations.ts';
 import { FocusBoundary } from './focus-boundary';
-import { linkingFor } from './linking.ts';
+import { createLinkingOptions } from './linking.ts';
 import { NavigationBar } from './navigation-bar.tsx';
 import { screensFor } from './screens.ts';
 import { useStrings } from './strings.ts';
@@ -112,7 +112,7 @@ export function Navigation({ me, children }: { me: Me | null; children: ReactNod
     () => ({ ...base, colors: { ...base.colors, background: canvas } }),
     [base, canvas],
   );
-  const linking = useMemo(() => linkingFor(me), [me]);
+  const linking = useMemo(() => createLinkingOptions(me), [me]);
   const formatter = (options?: { title?: string }) =>
     options?.title ? t('pageTitle', { title: options.title }) : t('appName');
   // A deep link waits for a sign-in. It is then cleared, or signing out would open it again.

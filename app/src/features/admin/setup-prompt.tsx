@@ -15,15 +15,13 @@ const useStrings = defineStrings('setupPrompt', {
   hint: 'Add your teams and people',
 });
 
-/** Leads the first admin from Home to the checklist, until someone else has an account. */
-export function SetupPrompt() {
+function FirstAdminPrompt() {
   const t = useStrings();
   const me = useMe();
   const navigation = useNavigator();
   const { overview } = useSession().queries.organisation;
-  const mayBeFirstAdmin = isAdmin(me) && me.team === null;
-  const { data } = useScreenQuery(overview.queryOptions({ enabled: mayBeFirstAdmin }));
-  if (!mayBeFirstAdmin || !data || data.checklist.people) return null;
+  const { data } = useScreenQuery(overview.queryOptions());
+  if (!data || data.checklist.people) return null;
 
   return (
     <RowGroup>
@@ -36,4 +34,10 @@ export function SetupPrompt() {
       />
     </RowGroup>
   );
+}
+
+/** Leads the first admin from Home to the checklist, until someone else has an account. */
+export function SetupPrompt() {
+  const me = useMe();
+  return isAdmin(me) && me.team === null && <FirstAdminPrompt />;
 }
