@@ -44,18 +44,15 @@ export function UnsentLineRow({ text }: { text: string }) {
   );
 }
 
-function FocusRow({
-  item: { id, text, state, forDate, timesCarried },
-  dated,
-}: {
+interface FocusRowProps {
   item: FocusItem;
   dated?: boolean;
-}) {
+  onToggle: (item: FocusItem) => void;
+}
+
+function FocusRow({ item, dated, onToggle }: FocusRowProps) {
   const t = useStrings();
-  const { outbox } = useSession();
-  const tick = useAction((done: boolean) =>
-    outbox.add(tickFocus, { id, text, state: done ? 'done' : 'open' }),
-  );
+  const { text, state, forDate, timesCarried } = item;
 
   if (state === 'carried') {
     return (
@@ -72,7 +69,7 @@ function FocusRow({
       title={text}
       titleColor={state === 'done' ? 'textFaint' : 'text'}
       value={state === 'done'}
-      onChange={tick.run}
+      onChange={() => onToggle(item)}
     >
       {(dated || timesCarried > 0) && (
         <Row wrap>
@@ -90,6 +87,10 @@ function FocusRow({
 
 export function FocusList({ today: { focus, workDate, unsentFocusTexts } }: { today: Today }) {
   const t = useStrings();
+  const { outbox } = useSession();
+  const toggle = useAction(({ id, text, state }: FocusItem) =>
+    outbox.add(tickFocus, { id, text, state: state === 'done' ? 'open' : 'done' }),
+  );
   const current = focus.filter(({ forDate }) => forDate <= workDate);
   const later = focus.filter(({ forDate }) => forDate > workDate);
   const hasNextUp = later.length > 0 || unsentFocusTexts.length > 0;
@@ -99,7 +100,7 @@ export function FocusList({ today: { focus, workDate, unsentFocusTexts } }: { to
         <Section title={t('focus')}>
           <RowGroup>
             {current.map((item) => (
-              <FocusRow key={item.id} item={item} />
+              <FocusRow key={item.id} item={item} onToggle={toggle.run} />
             ))}
             {focus.length === 0 && <EmptyState icon={Target} message={t('noFocus')} />}
           </RowGroup>
@@ -109,7 +110,7 @@ export function FocusList({ today: { focus, workDate, unsentFocusTexts } }: { to
         <Section title={t('nextUp')}>
           <RowGroup>
             {later.map((item) => (
-              <FocusRow key={item.id} item={item} dated />
+              <FocusRow key={item.id} item={item} onToggle={toggle.run} dated />
             ))}
             {unsentFocusTexts.map((text) => (
               <UnsentLineRow key={text} text={text} />

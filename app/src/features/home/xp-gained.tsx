@@ -10,43 +10,43 @@ import { useReducedMotion } from '../../ui/use-reduced-motion.ts';
 import { XP_GAINED } from './queries.ts';
 import { useStrings } from './strings.ts';
 
-const SHOWN_FOR_MS = 8000;
+const DISPLAY_DURATION_MS = 8000;
 
-/** Rises above the total once the server has confirmed a post. */
-export function XpGained() {
+function XpBadge({ xp }: { xp: number }) {
   const t = useStrings();
   const { cache } = useSession();
   const device = useDevice();
-  const reducedMotion = useReducedMotion();
-  const [arrival] = useState(() => new Animated.Value(0));
-  const gained = useQuery<number>({ queryKey: XP_GAINED, queryFn: skipToken }).data ?? 0;
-  const shown = useIsFocused() && gained > 0;
+  const isMotionReduced = useReducedMotion();
+  const [progress] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
-    if (!shown) return;
     device.tapLightly();
-    arrival.setValue(0);
-    const rise = Animated.timing(arrival, {
+    const animation = Animated.timing(progress, {
       toValue: 1,
       duration: motion.calm,
       useNativeDriver: Platform.OS !== 'web',
     });
-    rise.start();
-    const timer = setTimeout(() => cache.setQueryData(XP_GAINED, 0), SHOWN_FOR_MS);
+    animation.start();
+    const timer = setTimeout(() => cache.setQueryData(XP_GAINED, 0), DISPLAY_DURATION_MS);
     return () => {
-      rise.stop();
+      animation.stop();
       clearTimeout(timer);
     };
-  }, [shown, arrival, cache, device]);
+  }, [progress, cache, device]);
 
-  if (!shown) return null;
-  const translateY = arrival.interpolate({
+  const translateY = progress.interpolate({
     inputRange: [0, 1],
-    outputRange: [reducedMotion ? 0 : 16, 0],
+    outputRange: [isMotionReduced ? 0 : 16, 0],
   });
   return (
-    <Animated.View role="status" style={{ opacity: arrival, transform: [{ translateY }] }}>
-      <Badge tone="streak" label={t('xpGained', { xp: gained })} />
+    <Animated.View role="status" style={{ opacity: progress, transform: [{ translateY }] }}>
+      <Badge tone="streak" label={t('xpGained', { xp })} />
     </Animated.View>
   );
+}
+
+/** Rises above the total once the server has confirmed a post. */
+export function XpGained() {
+  const xp = useQuery<number>({ queryKey: XP_GAINED, queryFn: skipToken }).data ?? 0;
+  return useIsFocused() && xp > 0 && <XpBadge xp={xp} />;
 }
