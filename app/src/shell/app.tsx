@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 import {
   initialWindowMetrics,
@@ -63,7 +63,8 @@ export function App({ device }: { device: Device }) {
         features.flatMap(({ writes = [] }) => writes),
       ),
   );
-  useEffect(() => accounts.start(), [accounts]);
+  // A layout effect, so that reading the stored session does not wait for an empty frame.
+  useLayoutEffect(() => accounts.start(), [accounts]);
 
   return (
     <DeviceContext value={device}>
