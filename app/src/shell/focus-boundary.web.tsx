@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type FocusEvent, type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
+import { type FocusEvent, type ReactNode, useEffect, useRef } from 'react';
 import { focusContainer } from '../ui/focus/focus-container.web.ts';
 
 /**
@@ -8,9 +8,6 @@ import { focusContainer } from '../ui/focus/focus-container.web.ts';
  */
 export function FocusBoundary({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
-  // Deferred, because `inert` restyles the whole screen, which would delay the next one's paint.
-  const wasFocused = useDeferredValue(isFocused);
-  const isInert = !isFocused && !wasFocused;
   const boundaryRef = useRef<HTMLDivElement>(null);
   const lastFocusedElement = useRef<HTMLElement>(null);
 
@@ -27,7 +24,7 @@ export function FocusBoundary({ children }: { children: ReactNode }) {
   }, [isFocused]);
 
   return (
-    <div ref={boundaryRef} inert={isInert} onFocus={handleFocus} style={{ display: 'contents' }}>
+    <div ref={boundaryRef} inert={!isFocused} onFocus={handleFocus} style={{ display: 'contents' }}>
       {children}
     </div>
   );
