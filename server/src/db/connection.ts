@@ -34,7 +34,8 @@ export async function acquireConnection(pool: pg.Pool): Promise<PostgresPoolClie
     try {
       const name = statementNames.get(text);
       if (values.length > 0) await setPlanMode(client, name ? 'force_generic_plan' : 'auto');
-      const result = await client.query({ name, text, values });
+      // pg copies a config object property by property, which is slow, so it holds the minimum.
+      const result = await client.query(name ? { name, text } : text, values);
       if (result.command === 'ROLLBACK') invalidatePlanMode(client);
       return result;
     } catch (error) {

@@ -1,5 +1,4 @@
 import { type Compilable, type CompiledQuery, type Expression, type RawBuilder, sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from './database.ts';
 import { statementNames } from './statement-names.ts';
 
@@ -36,14 +35,16 @@ export function prepared<Args, Row>(build: (db: Db, params: Params<Args>) => Com
 }
 
 /**
- * `prepared` for at most one row, of JSON-safe values. The row arrives as a single JSON column,
- * because pg does work for each column of every result.
+ * `prepared` for rows of JSON-safe values. Each row arrives as a single JSON column, because pg does
+ * work for each column of every result.
  */
-export function prepareJsonRow<Args, Row>(
+export function prepareJsonRows<Args, Row>(
   build: (db: Db, params: Params<Args>) => Expression<Row>,
 ) {
   const runStatement = prepared((db, params: Params<Args>) =>
-    db.selectNoFrom(jsonObjectFrom(build(db, params)).as('row')),
+    db
+      .selectFrom(sql`${build(db, params)}`.as('result'))
+      .select(sql<Row>`to_json(result)`.as('row')),
   );
-  return async (db: Db, args: Args) => (await runStatement(db, args))[0]?.row ?? null;
+  return async (db: Db, args: Args) => (await runStatement(db, args)).map(({ row }) => row);
 }

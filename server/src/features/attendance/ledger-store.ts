@@ -3,7 +3,7 @@ import { type Expression, sql } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
 import { anyOf, epochMs, matchSelectedIds } from '../../db/expressions.ts';
-import { type Params, prepared } from '../../db/prepared.ts';
+import { type Params, prepared, prepareJsonRows } from '../../db/prepared.ts';
 import { selectSchedules } from '../schedules/store.ts';
 
 function getAllUsersLockKey(orgId: Expression<string>) {
@@ -32,7 +32,7 @@ export async function lockAllUsers(db: Db, orgId: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(${getAllUsersLockKey(sql.val(orgId))})`.execute(db);
 }
 
-export const findLedgers = prepared((db, p: Params<DateRange & { userIds: string[] }>) => {
+export const findLedgers = prepareJsonRows((db, p: Params<DateRange & { userIds: string[] }>) => {
   // Reaches back to wherever the sweep stopped, however long the outage.
   const from = sql<CalendarDate>`least(${p.from}::date, standings.closed_through)`;
   return selectSchedules(db, {

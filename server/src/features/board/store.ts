@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
 import { matchSelectedIds } from '../../db/expressions.ts';
-import { type Params, prepared } from '../../db/prepared.ts';
+import { type Params, prepareJsonRows } from '../../db/prepared.ts';
 import { selectDaySummaries, selectLeave, selectSchedules } from '../schedules/store.ts';
 
 type BoardArgs = DateRange & { teamId: string; viewerId: string };
@@ -121,13 +121,13 @@ function selectBoard(db: Db, params: BoardParams, dates: MemberDates) {
     .where('id', '=', params.teamId);
 }
 
-export const findBoardForRange = prepared((db, params: BoardParams) => {
+export const findBoardForRange = prepareJsonRows((db, params: BoardParams) => {
   const date = sql<CalendarDate>`${params.from}::date`;
   return selectBoard(db, params, { firstDate: date, isFirstDateShown: sql`true` });
 });
 
 /** Skips each member's closed dates. The date after them is current until `next_close_at`. */
-export const findCurrentBoard = prepared((db, params: Params<BoardArgs & { now: Date }>) =>
+export const findCurrentBoard = prepareJsonRows((db, params: Params<BoardArgs & { now: Date }>) =>
   selectBoard(db, params, {
     firstDate: sql`greatest(${params.from}::date, closed_through + 1)`,
     isFirstDateShown: sql`(next_close_at > ${params.now}) is true`,

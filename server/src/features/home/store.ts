@@ -2,11 +2,11 @@ import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { epochMs } from '../../db/expressions.ts';
-import { type Params, prepareJsonRow } from '../../db/prepared.ts';
+import { type Params, prepareJsonRows } from '../../db/prepared.ts';
 import { selectSchedules } from '../schedules/store.ts';
 
 /** The work date is not known until the schedule is read, so this covers every date that is still open. */
-export const findHome = prepareJsonRow((db, p: Params<DateRange & { userId: string }>) => {
+export const findHome = prepareJsonRows((db, p: Params<DateRange & { userId: string }>) => {
   const lastClosed = sql.ref<CalendarDate>('standings.closed_through');
   return selectSchedules(db, p)
     .innerJoin('standings', 'standings.user_id', 'users.id')

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { epochMs } from '../../db/expressions.ts';
-import { type Params, prepared, prepareJsonRow } from '../../db/prepared.ts';
+import { type Params, prepared, prepareJsonRows } from '../../db/prepared.ts';
 
 /** What permissions need to know of a row of `users`. */
 export const viewerColumns = [
@@ -12,7 +12,7 @@ export const viewerColumns = [
   sql<string[]>`array(select id from teams where lead_id = users.id)`.as('ledTeamIds'),
 ] as const;
 
-export const findSession = prepareJsonRow((db, p: Params<{ sessionId: string }>) =>
+export const findSession = prepareJsonRows((db, p: Params<{ sessionId: string }>) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')

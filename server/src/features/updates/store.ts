@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
 import { epochMs, fromExcluded, packRows, unpackRows } from '../../db/expressions.ts';
-import { type Params, prepared } from '../../db/prepared.ts';
+import { type Params, prepared, prepareJsonRows } from '../../db/prepared.ts';
 import { buildBlockerDelete, buildBlockerUpsert, packBlockers } from '../blockers/store.ts';
 import { buildFocusDelete, buildFocusUpsert, packFocusItems } from '../focus/store.ts';
 import { buildRemindersRead } from '../notifications/store.ts';
@@ -38,7 +38,7 @@ export interface NewSubmission {
 export const otherTexts = sql<UpdateText[]>`updates.other_texts`.as('otherTexts');
 
 /** What writing a person's update for a date has to take into account. */
-export const findWritingState = prepared(
+export const findWritingState = prepareJsonRows(
   (db, p: Params<{ userId: string; date: CalendarDate }>) => {
     const update = db
       .selectFrom('updates')
