@@ -15,17 +15,11 @@ import {
   findUnsettledUserIds,
   findUserIdsByScheduleKey,
   incrementOrganisationRevision,
+  type LocationCoverage,
 } from './schedule-edit-store.ts';
 import { withAllUsersLocked, withPeopleLocked } from './service.ts';
 import { hasDayChanges, inBatches, loadLedgers, settleLedgers, settleUsers } from './settle.ts';
 import { incrementScheduleRevisions, type PersonLedger } from './store.ts';
-
-/** Everyone in an organisation, or at some of its locations. */
-export interface LocationCoverage {
-  orgId: string;
-  /** By default every location. A null element matches the users without one. */
-  locationIds?: (string | null)[];
-}
 
 async function loadLedgersById(scope: Scope, userIds: string[]) {
   const ledgersById = new Map<string, PersonLedger>();

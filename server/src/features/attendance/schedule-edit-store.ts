@@ -2,6 +2,13 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { anyOf, matchSelectedIds } from '../../db/expressions.ts';
 
+/** Everyone in an organisation, or at some of its locations. */
+export interface LocationCoverage {
+  orgId: string;
+  /** By default every location. A null element matches the users without one. */
+  locationIds?: (string | null)[];
+}
+
 /** Excludes users whose last day has closed, because no edit to the organisation affects them. */
 function selectOpenStandings(db: Db, orgId: string) {
   return db

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { addDays } from '@standup/domain/calendar-date';
 import { getScheduleSignature } from '@standup/domain/schedule-edit';
 import type { Settlement } from '@standup/domain/settlement';
@@ -17,8 +17,6 @@ export function getScheduleKey(ledger: PersonLedger, settlement: Settlement): st
   for (const record of settlement.records) recorded[record.date] = record;
   const workDate = addDays(settlement.closedThrough, 1);
   const signature = getScheduleSignature({ ...ledger, recorded }, workDate);
-  return createHash('sha256')
-    .update(`${ledger.orgScheduleRevision}/${ledger.locationId}/${signature}`)
-    .digest('base64')
-    .slice(0, KEY_LENGTH);
+  const keyInput = `${ledger.orgScheduleRevision}/${ledger.locationId}/${signature}`;
+  return hash('sha256', keyInput, 'base64').slice(0, KEY_LENGTH);
 }

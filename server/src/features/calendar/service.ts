@@ -2,6 +2,7 @@ import type { CalendarChange } from '@standup/contract/calendar';
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import type { DayStatus } from '@standup/domain/vocabulary';
 import { localDateAt } from '@standup/domain/zone';
+import { transact } from '../../db/transaction.ts';
 import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
 import {
@@ -65,7 +66,10 @@ async function runCalendarEdit(
 ): Promise<CalendarChange> {
   const lastLedgerDate = getLedgerRange(scope.now).to;
   // Later dates cannot affect an open work day, so no user is locked.
-  if (dates.every((date) => date > lastLedgerDate)) return changeSchedules(scope, [], edit);
+  if (dates.every((date) => date > lastLedgerDate)) {
+    await transact(scope, edit);
+    return { appliesFrom: null };
+  }
   if (!coverage.teamId) return changeOrganisationSchedules(scope, coverage, edit);
   return changeSchedules(scope, await findCoveredUserIds(scope.db, coverage), edit);
 }

@@ -2,12 +2,10 @@ import type { CalendarDate } from '@standup/domain/calendar-date';
 import { type Expression, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
+import type { LocationCoverage } from '../attendance/schedule-edit-store.ts';
 
 /** The users that a calendar record covers. An omitted filter matches every user. */
-export interface Coverage {
-  orgId: string;
-  /** A null element matches the users without a location. */
-  locationIds?: (string | null)[];
+export interface Coverage extends LocationCoverage {
   teamId?: string;
 }
 
