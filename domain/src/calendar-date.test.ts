@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { isCalendarDate, mondayOf, monthOf, weekdayOf } from './calendar-date.ts';
+import {
+  getEnclosingRange,
+  isCalendarDate,
+  mondayOf,
+  monthOf,
+  weekdayOf,
+} from './calendar-date.ts';
 
 test.each(['2027-02-29', '2027-13-01', '2027-1-5', '0000-01-01', ''])(
   '"%s" is not a calendar date',
@@ -18,4 +24,17 @@ test('a week that spans New Year is named by its Monday', () => {
 
 test('February of a leap year has 29 days', () => {
   expect(monthOf('2028-02-10')).toEqual({ from: '2028-02-01', to: '2028-02-29' });
+});
+
+test('weekdays are the same before 1970', () => {
+  expect(['1969-12-22', '1969-12-28'].map(weekdayOf)).toEqual([1, 7]);
+});
+
+test('an enclosing range has the earliest start and the latest end', () => {
+  const ranges = [
+    { from: '2027-01-12', to: '2027-01-13' },
+    { from: '2027-01-10', to: '2027-01-11' },
+    { from: '2027-01-11', to: '2027-01-20' },
+  ];
+  expect(getEnclosingRange(ranges)).toEqual({ from: '2027-01-10', to: '2027-01-20' });
 });

@@ -37,7 +37,7 @@ function presentDay(day: WorkDay, reminderTime: WallTime | null): ScheduledDay {
 export async function getHome({ db, actor, now }: ActorScope): Promise<Home> {
   const { from, to } = datesAround(now);
   const lastLoadedDate = addDays(to, DAYS_AHEAD);
-  const [row] = await findHome(db, {
+  const row = await findHome(db, {
     userId: actor.id,
     from: addDays(from, -DAYS_BACK),
     to: lastLoadedDate,
