@@ -32,6 +32,13 @@ export function recordOf(history: History, facts: Omit<DayFacts, 'excused'>): Da
   });
 }
 
+/** The record of a date that has `plan`, is still open, and has no post or correction. */
+export function createOpenRecord(history: History, plan: DayPlan): DayRecord {
+  const schedule = { ...history, recorded: { ...history.recorded, [plan.date]: plan } };
+  const day = workDayOn(schedule, plan.date);
+  return recordOf(history, { day, submissions: [], correction: null, closed: false });
+}
+
 /** The record of `date`, or without one what the schedule makes of a day with no post. */
 export function getDayRecord(history: History, date: CalendarDate, now: Instant): DayRecord {
   const record = history.recorded[date];

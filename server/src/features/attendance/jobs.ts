@@ -3,6 +3,7 @@ import type { Scope } from '../../services.ts';
 import { findDueUserIds } from './ledger-store.ts';
 import { withPeopleLocked } from './service.ts';
 import { inBatches, settleUsers } from './settle.ts';
+import { deleteUnusedSharedPlans } from './shared-plan-store.ts';
 
 async function closeDaysOf(scope: Scope, userIds: string[]): Promise<void> {
   try {
@@ -29,4 +30,10 @@ const closeDays: Sweep = {
   },
 };
 
-export const attendanceJobs = [closeDays];
+const pruneSharedPlans: Sweep = {
+  name: 'prune-shared-plans',
+  every: 'hour',
+  run: ({ db }) => deleteUnusedSharedPlans(db),
+};
+
+export const attendanceJobs = [closeDays, pruneSharedPlans];

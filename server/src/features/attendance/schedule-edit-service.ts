@@ -1,6 +1,7 @@
 // Every edit to shifts, zones, cutoffs, holidays, Saturdays, teams or employment goes through this
 // file, so that it cannot reach history.
 import type { ScheduleChange } from '@standup/contract/organisation';
+import type { CalendarDate } from '@standup/domain/calendar-date';
 import { isEmployedOn } from '@standup/domain/employment';
 import type { DayPlan } from '@standup/domain/schedule';
 import { reachOfEdit } from '@standup/domain/schedule-edit';
@@ -18,7 +19,12 @@ import {
   type LocationCoverage,
 } from './schedule-edit-store.ts';
 import { withAllUsersLocked, withPeopleLocked } from './service.ts';
-import { hasDayChanges, inBatches, loadLedgers, settleLedgers, settleUsers } from './settle.ts';
+import { hasCloseChanged, inBatches, loadLedgers, settleLedgers, settleUsers } from './settle.ts';
+import {
+  findUserIdsWithSharedPlan,
+  insertSharedPlans,
+  type SharedPlan,
+} from './shared-plan-store.ts';
 import { incrementScheduleRevisions, type PersonLedger } from './store.ts';
 
 async function loadLedgersById(scope: Scope, userIds: string[]) {
@@ -50,7 +56,7 @@ export function changeSchedules<Outer extends Scope>(
 ): Promise<ScheduleChange> {
   return withPeopleLocked(outer, userIds, async (scope) => {
     const { db, now } = scope;
-    // Dates that the sweep has not reached yet must close as they were.
+    // Records that are still unwritten must describe their dates as they were before the edit.
     await settleUsers(scope, await findUnsettledUserIds(db, userIds, new Date(now)));
     const { effects, appliesFrom } = await runEdit(scope, userIds, () => edit(scope));
     await incrementScheduleRevisions(db, userIds);
@@ -67,7 +73,8 @@ export function changeSchedules<Outer extends Scope>(
 
 /**
  * `changeSchedules` for an edit that treats all users of a location alike. It loads one user for each
- * schedule key, and settles the users of a key only if the edit changes that one's records or close.
+ * schedule key, and settles the users of a key only if the edit moves that one's close. Otherwise it
+ * stores the plans to keep once for the key.
  */
 export function changeOrganisationSchedules<Outer extends Scope>(
   outer: Outer,
@@ -84,16 +91,31 @@ export function changeOrganisationSchedules<Outer extends Scope>(
     await incrementOrganisationRevision(db, orgId);
 
     const plansByKey = new Map<string, DayPlan[]>();
+    const sharedPlans: SharedPlan[] = [];
     for (const { ledger, plansToKeep: plans } of effects) {
-      const settlement = settle(ledger, { plans }, now);
-      if (hasDayChanges(ledger, settlement)) plansByKey.set(ledger.scheduleKey, plans);
+      const { scheduleKey } = ledger;
+      if (hasCloseChanged(ledger, settle(ledger, { plans }, now)))
+        plansByKey.set(scheduleKey, plans);
+      else sharedPlans.push(...plans.map((plan) => ({ scheduleKey, plan })));
     }
+    await insertSharedPlans(db, orgId, sharedPlans);
     const userIds = await findUserIdsByScheduleKey(db, orgId, [...plansByKey.keys()]);
     await settleUsers(scope, userIds, ({ scheduleKey }) => ({
       plans: plansByKey.get(scheduleKey),
     }));
     return { appliesFrom };
   });
+}
+
+/** Writes the day records that the shared plans of `date` stand for. */
+export async function recordSharedPlans(
+  outer: Scope,
+  orgId: string,
+  date: CalendarDate,
+): Promise<void> {
+  const userIds = await findUserIdsWithSharedPlan(outer.db, orgId, date);
+  if (userIds.length === 0) return;
+  await withPeopleLocked(outer, userIds, (scope) => settleUsers(scope, userIds));
 }
 
 /** Records the open last day of each deactivated user, so that no edit reaches it. Lock all users first. */

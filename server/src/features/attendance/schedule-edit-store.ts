@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { anyOf, matchSelectedIds } from '../../db/expressions.ts';
+import { hasSharedPlan } from './shared-plan-store.ts';
 
 /** Everyone in an organisation, or at some of its locations. */
 export interface LocationCoverage {
@@ -56,7 +57,7 @@ export async function findDeactivatedUserIds(db: Db, orgId: string): Promise<str
   return rows.map((row) => row.user_id);
 }
 
-/** Those of `userIds` with closed dates that have no record: due for the sweep, or past their last day. */
+/** Those of `userIds` with unwritten records: due for the sweep, past their last day or with a shared plan. */
 export async function findUnsettledUserIds(
   db: Db,
   userIds: string[],
@@ -66,7 +67,7 @@ export async function findUnsettledUserIds(
     .selectFrom('standings')
     .select('user_id')
     .where('user_id', '=', anyOf(userIds))
-    .where((eb) => eb('next_close_at', 'is', null).or('next_close_at', '<=', now))
+    .where((eb) => eb('next_close_at', 'is', null).or('next_close_at', '<=', now).or(hasSharedPlan))
     .execute();
   return rows.map((row) => row.user_id);
 }

@@ -40,14 +40,19 @@ export async function loadLedgers(
   return rows.map(scheduleOf);
 }
 
-/** XP, the streak and `closedThrough` change only together with a record. */
-export function hasDayChanges(ledger: PersonLedger, { records, nextCloseAt }: Settlement): boolean {
-  return records.length > 0 || nextCloseAt !== ledger.nextCloseAt;
+export function hasCloseChanged(
+  ledger: PersonLedger,
+  { closedThrough, nextCloseAt }: Settlement,
+): boolean {
+  return closedThrough !== ledger.closedThrough || nextCloseAt !== ledger.nextCloseAt;
 }
 
+/** XP and the streak change only together with a record. */
 function hasChanges(settled: Settled): boolean {
-  const { ledger, scheduleKey } = settled;
-  return hasDayChanges(ledger, settled) || scheduleKey !== ledger.scheduleKey;
+  const { ledger, records, scheduleKey } = settled;
+  return (
+    records.length > 0 || hasCloseChanged(ledger, settled) || scheduleKey !== ledger.scheduleKey
+  );
 }
 
 /** The one path by which day records, their XP and streaks change. The people must be locked. */
@@ -57,7 +62,10 @@ export async function settleLedgers(
   getDays: (ledger: PersonLedger) => DaysToSettle = () => ({}),
 ): Promise<Settled[]> {
   const settled = ledgers.map((ledger) => {
-    const settlement = settle(ledger, getDays(ledger), now);
+    const { dates = [], plans } = getDays(ledger);
+    // The new schedule key has no shared plans, so their records must be written now.
+    const sharedDates = ledger.sharedPlans.map(({ date }) => date);
+    const settlement = settle(ledger, { dates: [...dates, ...sharedDates], plans }, now);
     return { ledger, scheduleKey: getScheduleKey(ledger, settlement), ...settlement };
   });
   await saveSettlements(db, settled.filter(hasChanges));

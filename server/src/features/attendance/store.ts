@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import type { DayRecord } from '@standup/domain/day-record';
+import type { DayPlan } from '@standup/domain/schedule';
 import type { Ledger, Settlement } from '@standup/domain/settlement';
 import type { Streak } from '@standup/domain/streak';
 import { type Instant, isoOf } from '@standup/domain/time';
@@ -15,6 +16,8 @@ export interface PersonLedger extends Ledger {
   nextCloseAt: Instant | null;
   orgScheduleRevision: number;
   scheduleKey: string;
+  /** Their records are in `recorded`, and are not stored yet. */
+  sharedPlans: DayPlan[];
 }
 
 export interface Settled extends Settlement {

@@ -8,6 +8,7 @@ import type { Scope } from '../../services.ts';
 import {
   changeOrganisationSchedules,
   changeSchedules,
+  recordSharedPlans,
 } from '../attendance/schedule-edit-service.ts';
 import { excuseAbsences, withPeopleLocked } from '../attendance/service.ts';
 import { getLedgerRange } from '../attendance/settle.ts';
@@ -97,6 +98,7 @@ export async function excuseHolidayAbsences(
   { date, name }: { date: CalendarDate; name: string },
 ): Promise<number> {
   if (date > datesAround(outerScope.now).to) return 0;
+  await recordSharedPlans(outerScope, coverage.orgId, date);
   const days = await findExcusableDays(outerScope.db, coverage, date);
   const userIds = days.map(({ userId }) => userId);
 

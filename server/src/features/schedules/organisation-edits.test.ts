@@ -10,6 +10,7 @@ import {
   changeOrganisationSchedules,
   changeSchedules,
 } from '../attendance/schedule-edit-service.ts';
+import { settleUsers } from '../attendance/settle.ts';
 import { insertPattern, saveOrganisationPattern } from '../shifts/store.ts';
 
 const server = await startSuiteServer();
@@ -130,25 +131,25 @@ const arbitraryStep = fc.record({
   }),
 });
 
-async function readAttendance(db, userIds) {
+/** Settles the users before it reads the records, which writes those of their shared plans. */
+async function readAttendance(scope, userIds) {
+  const { db } = scope;
   const selectRows = (table) =>
     db.selectFrom(table).where('user_id', 'in', userIds).orderBy('user_id');
+  const standings = await selectRows('standings')
+    .select(['closed_through', 'next_close_at'])
+    .execute();
+  await settleUsers(scope, userIds);
   return {
+    standings,
     records: await selectRows('day_records').selectAll().orderBy('date').execute(),
-    standings: await selectRows('standings').select(['closed_through', 'next_close_at']).execute(),
   };
 }
 
-/** What `changeSchedules` makes of `edit`, in a transaction that is rolled back. */
-async function previewPerUserEdit(userIds, edit) {
+async function runAndRollBack(operation) {
   const transaction = await server.db.startTransaction().execute();
   try {
-    const change = await changeSchedules(
-      { ...server.createScope(), db: transaction },
-      userIds,
-      edit,
-    );
-    return { ...change, ...(await readAttendance(transaction, userIds)) };
+    return await operation({ ...server.createScope(), db: transaction });
   } finally {
     await transaction.rollback().execute();
   }
@@ -180,11 +181,15 @@ test('after any history, an edit by schedule key equals the same edit by user', 
         }
         const runEdit = ({ db }) => ORGANISATION_EDITS[edit.name](db, { orgId, ...edit });
         const userIds = await listOpenUserIds(orgId);
-        const expected = await previewPerUserEdit(userIds, runEdit);
+        const expected = await runAndRollBack(async (scope) => ({
+          ...(await changeSchedules(scope, userIds, runEdit)),
+          ...(await readAttendance(scope, userIds)),
+        }));
 
         const change = await changeOrganisationSchedules(server.createScope(), { orgId }, runEdit);
 
-        expect({ ...change, ...(await readAttendance(server.db, userIds)) }).toEqual(expected);
+        const attendance = await runAndRollBack((scope) => readAttendance(scope, userIds));
+        expect({ ...change, ...attendance }).toEqual(expected);
       }
     },
   );

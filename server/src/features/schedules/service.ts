@@ -1,5 +1,5 @@
 import { addDays, type DateRange, utcDateOf } from '@standup/domain/calendar-date';
-import type { History } from '@standup/domain/day-record';
+import { createOpenRecord, type History } from '@standup/domain/day-record';
 import { HOUR, type Instant } from '@standup/domain/time';
 import { type WorkDay, workDayAt } from '@standup/domain/work-day';
 import { isTimeZone } from '@standup/domain/zone';
@@ -20,7 +20,9 @@ export function datesAround(instant: Instant): DateRange {
 export function scheduleOf<Row extends ScheduleRow>(row: Row): Row & History {
   const recorded: History['recorded'] = {};
   for (const record of row.records) recorded[record.date] = record;
-  return Object.assign(row, { recorded, shifts: unpackShifts(row.packedShifts) });
+  const history = Object.assign(row, { recorded, shifts: unpackShifts(row.packedShifts) });
+  for (const plan of row.sharedPlans) recorded[plan.date] ??= createOpenRecord(history, plan);
+  return history;
 }
 
 /** Schedules and day records, good for any date of the range. */

@@ -1,4 +1,5 @@
 import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
+import type { DayPlan } from '@standup/domain/schedule';
 import type { Shift } from '@standup/domain/shift';
 import { type Expression, type InferResult, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
@@ -100,6 +101,12 @@ const selectDayRecords = (range: Range) =>
     .select(['day.team_id as teamId', 'hours', 'day.xp', 'streak_effect as streakEffect'])
     .where('day.user_id', '=', person('id'));
 
+/** The last condition is a filter, so `standings` is read only while the range has a shared plan. */
+const selectSharedPlans = ({ from, to }: Range) => sql<DayPlan[]>`(
+  select coalesce(json_agg(plan), '[]') from shared_day_plans as shared
+  where shared.org_id = users.org_id and shared.date between ${from} and ${to}
+    and (select schedule_key = shared.schedule_key from standings where user_id = users.id))`;
+
 /**
  * People with all that decides their days within a range. Other stores add their own columns and
  * conditions, so that a screen takes one statement. `scheduleOf` turns a row into a schedule.
@@ -123,6 +130,7 @@ export function selectSchedules(db: Db, range: Range) {
       jsonArrayFrom(workingSaturdaysIn(range)).as('workingSaturdays'),
       jsonArrayFrom(selectLeave(person('id'), range)).as('leave'),
       jsonArrayFrom(selectDayRecords(range)).as('records'),
+      selectSharedPlans(range).as('sharedPlans'),
     ]);
 }
 export type ScheduleRow = InferResult<ReturnType<typeof selectSchedules>>[number];
