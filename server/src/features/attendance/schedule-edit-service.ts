@@ -12,7 +12,7 @@ import type { Scope } from '../../services.ts';
 import { findDueUserIds } from './ledger-store.ts';
 import {
   findDeactivatedUserIds,
-  findRepresentatives,
+  findRepresentativeIds,
   findUnsettledUserIds,
   findUserIdsByScheduleKey,
   incrementOrganisationRevision,
@@ -78,15 +78,14 @@ export function changeSchedules<Outer extends Scope>(
  */
 export function changeOrganisationSchedules<Outer extends Scope>(
   outer: Outer,
-  { orgId, locationIds }: LocationCoverage,
+  coverage: LocationCoverage,
   edit: (scope: Outer) => Promise<unknown>,
 ): Promise<ScheduleChange> {
+  const { orgId } = coverage;
   return withAllUsersLocked(outer, orgId, async (scope) => {
     const { db, now } = scope;
     await settleUsers(scope, await findDueUserIds(db, new Date(now), orgId));
-    const representativeIds = (await findRepresentatives(db, orgId))
-      .filter(({ locationId }) => locationIds?.includes(locationId) ?? true)
-      .map(({ id }) => id);
+    const representativeIds = await findRepresentativeIds(db, coverage);
     const { effects, appliesFrom } = await runEdit(scope, representativeIds, () => edit(scope));
     await incrementOrganisationRevision(db, orgId);
 

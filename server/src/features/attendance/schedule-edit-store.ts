@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { anyOf, matchSelectedIds } from '../../db/expressions.ts';
 import { hasSharedPlan } from './shared-plan-store.ts';
@@ -10,6 +10,17 @@ export interface LocationCoverage {
   locationIds?: (string | null)[];
 }
 
+export function isInLocations(
+  locationId: Expression<string | null>,
+  { locationIds }: LocationCoverage,
+) {
+  if (!locationIds) return sql.lit(true);
+  const isListed = sql<boolean>`${locationId} = ${anyOf(locationIds)}`;
+  return locationIds.includes(null)
+    ? sql<boolean>`(${isListed} or ${locationId} is null)`
+    : isListed;
+}
+
 /** Excludes users whose last day has closed, because no edit to the organisation affects them. */
 function selectOpenStandings(db: Db, orgId: string) {
   return db
@@ -18,16 +29,18 @@ function selectOpenStandings(db: Db, orgId: string) {
     .where('next_close_at', 'is not', null);
 }
 
-/** Any one user of each schedule key. */
-export function findRepresentatives(db: Db, orgId: string) {
-  const representativeIds = selectOpenStandings(db, orgId)
-    .select(sql<string>`(array_agg(user_id))[1]`.as('id'))
-    .groupBy('schedule_key');
-  return db
+/** Any one covered user of each schedule key. */
+export async function findRepresentativeIds(db: Db, coverage: LocationCoverage): Promise<string[]> {
+  const coveredIds = db
     .selectFrom('users')
-    .select(['id', 'location_id as locationId'])
-    .where('id', '=', matchSelectedIds(representativeIds))
+    .select('id')
+    .where((eb) => isInLocations(eb.ref('location_id'), coverage));
+  const rows = await selectOpenStandings(db, coverage.orgId)
+    .select(sql<string>`(array_agg(user_id))[1]`.as('id'))
+    .$if(coverage.locationIds !== undefined, (query) => query.where('user_id', 'in', coveredIds))
+    .groupBy('schedule_key')
     .execute();
+  return rows.map(({ id }) => id);
 }
 
 export async function findUserIdsByScheduleKey(

@@ -1,19 +1,13 @@
 import type { CalendarDate } from '@standup/domain/calendar-date';
-import { type Expression, sql } from 'kysely';
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
-import type { LocationCoverage } from '../attendance/schedule-edit-store.ts';
+import { isInLocations, type LocationCoverage } from '../attendance/schedule-edit-store.ts';
 
 /** The users that a calendar record covers. An omitted filter matches every user. */
 export interface Coverage extends LocationCoverage {
   teamId?: string;
 }
-
-// Unlike `= any`, `array_position` treats null as equal to null.
-const isInLocations = (locationId: Expression<string | null>, { locationIds }: Coverage) =>
-  locationIds
-    ? sql<boolean>`array_position(${locationIds}::uuid[], ${locationId}) is not null`
-    : sql.lit(true);
 
 export function findCalendarSettings(db: Db, orgId: string) {
   const columns = [

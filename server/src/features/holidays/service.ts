@@ -39,6 +39,7 @@ export async function getHolidayCoverage(
 ): Promise<Coverage> {
   const { sites } = await getCalendarSettings(scope, orgId);
   const coveredSites = sites.filter((site) => isHolidayAtSite(holiday, site));
+  if (coveredSites.length === sites.length) return { orgId };
   return { orgId, locationIds: coveredSites.map(({ id }) => id) };
 }
 
