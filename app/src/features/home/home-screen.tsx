@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import { memo } from 'react';
 import { useSession } from '../../data/session.ts';
 import { Loaded } from '../../data/loaded.tsx';
 import { useMe } from '../../data/use-me.ts';
@@ -29,7 +30,8 @@ function greetingAt(hour: number) {
   return hour < 12 ? 'morning' : 'afternoon';
 }
 
-function Cards({ today }: { today: Today }) {
+/** Memoised, because Home renders on every clock tick and focus change, also under other screens. */
+const Cards = memo(function Cards({ today }: { today: Today }) {
   const { wide } = useLayout();
 
   return (
@@ -45,7 +47,7 @@ function Cards({ today }: { today: Today }) {
       </Column>
     </Column>
   );
-}
+});
 
 const skeleton = (
   <>

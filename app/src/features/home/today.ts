@@ -41,7 +41,7 @@ function wallClock({ schedule, workDate }: Home, now: Instant) {
   const days = Math.max(Math.floor(sinceItBegan / DAY), nearest === schedule[0] ? -1 : 0);
   return {
     localDate: addDays(nearest?.date ?? workDate, days),
-    localHour: (sinceItBegan - days * DAY) / HOUR,
+    localHour: Math.floor((sinceItBegan - days * DAY) / HOUR),
   };
 }
 

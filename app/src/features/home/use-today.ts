@@ -11,11 +11,13 @@ const HOME_WRITE_KINDS = [postUpdate.kind, editUpdate.kind, tickFocus.kind];
 
 /** The user's current day, also while offline. Every screen that needs the date uses this hook. */
 export function useToday() {
+  const writes = useWaitingWrites(HOME_WRITE_KINDS);
+  const now = useNow();
   const { data, error, refetch } = useQuery({
     ...homeQuery(useSession().queries),
     staleTime: MINUTE,
+    // The result of `select` keeps its identity while its content is equal.
+    select: (home) => getToday(home, writes, now),
   });
-  const writes = useWaitingWrites(HOME_WRITE_KINDS);
-  const now = useNow();
-  return { data: data && getToday(data, writes, now), error, refetch };
+  return { data, error, refetch };
 }
