@@ -5,5 +5,5 @@ create table shared_day_plans (
   date date not null,
   schedule_key text not null,
   plan jsonb not null,
-  primary key (org_id, date, schedule_key)
+  primary key (org_id, schedule_key, date)
 );

@@ -1,8 +1,10 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { ADMIN } from '../../../test/administration.ts';
 import { enterLeave, getDay } from '../../../test/attendance.ts';
 import { findDayRecord } from '../../../test/day-records.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
+import { workDayOf } from './service.ts';
 
 const server = await startSuiteServer();
 
@@ -33,6 +35,16 @@ function listSharedPlans(orgId) {
     .select('date')
     .where('org_id', '=', orgId)
     .execute();
+}
+
+function countStandingsScans(operation) {
+  const query = sql`select seq_scan + idx_scan as count from pg_stat_xact_user_tables where relname = 'standings'`;
+  return server.db.transaction().execute(async (db) => {
+    const getScanCount = async () => (await query.execute(db)).rows[0].count;
+    const initialCount = await getScanCount();
+    await operation({ ...server.createScope(), db });
+    return (await getScanCount()) - initialCount;
+  });
 }
 
 test('keeping the plan writes no day record', async () => {
@@ -100,4 +112,22 @@ test('the sweeps delete a plan once its date has closed', async () => {
   expect(await listSharedPlans(orgId)).toEqual([{ date: TODAY }]);
   await server.setTime(AFTER_CLOSE);
   expect(await listSharedPlans(orgId)).toEqual([]);
+});
+
+test('loading a schedule reads `standings` once, however many schedule keys have a plan', async () => {
+  const { admin, member } = await server.createOrganisation({
+    admin: ADMIN,
+    member: { end: '16:00' },
+    otherMember: { end: '15:00' },
+  });
+  await server.setTime(`${TODAY}T09:20:00Z`);
+  await admin.api.organisation.update({ cutoffMinutes: 15 });
+
+  expect(await countStandingsScans((scope) => workDayOf(scope, member.id))).toBe(1);
+});
+
+test('loading a schedule does not read `standings` while the organisation has no plan', async () => {
+  await createOrganisationWithSharedPlan();
+  const { member } = await server.createOrganisation({ member: {} });
+  expect(await countStandingsScans((scope) => workDayOf(scope, member.id))).toBe(0);
 });

@@ -101,11 +101,13 @@ const selectDayRecords = (range: Range) =>
     .select(['day.team_id as teamId', 'hours', 'day.xp', 'streak_effect as streakEffect'])
     .where('day.user_id', '=', person('id'));
 
-/** The last condition is a filter, so `standings` is read only while the range has a shared plan. */
+/** The `exists` runs first, so `standings` is read only while the organisation has a shared plan. */
 const selectSharedPlans = ({ from, to }: Range) => sql<DayPlan[]>`(
-  select coalesce(json_agg(plan), '[]') from shared_day_plans as shared
-  where shared.org_id = users.org_id and shared.date between ${from} and ${to}
-    and (select schedule_key = shared.schedule_key from standings where user_id = users.id))`;
+  select coalesce(json_agg(plan), '[]') from shared_day_plans
+  where exists (select from shared_day_plans where org_id = users.org_id)
+    and org_id = users.org_id
+    and schedule_key = (select schedule_key from standings where user_id = users.id)
+    and date between ${from} and ${to})`;
 
 /**
  * People with all that decides their days within a range. Other stores add their own columns and
