@@ -5,7 +5,7 @@ import type { CalendarDate } from '@standup/domain/calendar-date';
 import { isEmployedOn } from '@standup/domain/employment';
 import type { DayPlan } from '@standup/domain/schedule';
 import { reachOfEdit } from '@standup/domain/schedule-edit';
-import { settle } from '@standup/domain/settlement';
+import { isLocked, settle } from '@standup/domain/settlement';
 import { workDayAt } from '@standup/domain/work-day';
 import { reachable } from '../../refusal.ts';
 import type { Scope } from '../../services.ts';
@@ -91,8 +91,10 @@ export function changeOrganisationSchedules<Outer extends Scope>(
 
     const plansByKey = new Map<string, DayPlan[]>();
     const sharedPlans: SharedPlan[] = [];
-    for (const { ledger, plansToKeep: plans } of effects) {
+    for (const { ledger, plansToKeep } of effects) {
       const { scheduleKey } = ledger;
+      // `settle` writes no record for a locked open date, so it would drop that date's shared plan.
+      const plans = plansToKeep.filter(({ date }) => !isLocked(ledger, date));
       if (hasCloseChanged(ledger, settle(ledger, { plans }, now)))
         plansByKey.set(scheduleKey, plans);
       else sharedPlans.push(...plans.map((plan) => ({ scheduleKey, plan })));

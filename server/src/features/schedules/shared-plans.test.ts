@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { ADMIN } from '../../../test/administration.ts';
+import { ADMIN, createEmail, createWeekdayShifts } from '../../../test/administration.ts';
 import { enterLeave, getDay } from '../../../test/attendance.ts';
 import { findDayRecord } from '../../../test/day-records.ts';
 import { startSuiteServer } from '../../../test/suite-server.ts';
@@ -99,6 +99,26 @@ test('declaring the kept date a holiday excuses it', async () => {
   await admin.api.holidays.add({ date: TODAY, name: 'Snow day' });
   await server.setTime(AFTER_CLOSE);
   expect((await findDayRecord(server, member, TODAY)).status).toBe('holiday');
+});
+
+test('an edit keeps no plan for a locked date', async () => {
+  const { admin, locations } = await server.createOrganisation(
+    { admin: ADMIN },
+    { timezone: 'Asia/Tokyo', locations: [{ name: 'West', timezone: 'America/Los_Angeles' }] },
+  );
+  // TODAY has closed in Tokyo, and it is 09:20 in Los Angeles.
+  await server.setTime(`${TODAY}T17:20:00Z`);
+  await admin.api.corrections.setLock({ lockedThrough: TODAY });
+  const invitee = await admin.api.people.invite({
+    name: 'Invitee',
+    email: createEmail(),
+    locationId: locations.West,
+    shifts: createWeekdayShifts('09:00', '17:00'),
+  });
+
+  await admin.api.organisation.update({ cutoffMinutes: 15 });
+
+  expect((await getDay(invitee, TODAY, admin)).deadlineTime).toBe('09:15');
 });
 
 test('the sweeps keep a plan that is in use', async () => {
