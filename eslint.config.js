@@ -43,9 +43,9 @@ export default defineConfig(
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {
-          name: 'lucide-react-native',
+          name: '@lucide/icons',
           allowTypeImports: true,
-          message: 'Import lucide-react-native/icons/<name>, or the bundle gets every icon.',
+          message: 'Import @lucide/icons/icons/<name>, or the bundle gets every icon.',
         },
       ],
     },

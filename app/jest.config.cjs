@@ -19,7 +19,7 @@ const createProject = (platform) => ({
   },
   // Only these packages ship untranspiled code or ES modules.
   transformIgnorePatterns: [
-    '/node_modules/(?!.*(react-native|expo|@react-navigation|@orpc|@shopify|uqr|rou3))',
+    '/node_modules/(?!.*(react-native|expo|@react-navigation|@lucide|@orpc|@shopify|uqr|rou3))',
   ],
 });
 

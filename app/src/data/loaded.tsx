@@ -1,5 +1,5 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../ui/button.tsx';

@@ -1,5 +1,5 @@
 import { useLinkTo, useRoute } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useMe } from '../data/use-me.ts';
 import { useNavigator } from '../navigation/hooks.ts';

@@ -1,4 +1,4 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import { View } from 'react-native';
 import { useOnline } from '../data/reachability.ts';
 import { Icon } from '../ui/icon.tsx';

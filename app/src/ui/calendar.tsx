@@ -5,10 +5,10 @@ import {
   monthOf,
   weekOf,
 } from '@standup/domain/calendar-date';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
-import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
+import ChevronsLeft from '@lucide/icons/icons/chevrons-left';
+import ChevronsRight from '@lucide/icons/icons/chevrons-right';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './button.tsx';

@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
-import Copy from 'lucide-react-native/icons/copy';
+import Check from '@lucide/icons/icons/check';
+import Copy from '@lucide/icons/icons/copy';
 import { type ComponentProps, useEffect, useState } from 'react';
 import { useDevice } from '../device/device.ts';
 import { Button } from './button.tsx';

@@ -1,5 +1,5 @@
 import { addDays, type CalendarDate, mondayOf, weekOf } from '@standup/domain/calendar-date';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
 import { useState } from 'react';
 import { Button } from './button.tsx';
 import { Calendar, type CalendarProps } from './calendar.tsx';

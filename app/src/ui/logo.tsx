@@ -1,4 +1,4 @@
-import Svg, { Circle, Rect } from 'react-native-svg';
+import { Circle, Rect, Svg } from './svg-elements';
 import { palettes } from './tokens.ts';
 
 /** Three people standing, the tallest with the streak's colour. It looks the same in both themes. */

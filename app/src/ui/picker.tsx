@@ -1,6 +1,6 @@
 import { searchKey } from '@standup/domain/search-key';
-import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Check from '@lucide/icons/icons/check';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { Button } from './button.tsx';
 import { type FieldProps, OpenerField } from './field.tsx';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { encode } from 'uqr';
+import { Path, Svg } from './svg-elements';
 import { palettes, radius } from './tokens.ts';
 
 const SIZE = 200;

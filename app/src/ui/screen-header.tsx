@@ -4,8 +4,8 @@ import {
   useNavigationState,
   useRoute,
 } from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import X from 'lucide-react-native/icons/x';
+import ArrowLeft from '@lucide/icons/icons/arrow-left';
+import X from '@lucide/icons/icons/x';
 import { createContext, type ReactNode, startTransition, use, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from './button.tsx';

@@ -1,5 +1,5 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Info from 'lucide-react-native/icons/info';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
+import Info from '@lucide/icons/icons/info';
 import { createContext, type ReactNode, use, useEffect, useLayoutEffect, useState } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import { RowGroup } from './card.tsx';

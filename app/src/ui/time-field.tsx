@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY, getMinuteOfDay, type WallTime, wallTimeOf } from '@standup/domain/time';
-import Clock from 'lucide-react-native/icons/clock';
+import Clock from '@lucide/icons/icons/clock';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from './button.tsx';

@@ -1,6 +1,6 @@
 import type { Overview } from '@standup/contract/organisation';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import CircleDashed from '@lucide/icons/icons/circle-dashed';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { RowGroup, Section } from '../../ui/card.tsx';

@@ -1,4 +1,4 @@
-import PenLine from 'lucide-react-native/icons/pen-line';
+import PenLine from '@lucide/icons/icons/pen-line';
 import { useOnline } from '../../data/reachability.ts';
 import { IconButton } from '../../ui/button.tsx';
 import { useAdminStrings } from './strings.ts';

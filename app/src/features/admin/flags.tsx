@@ -1,5 +1,5 @@
 import type { Overview } from '@standup/contract/organisation';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { RowGroup, Section } from '../../ui/card.tsx';
 import { IconTile } from '../../ui/icon.tsx';

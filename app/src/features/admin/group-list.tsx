@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
+import Plus from '@lucide/icons/icons/plus';
+import Search from '@lucide/icons/icons/search';
 import type { ReactElement, ReactNode } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { Button } from '../../ui/button.tsx';

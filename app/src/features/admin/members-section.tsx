@@ -1,6 +1,6 @@
-import Clock from 'lucide-react-native/icons/clock';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
+import Clock from '@lucide/icons/icons/clock';
+import UserPlus from '@lucide/icons/icons/user-plus';
+import Users from '@lucide/icons/icons/users';
 import { useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { useOnline } from '../../data/reachability.ts';

@@ -1,4 +1,4 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import { useOnline } from '../../data/reachability.ts';
 import { Notice } from '../../ui/states.tsx';
 import { useAdminStrings } from './strings.ts';

@@ -1,4 +1,4 @@
-import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListChecks from '@lucide/icons/icons/list-checks';
 import { useSession } from '../../data/session.ts';
 import { useMe } from '../../data/use-me.ts';
 import { useScreenQuery } from '../../data/use-screen-query.ts';

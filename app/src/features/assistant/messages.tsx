@@ -1,6 +1,6 @@
 import { type AssistantMessage, LIST_BULLET, type ScreenLink } from '@standup/contract/assistant';
 import { CommonActions } from '@react-navigation/native';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowRight from '@lucide/icons/icons/arrow-right';
 import { View } from 'react-native';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { isolateRightToLeft } from '../../ui/bidi.ts';

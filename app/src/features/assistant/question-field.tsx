@@ -1,6 +1,6 @@
 import { questionForm } from '@standup/contract/assistant';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import { useOnline } from '../../data/reachability.ts';
 import { useForm } from '../../data/use-form.ts';
 import { IconButton } from '../../ui/button.tsx';

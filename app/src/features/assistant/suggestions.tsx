@@ -1,5 +1,5 @@
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import ArrowUpRight from '@lucide/icons/icons/arrow-up-right';
+import MessageCircleQuestionMark from '@lucide/icons/icons/message-circle-question-mark';
 import { ScrollView, StyleSheet } from 'react-native';
 import { RowGroup, Section } from '../../ui/card.tsx';
 import { ChipScroller } from '../../ui/chip-scroller.tsx';

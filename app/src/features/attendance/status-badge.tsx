@@ -1,11 +1,11 @@
 import type { DayStatus, Timing } from '@standup/domain/vocabulary';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import CircleMinus from 'lucide-react-native/icons/circle-minus';
-import Clock from 'lucide-react-native/icons/clock';
-import Moon from 'lucide-react-native/icons/moon';
-import Sun from 'lucide-react-native/icons/sun';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import CircleDashed from '@lucide/icons/icons/circle-dashed';
+import CircleMinus from '@lucide/icons/icons/circle-minus';
+import Clock from '@lucide/icons/icons/clock';
+import Moon from '@lucide/icons/icons/moon';
+import Sun from '@lucide/icons/icons/sun';
+import CalendarOff from '@lucide/icons/icons/calendar-off';
 import { Badge } from '../../ui/badge.tsx';
 import type { Glyph } from '../../ui/icon.tsx';
 import type { Tone } from '../../ui/tokens.ts';

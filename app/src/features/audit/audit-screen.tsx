@@ -1,7 +1,7 @@
 import type { AuditEntry } from '@standup/contract/audit';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
-import Terminal from 'lucide-react-native/icons/terminal';
+import ScrollText from '@lucide/icons/icons/scroll-text';
+import Terminal from '@lucide/icons/icons/terminal';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';

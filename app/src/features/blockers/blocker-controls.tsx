@@ -1,6 +1,6 @@
 import type { Blocker } from '@standup/contract/blockers';
 import { DAY } from '@standup/domain/time';
-import Hourglass from 'lucide-react-native/icons/hourglass';
+import Hourglass from '@lucide/icons/icons/hourglass';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';

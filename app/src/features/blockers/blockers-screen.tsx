@@ -1,5 +1,5 @@
 import type { OpenBlocker } from '@standup/contract/blockers';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleCheck from '@lucide/icons/icons/circle-check';
 import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';
 import { useMe } from '../../data/use-me.ts';

@@ -1,7 +1,7 @@
 import type { Board } from '@standup/contract/board';
 import { BOARD_GROUPS, type BoardGroup } from '@standup/domain/board-group';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import Users from 'lucide-react-native/icons/users';
+import MessagesSquare from '@lucide/icons/icons/messages-square';
+import Users from '@lucide/icons/icons/users';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { RowGroup, Section } from '../../ui/card.tsx';
 import { Icon, IconTile } from '../../ui/icon.tsx';

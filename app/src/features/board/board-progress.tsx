@@ -1,5 +1,5 @@
 import type { Board } from '@standup/contract/board';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import OctagonAlert from '@lucide/icons/icons/octagon-exclamation-point';
 import { StyleSheet, View } from 'react-native';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { Chip } from '../../ui/chip.tsx';

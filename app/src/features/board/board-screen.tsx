@@ -1,5 +1,5 @@
 import { findAdjacentId, findNextUnreadId } from '@standup/domain/reading-order';
-import Settings2 from 'lucide-react-native/icons/settings-2';
+import Settings2 from '@lucide/icons/icons/settings-2';
 import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';
 import { useMe } from '../../data/use-me.ts';

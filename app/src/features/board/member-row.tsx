@@ -1,7 +1,7 @@
 import type { BoardRow } from '@standup/contract/board';
 import type { CalendarDate } from '@standup/domain/calendar-date';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
+import OctagonAlert from '@lucide/icons/icons/octagon-exclamation-point';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../data/use-now.ts';

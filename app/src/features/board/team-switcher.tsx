@@ -1,4 +1,4 @@
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import ChevronsUpDown from '@lucide/icons/icons/chevrons-up-down';
 import { useState } from 'react';
 import { IconButton } from '../../ui/button.tsx';
 import { PickerSheet } from '../../ui/picker.tsx';

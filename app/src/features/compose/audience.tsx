@@ -1,5 +1,5 @@
-import Lock from 'lucide-react-native/icons/lock';
-import Users from 'lucide-react-native/icons/users';
+import Lock from '@lucide/icons/icons/lock';
+import Users from '@lucide/icons/icons/users';
 import { useEffect } from 'react';
 import { useSession } from '../../data/session.ts';
 import { useMe } from '../../data/use-me.ts';

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import { withLines } from '@standup/domain/lines';
 import type { UpdateField } from '@standup/domain/update-text';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import type { ReactNode } from 'react';
 import { useFailureMessage } from '../../data/strings.ts';
 import { Badge } from '../../ui/badge.tsx';

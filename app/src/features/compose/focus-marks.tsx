@@ -1,6 +1,6 @@
 import type { FocusItem, FocusMark } from '@standup/contract/focus';
-import Check from 'lucide-react-native/icons/check';
-import Redo2 from 'lucide-react-native/icons/redo-2';
+import Check from '@lucide/icons/icons/check';
+import Redo2 from '@lucide/icons/icons/redo-2';
 import { StyleSheet } from 'react-native';
 import { RowGroup, Section } from '../../ui/card.tsx';
 import { Chip } from '../../ui/chip.tsx';

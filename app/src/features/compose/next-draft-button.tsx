@@ -1,4 +1,4 @@
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarPlus from '@lucide/icons/icons/calendar-plus';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { Button } from '../../ui/button.tsx';
 import { isUpdateDue, type Today } from '../home/today.ts';

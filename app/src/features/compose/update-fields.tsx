@@ -3,7 +3,7 @@ import { addImpliedCarries } from '@standup/domain/implied-carries';
 import { listLineSuggestions } from '@standup/domain/line-suggestions';
 import { withLines } from '@standup/domain/lines';
 import { UPDATE_FIELDS, type UpdateField } from '@standup/domain/update-text';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { StyleSheet } from 'react-native';
 import type { useForm } from '../../data/use-form.ts';
 import { ChipScroller } from '../../ui/chip-scroller.tsx';

@@ -1,6 +1,6 @@
 import type { Update } from '@standup/contract/updates';
 import type { CalendarDate } from '@standup/domain/calendar-date';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useScreenQuery } from '../../data/use-screen-query.ts';

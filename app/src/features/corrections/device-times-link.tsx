@@ -1,4 +1,4 @@
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { RowGroup } from '../../ui/card.tsx';
 import { IconTile } from '../../ui/icon.tsx';

@@ -1,6 +1,6 @@
 import type { DeviceTime, DeviceTimeList } from '@standup/contract/corrections';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CheckCheck from '@lucide/icons/icons/check-check';
+import CircleCheck from '@lucide/icons/icons/circle-check';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';

@@ -1,8 +1,8 @@
 import type { AttendanceLock } from '@standup/contract/corrections';
 import { addDays, type CalendarDate, monthOf } from '@standup/domain/calendar-date';
-import Lock from 'lucide-react-native/icons/lock';
-import LockOpen from 'lucide-react-native/icons/lock-open';
-import Table2 from 'lucide-react-native/icons/table-2';
+import Lock from '@lucide/icons/icons/lock';
+import LockOpen from '@lucide/icons/icons/lock-open';
+import Table2 from '@lucide/icons/icons/table-2';
 import { useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { useOnline } from '../../data/reachability.ts';

@@ -1,5 +1,5 @@
 import type { DigestChannel, DigestDelivery } from '@standup/contract/digest';
-import Send from 'lucide-react-native/icons/send';
+import Send from '@lucide/icons/icons/send';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';

@@ -1,6 +1,6 @@
 import type { Me } from '@standup/contract/me';
 import { Loaded } from '../../data/loaded.tsx';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';

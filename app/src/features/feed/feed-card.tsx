@@ -1,7 +1,7 @@
 import type { Update } from '@standup/contract/updates';
 import type { CalendarDate } from '@standup/domain/calendar-date';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import MessageSquare from 'lucide-react-native/icons/message-square';
+import CheckCheck from '@lucide/icons/icons/check-check';
+import MessageSquare from '@lucide/icons/icons/message-square';
 import { useOnline } from '../../data/reachability.ts';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Badge, UnreadDot } from '../../ui/badge.tsx';

@@ -1,9 +1,9 @@
 import type { DailyGame } from '@standup/contract/game';
 import { CELL_COUNT } from '@standup/domain/puzzle';
 import { findViolations } from '@standup/domain/puzzle-rules';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Eraser from 'lucide-react-native/icons/eraser';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import CloudOff from '@lucide/icons/icons/cloud-off';
+import Eraser from '@lucide/icons/icons/eraser';
+import Undo2 from '@lucide/icons/icons/undo-2';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../data/reachability.ts';

@@ -1,7 +1,7 @@
 import type { Puzzle, Shape } from '@standup/domain/puzzle';
 import { XP } from '@standup/domain/vocabulary';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Trophy from 'lucide-react-native/icons/trophy';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Trophy from '@lucide/icons/icons/trophy';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';

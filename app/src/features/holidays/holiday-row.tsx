@@ -1,6 +1,6 @@
 import type { Holiday, HolidayYear } from '@standup/contract/holidays';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import Lock from 'lucide-react-native/icons/lock';
+import CalendarOff from '@lucide/icons/icons/calendar-off';
+import Lock from '@lucide/icons/icons/lock';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../data/session.ts';

@@ -1,8 +1,8 @@
 import type { HolidayYear } from '@standup/contract/holidays';
 import { getYear } from '@standup/domain/calendar-year';
 import { keepPreviousData } from '@tanstack/react-query';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Plus from 'lucide-react-native/icons/plus';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';

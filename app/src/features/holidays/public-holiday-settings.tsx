@@ -1,8 +1,8 @@
 import type { HolidayYear } from '@standup/contract/holidays';
 import { regionalSettings } from '@standup/contract/organisation';
 import { getYear } from '@standup/domain/calendar-year';
-import Globe from 'lucide-react-native/icons/globe';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Globe from '@lucide/icons/icons/globe';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { useSession } from '../../data/session.ts';

@@ -1,5 +1,5 @@
 import { applyUnsentBlockers } from '@standup/domain/unsent-blockers';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import OctagonAlert from '@lucide/icons/icons/octagon-exclamation-point';
 import { useSession } from '../../data/session.ts';
 import { useScreenQuery } from '../../data/use-screen-query.ts';
 import { useNavigator } from '../../navigation/hooks.ts';

@@ -1,8 +1,8 @@
 import type { FocusItem } from '@standup/contract/focus';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import Target from 'lucide-react-native/icons/target';
+import ArrowRight from '@lucide/icons/icons/arrow-right';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
+import Redo2 from '@lucide/icons/icons/redo-2';
+import Target from '@lucide/icons/icons/target';
 import { useSession } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { Badge } from '../../ui/badge.tsx';

@@ -1,4 +1,4 @@
-import Bell from 'lucide-react-native/icons/bell';
+import Bell from '@lucide/icons/icons/bell';
 import { memo } from 'react';
 import { useSession } from '../../data/session.ts';
 import { Loaded } from '../../data/loaded.tsx';

@@ -1,14 +1,14 @@
 import type { Home } from '@standup/contract/home';
 import { formatInteger } from '@standup/domain/number-text';
-import Check from 'lucide-react-native/icons/check';
-import Flame from 'lucide-react-native/icons/flame';
+import Check from '@lucide/icons/icons/check';
+import Flame from '@lucide/icons/icons/flame';
 import { View } from 'react-native';
 import { Card } from '../../ui/card.tsx';
 import { formatDate } from '../../ui/dates.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { themedStyles, useColors } from '../../ui/theme.ts';
+import { themedStyles } from '../../ui/theme.ts';
 import { radius } from '../../ui/tokens.ts';
 import { STATUS_LOOKS } from '../attendance/status-badge.tsx';
 import { useAttendanceStrings } from '../attendance/strings.ts';
@@ -60,16 +60,16 @@ export function StreakCard({
   today: Today;
 }) {
   const t = useStrings();
-  const colors = useColors();
   const burning = streak > 0;
   return (
     <Card gap={16}>
       <Row wrap justify="space-between">
         <Row accessible role="img" aria-label={t('streakLabel', { count: streak })}>
-          <Flame
+          <Icon
+            glyph={Flame}
             size={36}
-            color={burning ? colors.flame : colors.outline}
-            fill={burning ? colors.streakSoft : 'none'}
+            color={burning ? 'flame' : 'outline'}
+            fill={burning ? 'streakSoft' : undefined}
           />
           <Text preset="display">{streak}</Text>
           <Column>

@@ -1,7 +1,7 @@
 import type { ScheduledDay } from '@standup/contract/home';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import PenLine from 'lucide-react-native/icons/pen-line';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
+import PenLine from '@lucide/icons/icons/pen-line';
 import { useNow } from '../../data/use-now.ts';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { Badge } from '../../ui/badge.tsx';

@@ -1,5 +1,5 @@
 import { MINUTE } from '@standup/domain/time';
-import Lock from 'lucide-react-native/icons/lock';
+import Lock from '@lucide/icons/icons/lock';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';
 import { useNow } from '../../data/use-now.ts';

@@ -1,5 +1,5 @@
 import type { LeaderboardEntry } from '@standup/contract/leaderboard';
-import Flame from 'lucide-react-native/icons/flame';
+import Flame from '@lucide/icons/icons/flame';
 import { View } from 'react-native';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Icon } from '../../ui/icon.tsx';

@@ -1,6 +1,6 @@
 import { LEAVE_PERIODS, type LeaveEntry } from '@standup/contract/leave';
 import type { CalendarDate } from '@standup/domain/calendar-date';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 import { useOnline } from '../../data/reachability.ts';
 import { useMe } from '../../data/use-me.ts';

@@ -1,11 +1,11 @@
 import type { LeaveEntry, LeavePeriod } from '@standup/contract/leave';
 import { type CalendarDate, isWithin } from '@standup/domain/calendar-date';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import Thermometer from 'lucide-react-native/icons/thermometer';
-import TreePalm from 'lucide-react-native/icons/tree-palm';
-import Wallet from 'lucide-react-native/icons/wallet';
-import X from 'lucide-react-native/icons/x';
+import CalendarOff from '@lucide/icons/icons/calendar-off';
+import Thermometer from '@lucide/icons/icons/thermometer';
+import TreePalm from '@lucide/icons/icons/tree-palm';
+import Wallet from '@lucide/icons/icons/wallet';
+import X from '@lucide/icons/icons/x';
 import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';

@@ -1,6 +1,6 @@
 import type { Location } from '@standup/contract/locations';
 import { searchKey } from '@standup/domain/search-key';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPin from '@lucide/icons/icons/map-pin';
 import { useState } from 'react';
 import { useSession } from '../../data/session.ts';
 import { useScreenQuery } from '../../data/use-screen-query.ts';

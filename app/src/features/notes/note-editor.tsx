@@ -1,5 +1,5 @@
-import GitFork from 'lucide-react-native/icons/git-fork';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import GitFork from '@lucide/icons/icons/git-fork';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { useOnline } from '../../data/reachability.ts';
 import { useFailureMessage } from '../../data/strings.ts';
@@ -35,7 +35,7 @@ export function NoteEditor({ id, note, onDelete }: Props) {
   if (hasExisted && !note && !draft.hasDraft) {
     return (
       <Screen title={t('note')}>
-        <EmptyState icon={Trash2} message={t('deleted')} />
+        <EmptyState icon={Trash} message={t('deleted')} />
       </Screen>
     );
   }
@@ -49,7 +49,7 @@ export function NoteEditor({ id, note, onDelete }: Props) {
       <SaveBadge status={getSaveStatus({ hasFailed: !!errorMessage, isUnsent, isOnline })} />
       <IconButton
         label={t('delete')}
-        icon={Trash2}
+        icon={Trash}
         disabled={!note}
         onPress={() => onDelete(draft.createDraft(draft.text))}
       />

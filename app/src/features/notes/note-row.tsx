@@ -1,4 +1,4 @@
-import GitFork from 'lucide-react-native/icons/git-fork';
+import GitFork from '@lucide/icons/icons/git-fork';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../data/reachability.ts';

@@ -1,6 +1,6 @@
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
+import NotebookPen from '@lucide/icons/icons/notebook-pen';
+import Plus from '@lucide/icons/icons/plus';
+import Search from '@lucide/icons/icons/search';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';

@@ -1,6 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Check from '@lucide/icons/icons/check';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
 import { Badge } from '../../ui/badge.tsx';
 import { useStrings } from './strings.ts';
 

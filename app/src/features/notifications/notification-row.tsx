@@ -1,5 +1,5 @@
 import type { Notification } from '@standup/contract/notifications';
-import Bell from 'lucide-react-native/icons/bell';
+import Bell from '@lucide/icons/icons/bell';
 import { useMe } from '../../data/use-me.ts';
 import { useNow } from '../../data/use-now.ts';
 import { Avatar } from '../../ui/avatar.tsx';

@@ -1,6 +1,6 @@
 import type { Notification } from '@standup/contract/notifications';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import Bell from 'lucide-react-native/icons/bell';
+import Bell from '@lucide/icons/icons/bell';
 import { Loaded } from '../../data/loaded.tsx';
 import { flattenPages, PAGED_BY_ID } from '../../data/pagination.ts';
 import { useOnline } from '../../data/reachability.ts';

@@ -1,5 +1,5 @@
 import type { BoardRow } from '@standup/contract/board';
-import BellRing from 'lucide-react-native/icons/bell-ring';
+import BellRing from '@lucide/icons/icons/bell-ring';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button.tsx';
 import { Text } from '../../ui/text.tsx';

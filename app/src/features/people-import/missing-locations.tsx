@@ -1,4 +1,4 @@
-import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import MapPinPlus from '@lucide/icons/icons/map-pin-plus';
 import { useState } from 'react';
 import { RowGroup, Section } from '../../ui/card.tsx';
 import { IconTile } from '../../ui/icon.tsx';

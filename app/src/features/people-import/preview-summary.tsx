@@ -1,7 +1,7 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Users from 'lucide-react-native/icons/users';
+import EyeOff from '@lucide/icons/icons/eye-off';
+import FileSpreadsheet from '@lucide/icons/icons/file-spreadsheet';
+import ShieldCheck from '@lucide/icons/icons/shield-check';
+import Users from '@lucide/icons/icons/users';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button.tsx';
 import { RowGroup } from '../../ui/card.tsx';

@@ -1,5 +1,5 @@
 import type { ImportResult } from '@standup/contract/people-import';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleCheck from '@lucide/icons/icons/circle-check';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';

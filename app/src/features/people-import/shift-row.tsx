@@ -1,7 +1,7 @@
 import { weeklyShifts } from '@standup/contract/shifts';
 import type { WeeklyShift } from '@standup/domain/shift';
 import { groupShifts } from '@standup/domain/weekly-shifts';
-import Clock from 'lucide-react-native/icons/clock';
+import Clock from '@lucide/icons/icons/clock';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { useForm } from '../../data/use-form.ts';

@@ -1,8 +1,8 @@
 import { PEOPLE_IMPORT_PATHS, TEMPLATE_FILE_NAME } from '@standup/contract/people-import';
 import { LIMITS } from '@standup/domain/limits';
-import Download from 'lucide-react-native/icons/download';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Upload from 'lucide-react-native/icons/upload';
+import Download from '@lucide/icons/icons/download';
+import FileSpreadsheet from '@lucide/icons/icons/file-spreadsheet';
+import Upload from '@lucide/icons/icons/upload';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';

@@ -1,7 +1,7 @@
 import type { PeopleFilter } from '@standup/contract/people';
-import ListFilter from 'lucide-react-native/icons/list-filter';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Users from 'lucide-react-native/icons/users';
+import ListFilter from '@lucide/icons/icons/list-filter';
+import MapPin from '@lucide/icons/icons/map-pin';
+import Users from '@lucide/icons/icons/users';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useParams } from '../../navigation/hooks.ts';

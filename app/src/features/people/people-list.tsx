@@ -1,8 +1,8 @@
 import type { PersonSummary } from '@standup/contract/people';
-import FileUp from 'lucide-react-native/icons/file-up';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Search from 'lucide-react-native/icons/search';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import FileUp from '@lucide/icons/icons/file-up';
+import ListChecks from '@lucide/icons/icons/list-checks';
+import Search from '@lucide/icons/icons/search';
+import UserPlus from '@lucide/icons/icons/user-plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';

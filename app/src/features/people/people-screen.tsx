@@ -1,4 +1,4 @@
-import User from 'lucide-react-native/icons/user';
+import User from '@lucide/icons/icons/user';
 import { useSelection } from '../../navigation/hooks.ts';
 import { Panes } from '../../ui/panes.tsx';
 import { EmptyState } from '../../ui/states.tsx';

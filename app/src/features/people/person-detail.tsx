@@ -1,6 +1,6 @@
 import type { Person } from '@standup/contract/people';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
-import Table2 from 'lucide-react-native/icons/table-2';
+import ScrollText from '@lucide/icons/icons/scroll-text';
+import Table2 from '@lucide/icons/icons/table-2';
 import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';
 import { useScreenQuery } from '../../data/use-screen-query.ts';

@@ -1,6 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Search from 'lucide-react-native/icons/search';
+import Check from '@lucide/icons/icons/check';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import Search from '@lucide/icons/icons/search';
 import { useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { Avatar } from '../../ui/avatar.tsx';

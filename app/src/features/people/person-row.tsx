@@ -1,5 +1,5 @@
 import type { PersonSummary } from '@standup/contract/people';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../ui/avatar.tsx';
 import { Badge } from '../../ui/badge.tsx';

@@ -1,5 +1,5 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
-import BellRing from 'lucide-react-native/icons/bell-ring';
+import BellOff from '@lucide/icons/icons/bell-off';
+import BellRing from '@lucide/icons/icons/bell-ring';
 import { useEffect, useMemo, useState } from 'react';
 import { Linking } from 'react-native';
 import { useSession } from '../../data/session.ts';

@@ -1,6 +1,6 @@
 import type { SaturdayPreviewItem } from '@standup/contract/saturdays';
 import type { CalendarDate } from '@standup/domain/calendar-date';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { RowGroup, Section } from '../../ui/card.tsx';
 import { formatDate } from '../../ui/dates.ts';
 import { Notice } from '../../ui/states.tsx';

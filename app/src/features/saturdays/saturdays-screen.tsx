@@ -1,7 +1,7 @@
 import { SATURDAY_PERIODS, type WorkingSaturday } from '@standup/contract/saturdays';
 import { getYear } from '@standup/domain/calendar-year';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Plus from 'lucide-react-native/icons/plus';
+import CalendarPlus from '@lucide/icons/icons/calendar-plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { loadNextPage } from '../../data/pagination.ts';

@@ -1,6 +1,6 @@
 import { type CalendarDate, isCalendarDate } from '@standup/domain/calendar-date';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import User from 'lucide-react-native/icons/user';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import User from '@lucide/icons/icons/user';
 import { useState } from 'react';
 import { useSession } from '../../data/session.ts';
 import { useMe } from '../../data/use-me.ts';

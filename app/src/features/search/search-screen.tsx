@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import SearchIcon from 'lucide-react-native/icons/search';
+import SearchIcon from '@lucide/icons/icons/search';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { flattenPages, loadNextPage, PAGED_BY_CURSOR } from '../../data/pagination.ts';

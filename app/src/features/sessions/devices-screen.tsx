@@ -1,8 +1,8 @@
 import type { DeviceSession } from '@standup/contract/sessions';
 import { HOUR } from '@standup/domain/time';
-import Laptop from 'lucide-react-native/icons/laptop';
-import LogOut from 'lucide-react-native/icons/log-out';
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import Laptop from '@lucide/icons/icons/laptop';
+import LogOut from '@lucide/icons/icons/log-out';
+import Smartphone from '@lucide/icons/icons/smartphone';
 import { type ReactNode, useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { useOnline } from '../../data/reachability.ts';

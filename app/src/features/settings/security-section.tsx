@@ -1,8 +1,8 @@
 import type { UserSettings } from '@standup/contract/settings';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import KeyRound from '@lucide/icons/icons/key-round';
+import LifeBuoy from '@lucide/icons/icons/life-buoy';
+import MonitorSmartphone from '@lucide/icons/icons/monitor-smartphone';
+import ShieldCheck from '@lucide/icons/icons/shield-check';
 import { useState } from 'react';
 import { useOnline } from '../../data/reachability.ts';
 import { useNavigator } from '../../navigation/hooks.ts';

@@ -1,4 +1,4 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import { Loaded } from '../../data/loaded.tsx';
 import { useOnline } from '../../data/reachability.ts';
 import { useMe } from '../../data/use-me.ts';

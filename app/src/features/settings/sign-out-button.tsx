@@ -1,4 +1,4 @@
-import LogOut from 'lucide-react-native/icons/log-out';
+import LogOut from '@lucide/icons/icons/log-out';
 import { useState } from 'react';
 import { useAccounts } from '../../data/accounts.ts';
 import { useSession } from '../../data/session.ts';

@@ -1,6 +1,6 @@
 import type { Person } from '@standup/contract/people';
 import { groupShifts } from '@standup/domain/weekly-shifts';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { useState } from 'react';
 import { useOnline } from '../../data/reachability.ts';
 import { Button } from '../../ui/button.tsx';

@@ -1,5 +1,5 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import Eye from '@lucide/icons/icons/eye';
+import EyeOff from '@lucide/icons/icons/eye-off';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../ui/button.tsx';

@@ -1,6 +1,6 @@
 import type { SummaryBlocker } from '@standup/contract/summaries';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import OctagonAlert from '@lucide/icons/icons/octagon-exclamation-point';
 import { StyleSheet } from 'react-native';
 import { useNavigator } from '../../navigation/hooks.ts';
 import { Badge } from '../../ui/badge.tsx';

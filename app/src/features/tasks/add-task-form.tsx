@@ -1,8 +1,8 @@
 import { taskForm } from '@standup/contract/tasks';
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import { TASK_PRIORITIES, type TaskFields } from '@standup/domain/task';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Plus from 'lucide-react-native/icons/plus';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useForm } from '../../data/use-form.ts';

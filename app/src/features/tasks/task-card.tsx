@@ -1,9 +1,9 @@
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import { getNextStatus, isOverdue, type TaskStatus } from '@standup/domain/task';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../data/reachability.ts';

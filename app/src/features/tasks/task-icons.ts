@@ -1,11 +1,11 @@
 import type { TaskPriority, TaskStatus } from '@standup/domain/task';
-import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
-import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Contrast from 'lucide-react-native/icons/contrast';
-import Equal from 'lucide-react-native/icons/equal';
+import ChevronsDown from '@lucide/icons/icons/chevrons-down';
+import ChevronsUp from '@lucide/icons/icons/chevrons-up';
+import Circle from '@lucide/icons/icons/circle';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import CircleDot from '@lucide/icons/icons/circle-dot';
+import Contrast from '@lucide/icons/icons/contrast';
+import Equal from '@lucide/icons/icons/equal';
 import type { Glyph } from '../../ui/icon.tsx';
 import type { ColorName } from '../../ui/tokens.ts';
 

@@ -2,9 +2,9 @@ import { type Task, taskForm } from '@standup/contract/tasks';
 import type { CalendarDate } from '@standup/domain/calendar-date';
 import { getChangedFields } from '@standup/domain/changed-fields';
 import { TASK_PRIORITIES, TASK_STATUSES, type TaskStatus } from '@standup/domain/task';
-import Check from 'lucide-react-native/icons/check';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Check from '@lucide/icons/icons/check';
+import Pencil from '@lucide/icons/icons/pencil';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { useForm } from '../../data/use-form.ts';
 import { Divider } from '../../ui/card.tsx';
@@ -51,7 +51,7 @@ function TaskMenu({ currentStatus, onMove, onEdit, onDelete }: MenuProps) {
       <ListRow
         title={t('delete')}
         titleColor="danger"
-        leading={<Icon glyph={Trash2} color="danger" />}
+        leading={<Icon glyph={Trash} color="danger" />}
         onPress={onDelete}
       />
     </>

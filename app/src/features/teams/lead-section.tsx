@@ -1,5 +1,5 @@
 import type { Team } from '@standup/contract/teams';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { useState } from 'react';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';

@@ -1,6 +1,6 @@
 import type { Team } from '@standup/contract/teams';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Users from 'lucide-react-native/icons/users';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
+import Users from '@lucide/icons/icons/users';
 import { useState } from 'react';
 import { loadNextPage } from '../../data/pagination.ts';
 import { useParams, useSelection } from '../../navigation/hooks.ts';

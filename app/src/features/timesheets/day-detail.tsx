@@ -1,10 +1,10 @@
 import type { DayDetail } from '@standup/contract/timesheets';
 import { getDisplayStatus } from '@standup/domain/attendance-totals';
 import type { CalendarDate } from '@standup/domain/calendar-date';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import Lock from 'lucide-react-native/icons/lock';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import PenLine from 'lucide-react-native/icons/pen-line';
+import CalendarOff from '@lucide/icons/icons/calendar-off';
+import Lock from '@lucide/icons/icons/lock';
+import MessageSquareText from '@lucide/icons/icons/message-square-text';
+import PenLine from '@lucide/icons/icons/pen-line';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded.tsx';

@@ -1,7 +1,7 @@
 import { CSV_LAYOUTS, type CsvLayout } from '@standup/contract/timesheets';
 import type { DateRange } from '@standup/domain/calendar-date';
 import { getTimesheetFileName } from '@standup/domain/timesheet-file-name';
-import Download from 'lucide-react-native/icons/download';
+import Download from '@lucide/icons/icons/download';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { useOnline } from '../../data/reachability.ts';

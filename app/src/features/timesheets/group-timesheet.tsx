@@ -1,6 +1,6 @@
 import type { DateRange } from '@standup/domain/calendar-date';
-import Search from 'lucide-react-native/icons/search';
-import Table2 from 'lucide-react-native/icons/table-2';
+import Search from '@lucide/icons/icons/search';
+import Table2 from '@lucide/icons/icons/table-2';
 import { type ReactNode, useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { flattenPages, loadNextPage } from '../../data/pagination.ts';

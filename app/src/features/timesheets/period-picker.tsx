@@ -12,7 +12,7 @@ import {
   PERIOD_KINDS,
   type PeriodKind,
 } from '@standup/domain/period';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
 import { useState } from 'react';
 import { useForm } from '../../data/use-form.ts';
 import { Button } from '../../ui/button.tsx';

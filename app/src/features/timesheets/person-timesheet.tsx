@@ -1,6 +1,6 @@
 import { type CalendarDate, type DateRange, isCalendarDate } from '@standup/domain/calendar-date';
-import CalendarSearch from 'lucide-react-native/icons/calendar-search';
-import Table2 from 'lucide-react-native/icons/table-2';
+import CalendarSearch from '@lucide/icons/icons/calendar-search';
+import Table2 from '@lucide/icons/icons/table-2';
 import { type ReactNode, useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';

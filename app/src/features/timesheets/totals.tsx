@@ -1,6 +1,6 @@
 import { type AttendanceTotals, sumDecimals } from '@standup/domain/attendance-totals';
 import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
-import Lock from 'lucide-react-native/icons/lock';
+import Lock from '@lucide/icons/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../ui/badge.tsx';

@@ -1,6 +1,6 @@
 import { sixDigitCodeForm, type TwoStepEnrolment } from '@standup/contract/two-step';
 import { openURL } from 'expo-linking';
-import ExternalLink from 'lucide-react-native/icons/external-link';
+import ExternalLink from '@lucide/icons/icons/external-link';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../data/session.ts';

@@ -1,4 +1,4 @@
-import Download from 'lucide-react-native/icons/download';
+import Download from '@lucide/icons/icons/download';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDevice } from '../../device/device.ts';

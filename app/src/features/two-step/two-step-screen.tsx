@@ -1,6 +1,6 @@
 import type { UserSettings } from '@standup/contract/settings';
 import { useQuery } from '@tanstack/react-query';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldCheck from '@lucide/icons/icons/shield-check';
 import { useState } from 'react';
 import { Loaded } from '../../data/loaded.tsx';
 import { useSession } from '../../data/session.ts';

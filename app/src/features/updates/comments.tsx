@@ -1,5 +1,5 @@
 import { type Comment, commentForm } from '@standup/contract/comments';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { useOnline } from '../../data/reachability.ts';

@@ -1,7 +1,7 @@
 import { UPDATE_FIELDS, type UpdateText } from '@standup/domain/update-text';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import PenLine from 'lucide-react-native/icons/pen-line';
+import CloudOff from '@lucide/icons/icons/cloud-off';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
+import PenLine from '@lucide/icons/icons/pen-line';
 import { Loaded } from '../../data/loaded.tsx';
 import { useOnline } from '../../data/reachability.ts';
 import { useSession } from '../../data/session.ts';

@@ -1,4 +1,4 @@
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import MessageSquareText from '@lucide/icons/icons/message-square-text';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button.tsx';
 import { Panes } from '../../ui/panes.tsx';

@@ -1,10 +1,10 @@
 import type { Blocker } from '@standup/contract/blockers';
 import type { Update } from '@standup/contract/updates';
 import { listFinishedLines, listNextLines } from '@standup/domain/update-lines';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Check from 'lucide-react-native/icons/check';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import ArrowRight from '@lucide/icons/icons/arrow-right';
+import Check from '@lucide/icons/icons/check';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import OctagonAlert from '@lucide/icons/icons/octagon-exclamation-point';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from '../../ui/icon.tsx';

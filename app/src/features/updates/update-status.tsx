@@ -1,7 +1,7 @@
 import type { ReadState, Update } from '@standup/contract/updates';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import Mic from 'lucide-react-native/icons/mic';
-import PenLine from 'lucide-react-native/icons/pen-line';
+import CheckCheck from '@lucide/icons/icons/check-check';
+import Mic from '@lucide/icons/icons/mic';
+import PenLine from '@lucide/icons/icons/pen-line';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../data/reachability.ts';
 import { Badge } from '../../ui/badge.tsx';

@@ -1,7 +1,7 @@
 import { LIMITS } from '@standup/domain/limits';
 import { SECOND } from '@standup/domain/time';
-import Square from 'lucide-react-native/icons/square';
-import Trash from 'lucide-react-native/icons/trash';
+import Square from '@lucide/icons/icons/square';
+import Trash from '@lucide/icons/icons/trash';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ActivityIndicator, type View } from 'react-native';
 import type { RecorderStatus } from '../../device/recorder.ts';

@@ -1,5 +1,5 @@
 import type { VoiceDraft } from '@standup/contract/voice';
-import Mic from 'lucide-react-native/icons/mic';
+import Mic from '@lucide/icons/icons/mic';
 import type { ReactNode } from 'react';
 import { useOnline } from '../../data/reachability.ts';
 import { useMe } from '../../data/use-me.ts';

@@ -1,6 +1,6 @@
-import AudioLines from 'lucide-react-native/icons/audio-lines';
-import Check from 'lucide-react-native/icons/check';
-import MicOff from 'lucide-react-native/icons/mic-off';
+import AudioLines from '@lucide/icons/icons/audio-lines';
+import Check from '@lucide/icons/icons/check';
+import MicOff from '@lucide/icons/icons/mic-off';
 import { Linking, Platform } from 'react-native';
 import { isRefusal } from '../../data/failures.ts';
 import { useOnline } from '../../data/reachability.ts';
