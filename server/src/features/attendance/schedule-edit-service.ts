@@ -15,16 +15,13 @@ import {
   findRepresentativeIds,
   findUnsettledUserIds,
   findUserIdsByScheduleKey,
+  findUserIdsWithSharedPlan,
   incrementOrganisationRevision,
   type LocationCoverage,
 } from './schedule-edit-store.ts';
 import { withAllUsersLocked, withPeopleLocked } from './service.ts';
 import { hasCloseChanged, inBatches, loadLedgers, settleLedgers, settleUsers } from './settle.ts';
-import {
-  findUserIdsWithSharedPlan,
-  insertSharedPlans,
-  type SharedPlan,
-} from './shared-plan-store.ts';
+import { insertSharedPlans, type SharedPlan } from './shared-plan-store.ts';
 import { incrementScheduleRevisions, type PersonLedger } from './store.ts';
 
 async function loadLedgersById(scope: Scope, userIds: string[]) {
@@ -108,13 +105,13 @@ export function changeOrganisationSchedules<Outer extends Scope>(
   });
 }
 
-/** Writes the day records that the shared plans of `date` stand for. */
+/** Writes the day records that the covered users' shared plans of `date` stand for. */
 export async function recordSharedPlans(
   outer: Scope,
-  orgId: string,
+  coverage: LocationCoverage,
   date: CalendarDate,
 ): Promise<void> {
-  const userIds = await findUserIdsWithSharedPlan(outer.db, orgId, date);
+  const userIds = await findUserIdsWithSharedPlan(outer.db, coverage, date);
   if (userIds.length === 0) return;
   await withPeopleLocked(outer, userIds, (scope) => settleUsers(scope, userIds));
 }

@@ -1,7 +1,8 @@
+import type { CalendarDate } from '@standup/domain/calendar-date';
 import { type Expression, sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { anyOf, matchSelectedIds } from '../../db/expressions.ts';
-import { hasSharedPlan } from './shared-plan-store.ts';
+import { sharedPlanDates } from './shared-plan-store.ts';
 
 /** Everyone in an organisation, or at some of its locations. */
 export interface LocationCoverage {
@@ -22,25 +23,38 @@ export function isInLocations(
 }
 
 /** Excludes users whose last day has closed, because no edit to the organisation affects them. */
-function selectOpenStandings(db: Db, orgId: string) {
-  return db
+function selectOpenStandings(db: Db, coverage: LocationCoverage) {
+  const standings = db
     .selectFrom('standings')
-    .where('org_id', '=', orgId)
+    .where('org_id', '=', coverage.orgId)
     .where('next_close_at', 'is not', null);
-}
-
-/** Any one covered user of each schedule key. */
-export async function findRepresentativeIds(db: Db, coverage: LocationCoverage): Promise<string[]> {
+  if (!coverage.locationIds) return standings;
   const coveredIds = db
     .selectFrom('users')
     .select('id')
     .where((eb) => isInLocations(eb.ref('location_id'), coverage));
-  const rows = await selectOpenStandings(db, coverage.orgId)
+  return standings.where('user_id', 'in', coveredIds);
+}
+
+/** Any one covered user of each schedule key. */
+export async function findRepresentativeIds(db: Db, coverage: LocationCoverage): Promise<string[]> {
+  const rows = await selectOpenStandings(db, coverage)
     .select(sql<string>`(array_agg(user_id))[1]`.as('id'))
-    .$if(coverage.locationIds !== undefined, (query) => query.where('user_id', 'in', coveredIds))
     .groupBy('schedule_key')
     .execute();
   return rows.map(({ id }) => id);
+}
+
+export async function findUserIdsWithSharedPlan(
+  db: Db,
+  coverage: LocationCoverage,
+  date: CalendarDate,
+): Promise<string[]> {
+  const rows = await selectOpenStandings(db, coverage)
+    .select('user_id')
+    .where((eb) => eb.exists(sharedPlanDates.where('date', '=', date)))
+    .execute();
+  return rows.map((row) => row.user_id);
 }
 
 export async function findUserIdsByScheduleKey(
@@ -49,7 +63,7 @@ export async function findUserIdsByScheduleKey(
   scheduleKeys: string[],
 ): Promise<string[]> {
   if (scheduleKeys.length === 0) return [];
-  const rows = await selectOpenStandings(db, orgId)
+  const rows = await selectOpenStandings(db, { orgId })
     .select('user_id')
     .where('schedule_key', '=', anyOf(scheduleKeys))
     .execute();
@@ -63,7 +77,7 @@ export async function findDeactivatedUserIds(db: Db, orgId: string): Promise<str
     .select('id')
     .where('org_id', '=', orgId)
     .where('active', '=', false);
-  const rows = await selectOpenStandings(db, orgId)
+  const rows = await selectOpenStandings(db, { orgId })
     .select('user_id')
     .where('user_id', '=', matchSelectedIds(deactivatedIds))
     .execute();
@@ -80,7 +94,9 @@ export async function findUnsettledUserIds(
     .selectFrom('standings')
     .select('user_id')
     .where('user_id', '=', anyOf(userIds))
-    .where((eb) => eb('next_close_at', 'is', null).or('next_close_at', '<=', now).or(hasSharedPlan))
+    .where((eb) =>
+      eb('next_close_at', 'is', null).or('next_close_at', '<=', now).or(eb.exists(sharedPlanDates)),
+    )
     .execute();
   return rows.map((row) => row.user_id);
 }

@@ -1,8 +1,8 @@
-import type { CalendarDate } from '@standup/domain/calendar-date';
 import type { DayPlan } from '@standup/domain/schedule';
 import { sql } from 'kysely';
 import { buildBulkInsert } from '../../db/bulk-insert.ts';
 import type { Db } from '../../db/database.ts';
+import { subquery } from '../../db/expressions.ts';
 
 export interface SharedPlan {
   scheduleKey: string;
@@ -12,8 +12,11 @@ export interface SharedPlan {
 const isPlanOfStanding = sql<boolean>`shared_day_plans.org_id = standings.org_id
   and shared_day_plans.schedule_key = standings.schedule_key`;
 
-/** A condition on `standings`. */
-export const hasSharedPlan = sql<boolean>`exists (select from shared_day_plans where ${isPlanOfStanding})`;
+/** A subquery on the outer `standings` row. */
+export const sharedPlanDates = subquery
+  .selectFrom('shared_day_plans')
+  .select('date')
+  .where(isPlanOfStanding);
 
 export async function insertSharedPlans(db: Db, orgId: string, plans: SharedPlan[]): Promise<void> {
   if (plans.length === 0) return;
@@ -25,21 +28,6 @@ export async function insertSharedPlans(db: Db, orgId: string, plans: SharedPlan
     plan,
   }));
   await buildBulkInsert(db, 'shared_day_plans', columns, rows).execute();
-}
-
-export async function findUserIdsWithSharedPlan(
-  db: Db,
-  orgId: string,
-  date: CalendarDate,
-): Promise<string[]> {
-  const rows = await db
-    .selectFrom('shared_day_plans')
-    .innerJoin('standings', (join) => join.on(isPlanOfStanding))
-    .select('standings.user_id')
-    .where('shared_day_plans.org_id', '=', orgId)
-    .where('date', '=', date)
-    .execute();
-  return rows.map((row) => row.user_id);
 }
 
 export async function deleteUnusedSharedPlans(db: Db): Promise<void> {

@@ -98,7 +98,7 @@ export async function excuseHolidayAbsences(
   { date, name }: { date: CalendarDate; name: string },
 ): Promise<number> {
   if (date > datesAround(outerScope.now).to) return 0;
-  await recordSharedPlans(outerScope, coverage.orgId, date);
+  await recordSharedPlans(outerScope, coverage, date);
   const days = await findExcusableDays(outerScope.db, coverage, date);
   const userIds = days.map(({ userId }) => userId);
 

@@ -37,6 +37,14 @@ function listSharedPlans(orgId) {
     .execute();
 }
 
+function findScheduleKey(user) {
+  return server.db
+    .selectFrom('standings')
+    .select('schedule_key')
+    .where('user_id', '=', user.id)
+    .executeTakeFirstOrThrow();
+}
+
 function countStandingsScans(operation) {
   const query = sql`select seq_scan + idx_scan as count from pg_stat_xact_user_tables where relname = 'standings'`;
   return server.db.transaction().execute(async (db) => {
@@ -65,7 +73,8 @@ test('the board has the kept deadline', async () => {
 
 test('another organisation with the same schedule key does not get the plan', async () => {
   const other = await server.createOrganisation({ member: {} }, { cutoffMinutes: 45 });
-  await createOrganisationWithSharedPlan();
+  const { member } = await createOrganisationWithSharedPlan();
+  expect(await findScheduleKey(other.member)).toEqual(await findScheduleKey(member));
   expect(await listDeadlineTimes(other.member)).toEqual(['09:45', '09:45']);
 });
 
