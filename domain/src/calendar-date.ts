@@ -47,14 +47,6 @@ export function isWithin({ from, to }: DateRange, date: CalendarDate): boolean {
   return from <= date && date <= to;
 }
 
-/** The smallest range that contains all of `ranges`, which must not be empty. */
-export function getEnclosingRange(ranges: readonly DateRange[]): DateRange {
-  return ranges.reduce((enclosing, { from, to }) => ({
-    from: from < enclosing.from ? from : enclosing.from,
-    to: to > enclosing.to ? to : enclosing.to,
-  }));
-}
-
 /** Monday is 1 and Sunday is 7. */
 export function weekdayOf(date: CalendarDate): number {
   // Day 0 is a Thursday, and earlier days have a negative remainder.

@@ -1,25 +1,52 @@
 import DataLoader from 'dataloader';
+import { type Expression, sql } from 'kysely';
 import type { Db } from './database.ts';
+import { type Params, prepared } from './prepared.ts';
 
 /** A longer queue is split, so that it runs on several connections. */
-const MAX_BATCH_SIZE = 16;
+const MAX_BATCH_SIZE = 8;
+
+type SqlTypes<Args> = Record<keyof Args, 'uuid' | 'date' | 'timestamptz'>;
+type BuildLookup<Args, Row> = (db: Db, params: Params<Args>) => Expression<Row>;
+
+/** A statement that runs the lookup for each element of the JSON array `batch`, in order. */
+function prepareBatch<Args, Row>(types: SqlTypes<Args>, build: BuildLookup<Args, Row>) {
+  const entries = Object.entries<string>(types);
+  const columns = sql.join(entries.map(([name, type]) => sql`${sql.id(name)} ${sql.raw(type)}`));
+  const params = Object.fromEntries(entries.map(([name]) => [name, sql.id('args', name)]));
+
+  return prepared((db, { batch }: Params<{ batch: string }>) =>
+    db
+      .selectFrom(
+        sql`rows from (json_to_recordset(${batch}) as (${columns})) with ordinality`.as('args'),
+      )
+      .select(
+        sql<Row | null>`(select to_json(result) from ${build(db, params as Params<Args>)} as result)`.as(
+          'row',
+        ),
+      )
+      .orderBy(sql`ordinality`),
+  );
+}
 
 /**
- * Makes concurrent requests share a statement. The lookups of one event loop iteration form a batch,
- * so batches grow with the load and an idle server does not wait. No row is cached.
+ * Prepares a query for at most one row of JSON-safe values. The calls of one event loop iteration
+ * share a statement, so batches grow with the load and an idle server does not wait. Validate the
+ * arguments first, because one that is not of its type fails the whole batch.
  */
-export function createBatchedLookup<Key, Row>(
-  findRows: (db: Db, keys: readonly Key[]) => Promise<Row[]>,
-  isRowOfKey: (row: Row, key: Key) => boolean,
+export function prepareBatchedLookup<Args, Row>(
+  types: SqlTypes<NoInfer<Args>>,
+  build: BuildLookup<Args, Row>,
 ) {
-  const loadersByDb = new WeakMap<Db, DataLoader<Key, Row | undefined>>();
+  const runBatch = prepareBatch(types, build);
+  const loadersByDb = new WeakMap<Db, DataLoader<Args, Row | undefined>>();
 
   function createLoader(db: Db) {
-    async function loadBatch(keys: readonly Key[]) {
-      const rows = await findRows(db, keys);
-      return keys.map((key) => rows.find((row) => isRowOfKey(row, key)));
+    async function loadRows(batch: readonly Args[]) {
+      const results = await runBatch(db, { batch: JSON.stringify(batch) });
+      return results.map(({ row }) => (row as Row | null) ?? undefined);
     }
-    const loader = new DataLoader(loadBatch, {
+    const loader = new DataLoader(loadRows, {
       cache: false,
       maxBatchSize: MAX_BATCH_SIZE,
       batchScheduleFn: setImmediate,
@@ -28,5 +55,5 @@ export function createBatchedLookup<Key, Row>(
     return loader;
   }
 
-  return (db: Db, key: Key) => (loadersByDb.get(db) ?? createLoader(db)).load(key);
+  return (db: Db, args: Args) => (loadersByDb.get(db) ?? createLoader(db)).load(args);
 }

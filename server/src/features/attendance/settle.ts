@@ -1,9 +1,4 @@
-import {
-  addDays,
-  type CalendarDate,
-  type DateRange,
-  getEnclosingRange,
-} from '@standup/domain/calendar-date';
+import { addDays, type CalendarDate, type DateRange } from '@standup/domain/calendar-date';
 import { EDIT_LOOKAHEAD_DAYS } from '@standup/domain/schedule-edit';
 import { type DaysToSettle, settle, type Settlement } from '@standup/domain/settlement';
 import { continueStreak, NO_STREAK } from '@standup/domain/streak';
@@ -35,9 +30,9 @@ export async function loadLedgers(
   extension: Partial<DateRange> = {},
 ): Promise<PersonLedger[]> {
   const range = getLedgerRange(now);
-  const { from = range.from, to = range.to } = extension;
-  const rows = await findLedgers(db, { userIds, ...getEnclosingRange([range, { from, to }]) });
-  return rows.map(scheduleOf);
+  const from = extension.from && extension.from < range.from ? extension.from : range.from;
+  const to = extension.to && extension.to > range.to ? extension.to : range.to;
+  return (await findLedgers(db, { userIds, from, to })).map(scheduleOf);
 }
 
 export function hasCloseChanged(

@@ -24,7 +24,7 @@ export async function getBoard(
   date?: CalendarDate,
 ): Promise<Board> {
   const viewerId = actor.id;
-  const [found] = date
+  const found = date
     ? await findBoardForRange(db, { teamId, viewerId, from: date, to: addDays(date, 1) })
     : await findCurrentBoard(db, { teamId, viewerId, now: new Date(now), ...datesAround(now) });
   const team = reachable(found, (candidate) => mayOverseeTeam(actor, candidate));

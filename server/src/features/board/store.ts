@@ -1,13 +1,16 @@
 import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { prepareBatchedLookup } from '../../db/batched-lookup.ts';
 import type { Db } from '../../db/database.ts';
 import { matchSelectedIds } from '../../db/expressions.ts';
-import { type Params, prepareJsonRows } from '../../db/prepared.ts';
+import type { Params } from '../../db/prepared.ts';
 import { selectDaySummaries, selectLeave, selectSchedules } from '../schedules/store.ts';
 
 type BoardArgs = DateRange & { teamId: string; viewerId: string };
 type BoardParams = Params<BoardArgs>;
+
+const BOARD_ARG_TYPES = { teamId: 'uuid', viewerId: 'uuid', from: 'date', to: 'date' } as const;
 
 /** Both expressions can refer to the member's `standings` row. */
 interface MemberDates {
@@ -121,15 +124,20 @@ function selectBoard(db: Db, params: BoardParams, dates: MemberDates) {
     .where('id', '=', params.teamId);
 }
 
-export const findBoardForRange = prepareJsonRows((db, params: BoardParams) => {
-  const date = sql<CalendarDate>`${params.from}::date`;
-  return selectBoard(db, params, { firstDate: date, isFirstDateShown: sql`true` });
-});
+export const findBoardForRange = prepareBatchedLookup(
+  BOARD_ARG_TYPES,
+  (db, params: BoardParams) => {
+    const date = sql<CalendarDate>`${params.from}::date`;
+    return selectBoard(db, params, { firstDate: date, isFirstDateShown: sql`true` });
+  },
+);
 
 /** Skips each member's closed dates. The date after them is current until `next_close_at`. */
-export const findCurrentBoard = prepareJsonRows((db, params: Params<BoardArgs & { now: Date }>) =>
-  selectBoard(db, params, {
-    firstDate: sql`greatest(${params.from}::date, closed_through + 1)`,
-    isFirstDateShown: sql`(next_close_at > ${params.now}) is true`,
-  }),
+export const findCurrentBoard = prepareBatchedLookup(
+  { ...BOARD_ARG_TYPES, now: 'timestamptz' },
+  (db, params: Params<BoardArgs & { now: Date }>) =>
+    selectBoard(db, params, {
+      firstDate: sql`greatest(${params.from}::date, closed_through + 1)`,
+      isFirstDateShown: sql`(next_close_at > ${params.now}) is true`,
+    }),
 );

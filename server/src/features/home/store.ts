@@ -1,18 +1,14 @@
-import {
-  type CalendarDate,
-  type DateRange,
-  getEnclosingRange,
-} from '@standup/domain/calendar-date';
+import type { CalendarDate, DateRange } from '@standup/domain/calendar-date';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { createBatchedLookup } from '../../db/batched-lookup.ts';
-import { anyOf, epochMs } from '../../db/expressions.ts';
-import { type Params, prepareJsonRows } from '../../db/prepared.ts';
+import { prepareBatchedLookup } from '../../db/batched-lookup.ts';
+import type { Db } from '../../db/database.ts';
+import { epochMs } from '../../db/expressions.ts';
+import type { Params } from '../../db/prepared.ts';
 import { selectSchedules } from '../schedules/store.ts';
 
 /** The work date is not known until the schedule is read, so this covers every date that is still open. */
-const findHomes = prepareJsonRows((db, p: Params<DateRange & { userIds: string[] }>) => {
-  const userId = sql.ref<string>('users.id');
+function selectHome(db: Db, p: Params<DateRange & { userId: string }>) {
   const lastClosed = sql.ref<CalendarDate>('standings.closed_through');
   return selectSchedules(db, p)
     .innerJoin('standings', 'standings.user_id', 'users.id')
@@ -30,7 +26,7 @@ const findHomes = prepareJsonRows((db, p: Params<DateRange & { userIds: string[]
       db
         .selectFrom('submissions')
         .select((eb) => epochMs(eb.ref('posted_at')).as('postedAt'))
-        .where('user_id', '=', userId)
+        .where('user_id', '=', p.userId)
         .orderBy('work_date', 'desc')
         .orderBy('posted_at')
         .limit(sql.lit(1))
@@ -39,7 +35,7 @@ const findHomes = prepareJsonRows((db, p: Params<DateRange & { userIds: string[]
         db
           .selectFrom('updates')
           .select(['id', 'work_date as workDate', 'shared', 'finished', 'next', 'blockers'])
-          .where('updates.user_id', '=', userId)
+          .where('updates.user_id', '=', p.userId)
           .where('work_date', '>', lastClosed),
       ).as('updates'),
       jsonArrayFrom(
@@ -54,18 +50,17 @@ const findHomes = prepareJsonRows((db, p: Params<DateRange & { userIds: string[]
             'times_carried as timesCarried',
             'settled_on as settledOn',
           ])
-          .where('focus_items.user_id', '=', userId)
+          .where('focus_items.user_id', '=', p.userId)
           .where((eb) => eb('settled_on', 'is', null).or('settled_on', '>', lastClosed))
           .orderBy('for_date')
           .orderBy('update_id')
           .orderBy('position'),
       ).as('focus'),
     ])
-    .where('users.id', '=', anyOf(p.userIds));
-});
+    .where('users.id', '=', p.userId);
+}
 
-export const findHome = createBatchedLookup(
-  (db, keys: readonly (DateRange & { userId: string })[]) =>
-    findHomes(db, { userIds: keys.map(({ userId }) => userId), ...getEnclosingRange(keys) }),
-  (row, key) => row.userId === key.userId,
+export const findHome = prepareBatchedLookup(
+  { userId: 'uuid', from: 'date', to: 'date' },
+  selectHome,
 );

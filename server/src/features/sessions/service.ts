@@ -39,7 +39,7 @@ export async function startSession(
 export async function authenticate({ db, now, settings }: Scope, token: string): Promise<Actor> {
   const [sessionId = ''] = token.split('.', 1);
   if (!isSameSecret(token, tokenFor(settings, sessionId))) throw signInRequired();
-  const session = await findSession(db, sessionId);
+  const session = await findSession(db, { sessionId });
   if (!session) throw signInRequired();
 
   if (session.deactivated)

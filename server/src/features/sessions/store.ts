@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { createBatchedLookup } from '../../db/batched-lookup.ts';
+import { prepareBatchedLookup } from '../../db/batched-lookup.ts';
 import type { Db } from '../../db/database.ts';
-import { anyOf, epochMs } from '../../db/expressions.ts';
-import { type Params, prepared, prepareJsonRows } from '../../db/prepared.ts';
+import { epochMs } from '../../db/expressions.ts';
+import { type Params, prepared } from '../../db/prepared.ts';
 
 /** What permissions need to know of a row of `users`. */
 export const viewerColumns = [
@@ -13,25 +13,21 @@ export const viewerColumns = [
   sql<string[]>`array(select id from teams where lead_id = users.id)`.as('ledTeamIds'),
 ] as const;
 
-const findSessions = prepareJsonRows((db, params: Params<{ sessionIds: string[] }>) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.user_id')
-    .innerJoin('organisations', 'organisations.id', 'users.org_id')
-    .select((eb) => [
-      ...viewerColumns,
-      'sessions.id as sessionId',
-      'organisations.plan',
-      sql<boolean>`sessions.ended_by_deactivation or not users.active`.as('deactivated'),
-      epochMs(eb.ref('sessions.created_at')).as('createdAt'),
-      epochMs(eb.ref('sessions.last_seen_at')).as('lastSeenAt'),
-    ])
-    .where('sessions.id', '=', anyOf(params.sessionIds)),
-);
-
-export const findSession = createBatchedLookup(
-  (db, sessionIds: readonly string[]) => findSessions(db, { sessionIds: [...sessionIds] }),
-  (row, sessionId) => row.sessionId === sessionId,
+export const findSession = prepareBatchedLookup(
+  { sessionId: 'uuid' },
+  (db, p: Params<{ sessionId: string }>) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.user_id')
+      .innerJoin('organisations', 'organisations.id', 'users.org_id')
+      .select((eb) => [
+        ...viewerColumns,
+        'organisations.plan',
+        sql<boolean>`sessions.ended_by_deactivation or not users.active`.as('deactivated'),
+        epochMs(eb.ref('sessions.created_at')).as('createdAt'),
+        epochMs(eb.ref('sessions.last_seen_at')).as('lastSeenAt'),
+      ])
+      .where('sessions.id', '=', p.sessionId),
 );
 
 export function insertSession(db: Db, userId: string, userAgent: string, now: Date) {
